@@ -1,0 +1,5 @@
+import type { Book } from '../sync/book';
+
+export function addDefaultCategories(book: Book): void {
+  void book;
+}

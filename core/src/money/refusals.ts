@@ -1,0 +1,3 @@
+import type { RefusalWordings } from '../refusals/wording';
+
+export const moneyRefusals = {} satisfies RefusalWordings;
