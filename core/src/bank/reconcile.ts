@@ -1,12 +1,16 @@
+import type { Transaction } from '../money/transaction';
 import type { Book } from '../sync/book';
 import type { EditContext } from '../sync/defineEdit';
 import type { Day } from '../time/days';
 
-/** Brings pairs, transfers, refunds and bill matches up to date around the days that changed. */
+/** A transaction as it stood before or after a change, or a day on which a bill changed. */
+export type Changed = Transaction | Day;
+
+/** Brings pairs, transfers, refunds and bill matches up to date around what changed. */
 export async function reconcile(
   book: Book,
   context: EditContext,
-  changedDays: readonly Day[] | 'all',
+  changed: readonly Changed[] | 'all',
 ): Promise<void> {
-  await Promise.resolve([book, context, changedDays]);
+  await Promise.resolve([book, context, changed]);
 }
