@@ -1,0 +1,3 @@
+import { writeBrandFile } from './brandFile';
+
+writeBrandFile();
