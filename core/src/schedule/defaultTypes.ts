@@ -1,5 +1,49 @@
+import type { Language } from '../account/language';
 import type { Book } from '../sync/book';
+import { foldText } from '../text/userText';
+import type { ActivityKind, ActivityType } from './activityType';
+
+const DEFAULT_TYPES = [
+  { id: 'work', kind: 'general', color: '#5B7CFA', en: 'Work', es: 'Trabajo' },
+  { id: 'visit', kind: 'visit', color: '#2FBF8F', en: 'Visit', es: 'Visita' },
+  { id: 'study', kind: 'general', color: '#F5A623', en: 'Study', es: 'Estudio' },
+  { id: 'personal', kind: 'general', color: '#E86AA6', en: 'Personal', es: 'Personal' },
+] as const;
+
+/** The colours offered for a type. */
+export const TYPE_COLORS = [
+  ...DEFAULT_TYPES.map(({ color }) => color),
+  '#9B6BF2',
+  '#22B8CF',
+  '#F2695C',
+  '#8BC34A',
+  '#E6C229',
+  '#B5835A',
+  '#14907F',
+  '#8A94A6',
+];
 
 export function addDefaultTypes(book: Book): void {
-  void book;
+  for (const { id, kind, color } of DEFAULT_TYPES) {
+    book.insert('activityTypes', { id, name: null, color, kind });
+  }
+}
+
+/** A default type's name follows the language until it is renamed. */
+export const typeName = ({ id, name }: ActivityType, language: Language): string =>
+  name ?? DEFAULT_TYPES.find((type) => type.id === id)?.[language] ?? id;
+
+/** The default types in their fixed order, then the user's own by name. */
+export function sortTypes(types: readonly ActivityType[]): ActivityType[] {
+  const sortKey = ({ id, name }: ActivityType) => {
+    const place = DEFAULT_TYPES.findIndex((type) => type.id === id);
+    return place < 0 ? `z${foldText(name ?? '')}` : String(place);
+  };
+  return [...types].sort((a, b) => (sortKey(a) < sortKey(b) ? -1 : 1));
+}
+
+/** The type that a new activity of this kind starts with. The last type cannot be deleted. */
+export function typeForKind(types: readonly ActivityType[], kind: ActivityKind): ActivityType {
+  const sorted = sortTypes(types);
+  return sorted.find((type) => type.kind === kind) ?? (sorted[0] as ActivityType);
 }
