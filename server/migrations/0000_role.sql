@@ -1,0 +1,22 @@
+-- Requests run as this role, which row-level security applies to. A table's owner is exempt.
+DO $$
+BEGIN
+  IF NOT EXISTS (SELECT FROM pg_roles WHERE rolname = 'planner_app') THEN
+    CREATE ROLE planner_app NOLOGIN;
+  END IF;
+EXCEPTION WHEN duplicate_object OR unique_violation THEN
+  -- Roles belong to the whole server, and another database's migration has just made it.
+  NULL;
+END $$;
+--> statement-breakpoint
+DO $$
+BEGIN
+  SET LOCAL ROLE planner_app;
+  RESET ROLE;
+EXCEPTION WHEN insufficient_privilege THEN
+  GRANT planner_app TO CURRENT_USER;
+END $$;
+--> statement-breakpoint
+GRANT USAGE ON SCHEMA public TO planner_app;
+--> statement-breakpoint
+ALTER DEFAULT PRIVILEGES IN SCHEMA public GRANT SELECT, INSERT, UPDATE, DELETE ON TABLES TO planner_app;

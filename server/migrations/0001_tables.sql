@@ -1,0 +1,170 @@
+CREATE TABLE "profiles" (
+	"userId" text NOT NULL,
+	"id" text NOT NULL,
+	"bucket" text NOT NULL,
+	"seq" bigint NOT NULL,
+	"displayName" text NOT NULL,
+	"birthDate" date NOT NULL,
+	"locale" text NOT NULL,
+	"timeZone" text NOT NULL,
+	"region" text NOT NULL,
+	"currency" text NOT NULL,
+	"premiumUntil" bigint,
+	CONSTRAINT "profiles_userId_id_pk" PRIMARY KEY("userId","id")
+);
+--> statement-breakpoint
+CREATE TABLE "attempts" (
+	"subjectHash" text PRIMARY KEY NOT NULL,
+	"count" integer NOT NULL,
+	"expiresAt" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reset_codes" (
+	"userId" text PRIMARY KEY NOT NULL,
+	"codeHash" text NOT NULL,
+	"expiresAt" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"tokenHash" text PRIMARY KEY NOT NULL,
+	"userId" text NOT NULL,
+	"expiresAt" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" text PRIMARY KEY NOT NULL,
+	"email" text NOT NULL,
+	"passwordHash" text NOT NULL,
+	"createdAt" bigint NOT NULL,
+	"deletionRequestedAt" bigint,
+	"changeSeq" bigint DEFAULT 0 NOT NULL,
+	"oldestCursor" bigint DEFAULT 0 NOT NULL,
+	"rowCount" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "jobs" (
+	"kind" text NOT NULL,
+	"key" text NOT NULL,
+	"userId" text,
+	"dueAt" bigint NOT NULL,
+	"failures" integer DEFAULT 0 NOT NULL,
+	"claim" text,
+	CONSTRAINT "jobs_kind_key_pk" PRIMARY KEY("kind","key")
+);
+--> statement-breakpoint
+CREATE TABLE "bill_instances" (
+	"userId" text NOT NULL,
+	"id" text NOT NULL,
+	"bucket" text NOT NULL,
+	"seq" bigint NOT NULL,
+	"billId" text NOT NULL,
+	"month" text NOT NULL,
+	"dueDate" date NOT NULL,
+	"name" text NOT NULL,
+	"amountCents" bigint NOT NULL,
+	"currency" text NOT NULL,
+	"status" text NOT NULL,
+	"transactionId" text,
+	"transactionDate" date,
+	"refusedTransactionIds" json NOT NULL,
+	CONSTRAINT "bill_instances_userId_id_pk" PRIMARY KEY("userId","id")
+);
+--> statement-breakpoint
+ALTER TABLE "bill_instances" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "bills" (
+	"userId" text NOT NULL,
+	"id" text NOT NULL,
+	"bucket" text NOT NULL,
+	"seq" bigint NOT NULL,
+	"name" text NOT NULL,
+	"amountCents" bigint NOT NULL,
+	"currency" text NOT NULL,
+	"firstDueDate" date NOT NULL,
+	"dueDay" integer NOT NULL,
+	"repeat" text NOT NULL,
+	"reminderDays" integer NOT NULL,
+	"categoryId" text NOT NULL,
+	"openFrom" text NOT NULL,
+	CONSTRAINT "bills_userId_id_pk" PRIMARY KEY("userId","id")
+);
+--> statement-breakpoint
+ALTER TABLE "bills" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "categories" (
+	"userId" text NOT NULL,
+	"id" text NOT NULL,
+	"bucket" text NOT NULL,
+	"seq" bigint NOT NULL,
+	"name" text,
+	"parentId" text,
+	"kind" text NOT NULL,
+	CONSTRAINT "categories_userId_id_pk" PRIMARY KEY("userId","id")
+);
+--> statement-breakpoint
+ALTER TABLE "categories" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "transactions" (
+	"userId" text NOT NULL,
+	"id" text NOT NULL,
+	"bucket" text NOT NULL,
+	"seq" bigint NOT NULL,
+	"type" text NOT NULL,
+	"amountCents" bigint NOT NULL,
+	"currency" text NOT NULL,
+	"date" date NOT NULL,
+	"categoryId" text,
+	"note" text NOT NULL,
+	"accountId" text,
+	"billInstanceId" text,
+	"bank" json,
+	"mergedWith" json,
+	"keptApart" boolean NOT NULL,
+	CONSTRAINT "transactions_userId_id_pk" PRIMARY KEY("userId","id")
+);
+--> statement-breakpoint
+ALTER TABLE "transactions" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "removals" (
+	"userId" text NOT NULL,
+	"id" text NOT NULL,
+	"bucket" text NOT NULL,
+	"seq" bigint NOT NULL,
+	"table" text NOT NULL,
+	CONSTRAINT "removals_userId_table_bucket_id_pk" PRIMARY KEY("userId","table","bucket","id")
+);
+--> statement-breakpoint
+CREATE TABLE "replies" (
+	"userId" text NOT NULL,
+	"key" text NOT NULL,
+	"requestHash" text NOT NULL,
+	"reply" json NOT NULL,
+	"createdAt" bigint NOT NULL,
+	CONSTRAINT "replies_userId_key_pk" PRIMARY KEY("userId","key")
+);
+--> statement-breakpoint
+ALTER TABLE "profiles" ADD CONSTRAINT "profiles_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reset_codes" ADD CONSTRAINT "reset_codes_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "jobs" ADD CONSTRAINT "jobs_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bill_instances" ADD CONSTRAINT "bill_instances_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bills" ADD CONSTRAINT "bills_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "categories" ADD CONSTRAINT "categories_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transactions" ADD CONSTRAINT "transactions_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "removals" ADD CONSTRAINT "removals_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "replies" ADD CONSTRAINT "replies_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "profiles_userId_bucket_index" ON "profiles" USING btree ("userId","bucket");--> statement-breakpoint
+CREATE INDEX "profiles_userId_seq_index" ON "profiles" USING btree ("userId","seq");--> statement-breakpoint
+CREATE INDEX "sessions_userId_index" ON "sessions" USING btree ("userId");--> statement-breakpoint
+CREATE INDEX "jobs_dueAt_index" ON "jobs" USING btree ("dueAt");--> statement-breakpoint
+CREATE INDEX "jobs_userId_index" ON "jobs" USING btree ("userId");--> statement-breakpoint
+CREATE INDEX "bill_instances_userId_bucket_index" ON "bill_instances" USING btree ("userId","bucket");--> statement-breakpoint
+CREATE INDEX "bill_instances_userId_seq_index" ON "bill_instances" USING btree ("userId","seq");--> statement-breakpoint
+CREATE INDEX "bills_userId_bucket_index" ON "bills" USING btree ("userId","bucket");--> statement-breakpoint
+CREATE INDEX "bills_userId_seq_index" ON "bills" USING btree ("userId","seq");--> statement-breakpoint
+CREATE INDEX "categories_userId_bucket_index" ON "categories" USING btree ("userId","bucket");--> statement-breakpoint
+CREATE INDEX "categories_userId_seq_index" ON "categories" USING btree ("userId","seq");--> statement-breakpoint
+CREATE INDEX "transactions_userId_bucket_index" ON "transactions" USING btree ("userId","bucket");--> statement-breakpoint
+CREATE INDEX "transactions_userId_seq_index" ON "transactions" USING btree ("userId","seq");--> statement-breakpoint
+CREATE INDEX "removals_userId_seq_index" ON "removals" USING btree ("userId","seq");--> statement-breakpoint
+CREATE POLICY "owner_only" ON "bill_instances" AS PERMISSIVE FOR ALL TO public USING ("userId" = current_setting('planner.user_id', true)) WITH CHECK ("userId" = current_setting('planner.user_id', true));--> statement-breakpoint
+CREATE POLICY "owner_only" ON "bills" AS PERMISSIVE FOR ALL TO public USING ("userId" = current_setting('planner.user_id', true)) WITH CHECK ("userId" = current_setting('planner.user_id', true));--> statement-breakpoint
+CREATE POLICY "owner_only" ON "categories" AS PERMISSIVE FOR ALL TO public USING ("userId" = current_setting('planner.user_id', true)) WITH CHECK ("userId" = current_setting('planner.user_id', true));--> statement-breakpoint
+CREATE POLICY "owner_only" ON "transactions" AS PERMISSIVE FOR ALL TO public USING ("userId" = current_setting('planner.user_id', true)) WITH CHECK ("userId" = current_setting('planner.user_id', true));

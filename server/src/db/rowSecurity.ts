@@ -1,0 +1,24 @@
+import { sql } from 'drizzle-orm';
+import { pgPolicy } from 'drizzle-orm/pg-core';
+
+import type { Database, Tx } from './database';
+
+const isOwner = sql`"userId" = current_setting('planner.user_id', true)`;
+
+/** Put on a finance table: under `actingAs`, other users' rows cannot be read or written. */
+export const ownerOnly = () => pgPolicy('owner_only', { using: isOwner, withCheck: isOwner });
+
+/** Select-list items that hold the rest of the transaction to one user's row policies. */
+export const actingAs = (userId: string) =>
+  sql`set_config('role', 'planner_app', true), set_config('planner.user_id', ${userId}, true)`;
+
+export function transactionAs<T>(
+  db: Database,
+  userId: string,
+  work: (tx: Tx) => Promise<T>,
+): Promise<T> {
+  return db.transaction(async (tx) => {
+    await tx.execute(sql`select ${actingAs(userId)}`);
+    return work(tx);
+  });
+}

@@ -1,0 +1,21 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import type { Settings } from './settings';
+
+function keyFromDataFolder(dataDir: string): string {
+  const path = join(dataDir, 'secret.key');
+  if (!existsSync(path)) {
+    mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+    writeFileSync(`${path}.new`, randomBytes(32).toString('hex'), { mode: 0o600, flush: true });
+    renameSync(`${path}.new`, path);
+  }
+  return readFileSync(path, 'utf8');
+}
+
+/** 32 bytes from `SECRET_KEY`, or from a key that is made once in the data folder. */
+export const loadSecretKey = ({ secretKey, dataDir }: Settings): Buffer =>
+  createHash('sha256')
+    .update((secretKey ?? keyFromDataFolder(dataDir)).trim())
+    .digest();

@@ -1,0 +1,40 @@
+import { type Row, TABLE_NAMES, type TableName } from '@planner/core/sync/tables';
+import { getTableColumns, getTableName, type SQL, sql } from 'drizzle-orm';
+import type { PgTable } from 'drizzle-orm/pg-core';
+
+import { profiles } from '../account/tables';
+import * as money from '../money/tables';
+
+type Twin<T extends TableName> = PgTable & { $inferSelect: Record<keyof Row<T>, unknown> };
+
+/** Each of core's synced tables needs a twin of the same name, with a column for every field. */
+const storedTables: { [T in TableName]: Twin<T> } = {
+  profiles,
+  ...money,
+};
+
+const BOOKKEEPING = ['userId', 'bucket', 'seq'];
+
+const columnList = (names: string[], prefix = '') =>
+  sql.raw(names.map((name) => `${prefix}"${name}"`).join(', '));
+
+function sqlPartsOf(table: PgTable) {
+  const columns = Object.keys(getTableColumns(table));
+  return {
+    name: sql.raw(`"${getTableName(table)}"`),
+    /** The row's own fields. */
+    fields: columnList(columns.filter((column) => !BOOKKEEPING.includes(column))),
+    overwrite: sql`(${columnList(columns)}) = (${columnList(columns, 'excluded.')})`,
+  };
+}
+
+export const tableSql = Object.fromEntries(
+  TABLE_NAMES.map((name) => [name, sqlPartsOf(storedTables[name])]),
+) as Record<TableName, ReturnType<typeof sqlPartsOf>>;
+
+/** Rows travel as JSON, which is fast in bulk and gives the same types from both drivers. */
+export function rowsAsJson(table: TableName, userId: string, condition: SQL): SQL {
+  const { name, fields } = tableSql[table];
+  return sql`(select coalesce(json_agg(found), '[]') from
+    (select ${fields} from ${name} where "userId" = ${userId} and ${condition}) found)`;
+}

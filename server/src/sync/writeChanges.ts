@@ -1,0 +1,90 @@
+import { Refusal } from '@planner/core/refusals/refusal';
+import type { RowChange } from '@planner/core/sync/rowChange';
+import { type SQL, sql } from 'drizzle-orm';
+
+import { queryRows, type Tx } from '../db/database';
+import { tableSql } from './storedTables';
+
+export const MAX_ROWS_PER_USER = 500_000;
+
+export interface LockedUser {
+  id: string;
+  changeSeq: number;
+  rowCount: number;
+}
+
+const recordset = (table: SQL, records: object[]) =>
+  sql`json_populate_recordset(null::${table}, ${JSON.stringify(records)}::json)`;
+
+/** Stores one locked user's changes, each at its own feed position, and returns the last one. */
+export async function writeChanges(
+  tx: Tx,
+  user: LockedUser,
+  changes: readonly RowChange[],
+): Promise<number> {
+  if (changes.length === 0) return user.changeSeq;
+  let seq = user.changeSeq;
+  const stamp = ({ bucket, id }: RowChange) => ({ userId: user.id, id, bucket, seq: ++seq });
+  const stamped = (puts: RowChange[]) => puts.map((put) => ({ ...put.row, ...stamp(put) }));
+  const steps: SQL[] = [];
+  const insertedCounts: SQL[] = [sql`0`];
+  let newRows = 0;
+  let deletedRows = 0;
+
+  for (const table of new Set(changes.map((change) => change.table))) {
+    const { name, overwrite } = tableSql[table];
+    const own = changes.filter((change) => change.table === table);
+    const removed = own.filter(({ row }) => !row);
+    const inserted = own.filter(({ isNew }) => isNew);
+    const updated = own.filter(({ row, isNew }) => row && !isNew);
+    const movedIds = new Set(updated.map(({ id }) => id));
+    const deletedIds = removed.map(({ id }) => id).filter((id) => !movedIds.has(id));
+    const step = (label: string, statement: SQL) =>
+      steps.push(sql`${sql.identifier(`${table} ${label}`)} as (${statement})`);
+
+    if (removed.length > 0) {
+      const records = removed.map((change) => ({ table, ...stamp(change) }));
+      step(
+        'removals',
+        sql`insert into removals select * from ${recordset(sql`removals`, records)}
+          on conflict ("userId", "table", bucket, id) do update set seq = excluded.seq`,
+      );
+      step(
+        'deleted',
+        sql`delete from ${name}
+          where "userId" = ${user.id} and id = any(${sql.param(deletedIds)}::text[])`,
+      );
+    }
+    if (inserted.length > 0) {
+      step(
+        'inserted',
+        sql`insert into ${name} select * from ${recordset(name, stamped(inserted))}
+          on conflict do nothing returning 1`,
+      );
+      insertedCounts.push(sql`(select count(*) from ${sql.identifier(`${table} inserted`)})`);
+    }
+    if (updated.length > 0) {
+      step(
+        'updated',
+        sql`insert into ${name} select * from ${recordset(name, stamped(updated))}
+          on conflict ("userId", id) do update set ${overwrite}`,
+      );
+    }
+    newRows += inserted.length;
+    deletedRows += deletedIds.length;
+  }
+
+  const rowCount = user.rowCount + newRows - deletedRows;
+  if (rowCount > user.rowCount && rowCount > MAX_ROWS_PER_USER) {
+    throw new Refusal('accountFull', { limit: MAX_ROWS_PER_USER });
+  }
+  // One statement, since each round trip is paid for while the user is locked.
+  const [written] = await queryRows<{ inserted: number }>(
+    tx,
+    sql`with ${sql.join(steps, sql`, `)}
+      update users set "changeSeq" = ${seq}, "rowCount" = ${rowCount} where id = ${user.id}
+      returning (${sql.join(insertedCounts, sql` + `)})::int as inserted`,
+  );
+  if (written?.inserted !== newRows) throw new Refusal('alreadyExists');
+  return seq;
+}
