@@ -122,6 +122,52 @@ CREATE TABLE "transactions" (
 );
 --> statement-breakpoint
 ALTER TABLE "transactions" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "activities" (
+	"userId" text NOT NULL,
+	"id" text NOT NULL,
+	"bucket" text NOT NULL,
+	"seq" bigint NOT NULL,
+	"title" text NOT NULL,
+	"typeId" text NOT NULL,
+	"kind" text NOT NULL,
+	"address" text,
+	"lat" double precision,
+	"lng" double precision,
+	"reminderMin" integer,
+	"notes" text NOT NULL,
+	"timing" jsonb NOT NULL,
+	"status" text NOT NULL,
+	"done" boolean NOT NULL,
+	"seriesId" text,
+	"assignment" jsonb,
+	CONSTRAINT "activities_userId_id_pk" PRIMARY KEY("userId","id")
+);
+--> statement-breakpoint
+CREATE TABLE "activity_types" (
+	"userId" text NOT NULL,
+	"id" text NOT NULL,
+	"bucket" text NOT NULL,
+	"seq" bigint NOT NULL,
+	"name" text,
+	"color" text NOT NULL,
+	"kind" text NOT NULL,
+	CONSTRAINT "activity_types_userId_id_pk" PRIMARY KEY("userId","id")
+);
+--> statement-breakpoint
+CREATE TABLE "occurrence_marks" (
+	"userId" text NOT NULL,
+	"id" text NOT NULL,
+	"bucket" text NOT NULL,
+	"seq" bigint NOT NULL,
+	"activityId" text NOT NULL,
+	"day" date NOT NULL,
+	"done" boolean NOT NULL,
+	"skipped" boolean NOT NULL,
+	"moved" jsonb,
+	"details" jsonb,
+	CONSTRAINT "occurrence_marks_userId_id_pk" PRIMARY KEY("userId","id")
+);
+--> statement-breakpoint
 CREATE TABLE "removals" (
 	"userId" text NOT NULL,
 	"id" text NOT NULL,
@@ -148,6 +194,9 @@ ALTER TABLE "bill_instances" ADD CONSTRAINT "bill_instances_userId_users_id_fk" 
 ALTER TABLE "bills" ADD CONSTRAINT "bills_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "categories" ADD CONSTRAINT "categories_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transactions" ADD CONSTRAINT "transactions_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "activities" ADD CONSTRAINT "activities_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "activity_types" ADD CONSTRAINT "activity_types_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "occurrence_marks" ADD CONSTRAINT "occurrence_marks_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "removals" ADD CONSTRAINT "removals_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "replies" ADD CONSTRAINT "replies_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "profiles_userId_bucket_index" ON "profiles" USING btree ("userId","bucket");--> statement-breakpoint
@@ -163,6 +212,12 @@ CREATE INDEX "categories_userId_bucket_index" ON "categories" USING btree ("user
 CREATE INDEX "categories_userId_seq_index" ON "categories" USING btree ("userId","seq");--> statement-breakpoint
 CREATE INDEX "transactions_userId_bucket_index" ON "transactions" USING btree ("userId","bucket");--> statement-breakpoint
 CREATE INDEX "transactions_userId_seq_index" ON "transactions" USING btree ("userId","seq");--> statement-breakpoint
+CREATE INDEX "activities_userId_bucket_index" ON "activities" USING btree ("userId","bucket");--> statement-breakpoint
+CREATE INDEX "activities_userId_seq_index" ON "activities" USING btree ("userId","seq");--> statement-breakpoint
+CREATE INDEX "activity_types_userId_bucket_index" ON "activity_types" USING btree ("userId","bucket");--> statement-breakpoint
+CREATE INDEX "activity_types_userId_seq_index" ON "activity_types" USING btree ("userId","seq");--> statement-breakpoint
+CREATE INDEX "occurrence_marks_userId_bucket_index" ON "occurrence_marks" USING btree ("userId","bucket");--> statement-breakpoint
+CREATE INDEX "occurrence_marks_userId_seq_index" ON "occurrence_marks" USING btree ("userId","seq");--> statement-breakpoint
 CREATE INDEX "removals_userId_seq_index" ON "removals" USING btree ("userId","seq");--> statement-breakpoint
 CREATE POLICY "owner_only" ON "bill_instances" AS PERMISSIVE FOR ALL TO public USING ("userId" = current_setting('planner.user_id', true)) WITH CHECK ("userId" = current_setting('planner.user_id', true));--> statement-breakpoint
 CREATE POLICY "owner_only" ON "bills" AS PERMISSIVE FOR ALL TO public USING ("userId" = current_setting('planner.user_id', true)) WITH CHECK ("userId" = current_setting('planner.user_id', true));--> statement-breakpoint

@@ -4,12 +4,14 @@ import type { PgTable } from 'drizzle-orm/pg-core';
 
 import { profiles } from '../account/tables';
 import * as money from '../money/tables';
+import * as schedule from '../schedule/tables';
 
 type Twin<T extends TableName> = PgTable & { $inferSelect: Record<keyof Row<T>, unknown> };
 
 /** Each of core's synced tables needs a twin of the same name, with a column for every field. */
 const storedTables: { [T in TableName]: Twin<T> } = {
   profiles,
+  ...schedule,
   ...money,
 };
 
