@@ -13,7 +13,9 @@ export const MAX_REMINDER_MIN = 7 * 24 * 60;
 export const activityDetailsSchema = z.object({
   title: userText(80, 'titleTooLong').min(1, 'titleRequired'),
   typeId: idSchema,
-  address: userText(200, 'addressTooLong').nullable(),
+  address: userText(200, 'addressTooLong')
+    .nullable()
+    .overwrite((address) => address || null),
   lat: z.number().min(-90).max(90).nullable(),
   lng: z.number().min(-180).max(180).nullable(),
   /** Minutes before the start, or null for no reminder. */
@@ -51,10 +53,16 @@ export const activitySchema = storedDetailsSchema.extend({
   assignment: assignmentDetailsSchema.nullable(),
 });
 
+export type ActivityDetails = z.infer<typeof activityDetailsSchema>;
 export type ActivityFields = z.infer<typeof activityFieldsSchema>;
 export type StoredDetails = z.infer<typeof storedDetailsSchema>;
 export type Activity = z.infer<typeof activitySchema>;
 export type ActivityStatus = Activity['status'];
+
+export function detailsOf(activity: ActivityDetails): ActivityDetails {
+  const { title, typeId, address, lat, lng, reminderMin, notes } = activity;
+  return { title, typeId, address, lat, lng, reminderMin, notes };
+}
 
 export const holdsItsSlot = ({ status }: Activity): boolean =>
   status !== 'declined' && status !== 'cancelled';

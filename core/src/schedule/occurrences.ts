@@ -1,6 +1,6 @@
 import { type Day, dayFromNumber, dayNumber, MINUTE_MS } from '../time/days';
 import type { TimeWindow } from '../time/zones';
-import { type Activity, type ActivityFields, holdsItsSlot } from './activity';
+import { type Activity, holdsItsSlot } from './activity';
 import { markId, type OccurrenceMark } from './occurrenceMark';
 import { forEachStart } from './recurrence';
 import { sortByStart } from './sortByStart';
@@ -44,13 +44,6 @@ export function occurrenceOn(activity: Activity, day: Day, mark?: OccurrenceMark
     done: mark?.done ?? activity.done,
     moved,
   };
-}
-
-/** What the editor shows for an occurrence, and what an update's old values are compared with. */
-export function fieldsOf({ activity, day, moved }: Occurrence): ActivityFields {
-  const { title, typeId, address, lat, lng, reminderMin, notes } = activity;
-  const timing = { ...(moved ?? slotOn(activity, day)), rule: activity.timing.rule };
-  return { title, typeId, address, lat, lng, reminderMin, notes, timing };
 }
 
 function marksByActivity(marks: readonly OccurrenceMark[]) {

@@ -98,11 +98,6 @@ export const scheduleRefusals = {
     en: 'The one on {{day, day}} would not end before the next one starts.',
     es: 'La del {{day, day}} no terminaría antes de que empiece la siguiente.',
   },
-  repeatNeedsFuture: {
-    status: 400,
-    en: 'A change to the repeat applies to all future dates, not to one.',
-    es: 'Un cambio en la repetición se aplica a todas las fechas futuras, no a una sola.',
-  },
   everyDateSkipped: {
     status: 400,
     en: 'That would skip every date. Choose another time.',
@@ -132,6 +127,11 @@ export const scheduleRefusals = {
     status: 409,
     en: 'This type is in use. Choose another for its activities first.',
     es: 'Este tipo está en uso. Elige antes otro para sus actividades.',
+  },
+  tooManyTypes: {
+    status: 409,
+    en: 'You can have up to {{limit}} types.',
+    es: 'Puedes tener hasta {{limit}} tipos.',
   },
   lastType: { status: 409, en: 'Keep at least one type.', es: 'Conserva al menos un tipo.' },
 } satisfies RefusalWordings;

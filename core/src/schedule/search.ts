@@ -1,0 +1,71 @@
+import { foldText } from '../text/userText';
+import { type Day, dayFromNumber, dayNumber, LAST_DAY } from '../time/days';
+import { dayNumberOfWall, dayOfWall } from '../time/wallClock';
+import type { Activity, StoredDetails } from './activity';
+import { markId } from './occurrenceMark';
+import { type Occurrence, occurrenceKey, occurrenceOn, type ScheduleRows } from './occurrences';
+import { datesBetween, nextDates } from './recurrence';
+import { sortByStart } from './sortByStart';
+import { repeats } from './timing';
+
+/** How many of a series' dates are tried, in search of one that is not skipped. */
+const DATES_TRIED = 400;
+
+// Rows are never changed in place, so each is folded once however much is typed.
+const foldedTexts = new WeakMap<object, string>();
+
+function textOf(details: StoredDetails): string {
+  const { title, notes, address } = details;
+  const text = foldedTexts.get(details) ?? foldText(`${title} ${notes} ${address ?? ''}`);
+  foldedTexts.set(details, text);
+  return text;
+}
+
+/** A series' next dates, then its past ones from the latest. */
+function* nearestDates({ timing }: Activity, today: Day) {
+  yield* nextDates(timing, today, 1);
+  yield* nextDates(timing, today, DATES_TRIED).slice(1);
+  const last = Math.min(dayNumber(today) - 1, dayNumber(timing.rule.until ?? LAST_DAY));
+  for (const date of datesBetween(timing, dayNumberOfWall(timing.start), last).reverse()) {
+    yield dayFromNumber(date);
+  }
+}
+
+/**
+ * The activities whose title, notes or address hold every word, ignoring case and accents. A series
+ * appears once, at its nearest date, and so does each occurrence that matches by text of its own.
+ */
+export function searchSchedule(rows: ScheduleRows, query: string, today: Day, now: number) {
+  const words = foldText(query).split(' ');
+  const matches = (details: StoredDetails) => words.every((word) => textOf(details).includes(word));
+  const marks = new Map(rows.marks.map((mark) => [mark.id, mark]));
+  const series = new Map<string, Activity>();
+  const found = new Map<string, Occurrence>();
+  const add = (occurrence: Occurrence) => found.set(occurrenceKey(occurrence), occurrence);
+
+  for (const activity of rows.activities) {
+    if (repeats(activity.timing)) series.set(activity.id, activity);
+    else if (matches(activity)) add(occurrenceOn(activity, dayOfWall(activity.timing.start)));
+  }
+  for (const activity of [...series.values()].filter(matches)) {
+    for (const day of nearestDates(activity, today)) {
+      const mark = marks.get(markId(activity.id, day));
+      const occurrence = occurrenceOn(activity, day, mark);
+      if (mark?.skipped || !matches(occurrence.activity)) continue;
+      add(occurrence);
+      break;
+    }
+  }
+  for (const mark of rows.marks) {
+    const activity = mark.details && !mark.skipped && series.get(mark.activityId);
+    if (!activity || matches(activity)) continue;
+    const occurrence = occurrenceOn(activity, mark.day, mark);
+    if (matches(occurrence.activity)) add(occurrence);
+  }
+
+  const sorted = sortByStart([...found.values()]);
+  return {
+    upcoming: sorted.filter(({ end }) => end > now),
+    past: sorted.filter(({ end }) => end <= now).reverse(),
+  };
+}
