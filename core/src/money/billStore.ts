@@ -14,7 +14,11 @@ export async function readBillRows(book: Book, from: Month, to: Month): Promise<
 export async function closeMonthsBefore(book: Book, bill: Bill, month: Month): Promise<Bill> {
   if (month <= bill.openFrom) return bill;
   const to = addMonths(month, -1);
-  const stored = await book.list('billInstances', { from: to, to, where: { billId: bill.id } });
+  const stored = await book.list('billInstances', {
+    from: bill.openFrom,
+    to,
+    where: { billId: bill.id },
+  });
   for (const instance of scheduledInstances(bill, bill.openFrom, to)) {
     if (!stored.some(({ id }) => id === instance.id)) book.insert('billInstances', instance);
   }

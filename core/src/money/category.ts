@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { idSchema } from '../sync/defineTable';
+import { userText } from '../text/userText';
 
 export const categoryKindSchema = z.enum(['expense', 'income']);
 export type CategoryKind = z.infer<typeof categoryKindSchema>;
@@ -19,3 +20,12 @@ export type CategoryIndex = ReadonlyMap<string, Category>;
 
 export const indexCategories = (categories: readonly Category[]): CategoryIndex =>
   new Map(categories.map((category) => [category.id, category]));
+
+export const chosenCategorySchema = z.string().min(1, 'categoryRequired').pipe(idSchema);
+
+export const categoryFieldsSchema = z.object({
+  name: userText(30, 'categoryNameTooLong').min(1, 'categoryNameRequired'),
+  parentId: idSchema.nullable(),
+});
+
+export type CategoryFields = z.infer<typeof categoryFieldsSchema>;

@@ -1,1 +1,5 @@
-export const moneyEdits = [] as const;
+import { billEdits } from './billEdits';
+import { categoryEdits } from './categoryEdits';
+import { transactionEdits } from './transactionEdits';
+
+export const moneyEdits = [...transactionEdits, ...categoryEdits, ...billEdits] as const;

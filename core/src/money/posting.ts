@@ -14,7 +14,7 @@ export interface Posting {
 
 export function postingOf(transaction: Transaction, categories: CategoryIndex): Posting {
   const category = categories.get(transaction.categoryId ?? '');
-  const kind = category?.kind ?? transaction.type;
+  const kind = category?.kind ?? (transaction.bank?.isRefund ? 'expense' : transaction.type);
   const cents = countedCents(transaction);
   return {
     kind,

@@ -2,5 +2,9 @@ import type { Book } from '../sync/book';
 
 /** Gives manual entries and bills in the old home currency the new one. Bank rows keep theirs. */
 export async function relabelCurrency(book: Book, from: string, to: string): Promise<void> {
-  await Promise.resolve([book, from, to]);
+  for (const table of ['transactions', 'bills', 'billInstances'] as const) {
+    for (const row of await book.list(table, { where: { currency: from } })) {
+      if (!('bank' in row && row.bank)) book.update(table, row, { currency: to });
+    }
+  }
 }

@@ -1,0 +1,46 @@
+import type { Language } from '../account/language';
+import { textMatcher } from '../text/userText';
+import { parseAmount } from './amount';
+import type { CategoryIndex } from './category';
+import { categoryPath } from './categoryNames';
+import { countedCents, type Transaction } from './transaction';
+
+/** Latest day first, and the larger amount first within a day. */
+export const newestFirst = (a: Transaction, b: Transaction): number =>
+  a.date === b.date
+    ? b.amountCents - a.amountCents || (a.id < b.id ? -1 : 1)
+    : a.date < b.date
+      ? 1
+      : -1;
+
+/** A merged pair is listed once, as its manual row. */
+export const isListed = ({ bank, mergedWith }: Transaction): boolean => !(bank && mergedWith);
+
+interface SearchContext {
+  categories: CategoryIndex;
+  language: Language;
+  localeTag: string;
+}
+
+/** Finds words of the note, bank description or category, or an amount as it would be typed. */
+export function transactionMatcher(
+  query: string,
+  { categories, language, localeTag }: SearchContext,
+) {
+  const matchesText = textMatcher(query);
+  const amount = parseAmount(query, localeTag);
+  const matchesAmount = (cents: number) =>
+    'cents' in amount &&
+    // "12" also finds 12.40.
+    (cents === amount.cents ||
+      (amount.cents % 100 === 0 && cents - (cents % 100) === amount.cents));
+  return (transaction: Transaction): boolean => {
+    const { note, bank, categoryId, amountCents } = transaction;
+    return (
+      matchesAmount(countedCents(transaction) || amountCents) ||
+      matchesText(
+        `${note} ${bank?.description ?? ''} ${categoryPath(categoryId, categories, language)}`,
+      )
+    );
+  };
+}

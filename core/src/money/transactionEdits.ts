@@ -1,0 +1,93 @@
+import { z } from 'zod';
+
+import { currencySchema } from '../account/profile';
+import { reconcile } from '../bank/reconcile';
+import { Refusal } from '../refusals/refusal';
+import type { Book } from '../sync/book';
+import { defineEdit } from '../sync/defineEdit';
+import { idSchema } from '../sync/defineTable';
+import type { EditOf } from '../sync/edits';
+import { fieldChangesSchema, mergeFields } from '../sync/fieldChanges';
+import { type Month, monthSchema } from '../time/days';
+import { checkCategoryFor } from './categoryEdits';
+import type { Transaction } from './transaction';
+import {
+  manualEntry,
+  type TransactionFields,
+  transactionFieldsOf,
+  transactionFieldsSchema,
+} from './transactionFields';
+
+/** `month` is where the device last saw the entry; another device may have moved it since. */
+async function requireManualEntry(book: Book, id: string, month: Month): Promise<Transaction> {
+  const entry =
+    (await book.get('transactions', id, month)) ?? (await book.require('transactions', id));
+  if (entry.bank) throw new Refusal('notManualEntry');
+  return entry;
+}
+
+async function checkFields(book: Book, fields: TransactionFields): Promise<void> {
+  await checkCategoryFor(book, fields.type, fields.categoryId);
+}
+
+const createTransaction = defineEdit(
+  'transaction.create',
+  { id: idSchema, fields: transactionFieldsSchema },
+  async ({ id, fields }, book, context) => {
+    await checkFields(book, fields);
+    const entry = book.insert('transactions', manualEntry(id, context.profile.currency, fields));
+    await reconcile(book, context, [entry]);
+  },
+);
+
+const updateTransaction = defineEdit(
+  'transaction.update',
+  { id: idSchema, month: monthSchema, changes: fieldChangesSchema(transactionFieldsSchema) },
+  async ({ id, month, changes }, book, context) => {
+    const before = await requireManualEntry(book, id, month);
+    const patch = mergeFields(transactionFieldsOf(before), changes);
+    const after = book.update('transactions', before, patch);
+    await checkFields(book, transactionFieldsOf(after));
+    await reconcile(book, context, [before, after]);
+  },
+);
+
+const deleteTransaction = defineEdit(
+  'transaction.delete',
+  { id: idSchema, month: monthSchema },
+  async ({ id, month }, book, context) => {
+    const entry = await requireManualEntry(book, id, month);
+    book.remove('transactions', entry);
+    await reconcile(book, context, [entry]);
+  },
+);
+
+const restoreTransaction = defineEdit(
+  'transaction.restore',
+  {
+    id: idSchema,
+    fields: transactionFieldsSchema,
+    currency: currencySchema,
+    billInstanceId: idSchema.nullable(),
+    keptApart: z.boolean(),
+  },
+  async ({ id, fields, currency, billInstanceId, keptApart }, book, context) => {
+    await checkFields(book, fields);
+    const entry = { ...manualEntry(id, currency, fields), billInstanceId, keptApart };
+    await reconcile(book, context, [book.insert('transactions', entry)]);
+  },
+);
+
+/** The edit that undoes the deletion of this entry. */
+export function restoreEditOf(entry: Transaction): EditOf<'transaction.restore'> {
+  const { id, currency, billInstanceId, keptApart } = entry;
+  const fields = transactionFieldsOf(entry);
+  return { action: 'transaction.restore', id, fields, currency, billInstanceId, keptApart };
+}
+
+export const transactionEdits = [
+  createTransaction,
+  updateTransaction,
+  deleteTransaction,
+  restoreTransaction,
+] as const;
