@@ -1,0 +1,16 @@
+import { errorMessage } from '@Locales/errorMessage';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from './EmptyState';
+
+export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      drawing="problem"
+      title={t('common.couldNotLoad')}
+      hint={errorMessage(error)}
+      action={{ label: t('common.retry'), onPress: onRetry }}
+    />
+  );
+}

@@ -1,0 +1,98 @@
+import { textOn } from '@Constants/colorContrast';
+import { RADIUS, SIZE, SPACE } from '@Constants/Theme';
+import { themedStyles, useTheme } from '@Hooks/useTheme';
+import { errorMessage } from '@Locales/errorMessage';
+import { AccessibilityInfo, View } from 'react-native';
+import FlashMessage, {
+  hideMessage,
+  type MessageComponentProps,
+  showMessage,
+} from 'react-native-flash-message';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from './AppText';
+import { NOTICE_LOOKS, type NoticeAction } from './Banner';
+import { Icon } from './Icon';
+import { Tappable } from './Tappable';
+
+const SHOWN_MS = { brief: 3000, long: 6000 };
+
+interface ToastOptions {
+  tone?: keyof typeof NOTICE_LOOKS;
+  /** Such as Undo. */
+  action?: NoticeAction;
+}
+
+export function showToast(message: string, { tone = 'success', action }: ToastOptions = {}): void {
+  const content = { message, tone, action };
+  const duration = action || tone !== 'success' ? SHOWN_MS.long : SHOWN_MS.brief;
+  showMessage({ ...content, duration });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export const showError = (error: unknown) => showToast(errorMessage(error), { tone: 'danger' });
+
+function Toast(props: MessageComponentProps) {
+  // The library hands back the object that `showToast` gave it.
+  const { message, tone = 'info', action } = props.message as ToastOptions & { message: string };
+  const styles = useStyles();
+  const backgroundColor = useTheme().colors[NOTICE_LOOKS[tone].color];
+  const ink = textOn(backgroundColor);
+
+  const act = () => {
+    hideMessage();
+    void Promise.resolve(action?.onPress()).catch(showError);
+  };
+
+  return (
+    <View
+      role="alert"
+      style={[styles.toast, { backgroundColor, marginTop: useSafeAreaInsets().top + SPACE.xs }]}
+    >
+      <View style={styles.message}>
+        <Icon name={NOTICE_LOOKS[tone].icon} color={ink} />
+        <AppText variant="small" color={ink} style={styles.text}>
+          {message}
+        </AppText>
+      </View>
+      {action && (
+        <Tappable label={action.label} onPress={act} style={styles.action}>
+          <AppText variant="strong" color={ink}>
+            {action.label}
+          </AppText>
+        </Tappable>
+      )}
+    </View>
+  );
+}
+
+export const ToastHost = () => (
+  <View style={useStyles().host}>
+    <FlashMessage position="top" hideOnPress={false} MessageComponent={Toast} />
+  </View>
+);
+
+// Touches pass through everything but the action, so that a toast never blocks the next tap.
+const useStyles = themedStyles(({ colors }) => ({
+  host: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  toast: {
+    width: '95%',
+    maxWidth: SIZE.readableWidth,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: RADIUS.card,
+    boxShadow: `0 4px 12px ${colors.shadow}`,
+    pointerEvents: 'box-none',
+  },
+  message: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    padding: SPACE.md,
+    pointerEvents: 'none',
+  },
+  text: { flex: 1 },
+  action: { minHeight: SIZE.touch, justifyContent: 'center', paddingHorizontal: SPACE.md },
+}));

@@ -1,0 +1,45 @@
+import { colord, extend } from 'colord';
+import a11y from 'colord/plugins/a11y';
+import mix from 'colord/plugins/mix';
+
+import { type Theme, THEMES } from './Theme';
+
+extend([a11y, mix]);
+
+const MIN_CONTRAST = 4.5;
+const INKS = { light: '#FFFFFF', dark: '#000000' };
+const WASH_SHARE = { dark: 0.16, light: 0.12 };
+
+// A calendar asks for the same few colours hundreds of times in one render.
+function remembered(compute: (first: string, second: string) => string) {
+  const results = new Map<string, string>();
+  return (first: string, second = '') => {
+    const key = first + second;
+    const result = results.get(key) ?? compute(first, second);
+    results.set(key, result);
+    return result;
+  };
+}
+
+/** White or black, whichever is readable on that fill. */
+export const textOn: (fill: string) => string = remembered((fill) =>
+  colord(INKS.light).contrast(fill) >= MIN_CONTRAST ? INKS.light : INKS.dark,
+);
+
+/** The nearest shade of `color` that is readable as text on `ground`. */
+export const readableOn: (color: string, ground: string) => string = remembered((color, ground) => {
+  const ink = textOn(ground);
+  for (let share = 0; share < 1; share += 0.05) {
+    const shade = colord(color).mix(ink, share).toHex();
+    if (colord(shade).contrast(ground) >= MIN_CONTRAST + 0.1) return shade;
+  }
+  return ink;
+});
+
+const wash = remembered((color, mode) => {
+  const key = mode === 'dark' ? 'dark' : 'light';
+  return colord(THEMES[key].colors.background).mix(color, WASH_SHARE[key]).toHex();
+});
+
+/** An opaque card ground with a trace of `color`. The theme's text stays readable on it. */
+export const washOf = (color: string, theme: Theme): string => wash(color, theme.mode);

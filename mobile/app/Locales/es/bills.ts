@@ -1,0 +1,3 @@
+import type { bills as en } from '../en/bills';
+
+export const bills: typeof en = {};

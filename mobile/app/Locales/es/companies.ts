@@ -1,0 +1,3 @@
+import type { companies as en } from '../en/companies';
+
+export const companies: typeof en = {};

@@ -1,0 +1,117 @@
+import { AppText } from '@Components/AppText';
+import { Icon } from '@Components/Icon';
+import { Tappable } from '@Components/Tappable';
+import { RADIUS, SIZE, SPACE } from '@Constants/Theme';
+import { useSheet } from '@Hooks/useSheet';
+import { themedStyles, useTheme } from '@Hooks/useTheme';
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import { TAB_ICONS, type TabName } from '../tabs';
+import { AddChooser } from './AddChooser';
+
+const RAISE = 22;
+const NOTCH_WIDTH = 110;
+const NOTCH = `M0 0C22 0 15 46 55 46S88 0 ${NOTCH_WIDTH} 0V${SIZE.tabBar}H0Z`;
+const ADD_SLOT_WIDTH = SIZE.addButton + SPACE.sm;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const chooser = useSheet();
+
+  const tabs = state.routes.map((route, index) => {
+    const name = route.name as TabName;
+    const isCurrent = index === state.index;
+    const color = isCurrent ? colors.onFill : colors.onTabBarMuted;
+    return (
+      <Tappable
+        key={name}
+        role="tab"
+        label={t(`common.tabs.${name}`)}
+        aria-selected={isCurrent}
+        onPress={() => navigation.navigate(name, route.params)}
+        style={styles.tab}
+      >
+        {isCurrent && <View style={styles.marker} />}
+        <Icon name={isCurrent ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`} color={color} />
+        <AppText
+          variant="caption"
+          color={color}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.2}
+          style={styles.label}
+        >
+          {t(`common.tabs.${name}`)}
+        </AppText>
+      </Tappable>
+    );
+  });
+
+  return (
+    <View style={styles.frame}>
+      <View aria-hidden style={styles.shape}>
+        <View style={[styles.wing, styles.leftWing]} />
+        <Svg width={NOTCH_WIDTH} height={SIZE.tabBar}>
+          <Path d={NOTCH} fill={colors.tabBar} />
+        </Svg>
+        <View style={[styles.wing, styles.rightWing]} />
+      </View>
+      <View role="tablist" style={styles.tabs}>
+        {tabs.slice(0, 2)}
+        <View style={styles.addSlot} />
+        {tabs.slice(2)}
+      </View>
+      <View style={[styles.homeBar, { height: insets.bottom }]} />
+      <Tappable label={t('common.add')} onPress={chooser.open} style={styles.add}>
+        <Icon name="add" size="large" color={colors.onFill} />
+      </Tappable>
+      <AddChooser sheet={chooser} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  frame: { marginTop: -RAISE, paddingTop: RAISE, pointerEvents: 'box-none' },
+  shape: { position: 'absolute', top: RAISE, left: 0, right: 0, flexDirection: 'row' },
+  // The wings overlap the notch by a line, so that no seam shows at fractional widths.
+  wing: { flex: 1, marginHorizontal: -SIZE.line, backgroundColor: colors.tabBar },
+  leftWing: { borderTopLeftRadius: RADIUS.sheet },
+  rightWing: { borderTopRightRadius: RADIUS.sheet },
+  tabs: {
+    height: SIZE.tabBar,
+    width: '100%',
+    maxWidth: SIZE.readableWidth,
+    alignSelf: 'center',
+    flexDirection: 'row',
+  },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.xxs },
+  label: { letterSpacing: -0.4 },
+  marker: {
+    position: 'absolute',
+    top: 0,
+    width: SPACE.xl,
+    height: 3,
+    borderBottomLeftRadius: RADIUS.small,
+    borderBottomRightRadius: RADIUS.small,
+    backgroundColor: colors.onFill,
+  },
+  addSlot: { width: ADD_SLOT_WIDTH },
+  homeBar: { backgroundColor: colors.tabBar },
+  add: {
+    position: 'absolute',
+    top: 0,
+    alignSelf: 'center',
+    width: SIZE.addButton,
+    height: SIZE.addButton,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.primary,
+    boxShadow: `0 0 14px ${colors.glow}`,
+  },
+}));

@@ -1,0 +1,35 @@
+import { DialogHost } from '@Components/DialogHost';
+import { ToastHost } from '@Components/toast';
+import { ThemeContext, useChosenTheme } from '@Hooks/useTheme';
+import { i18n } from '@Locales/i18n';
+import { usePreferences } from '@Stores/preferences';
+import type { ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+function followLanguage() {
+  const { locale } = usePreferences.getState();
+  if (locale !== i18n.language) void i18n.changeLanguage(locale);
+}
+
+followLanguage();
+usePreferences.subscribe(followLanguage);
+
+/** What every screen expects around it. */
+export function Providers({ children }: { children: ReactNode }) {
+  const theme = useChosenTheme();
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.background }}>
+      <SafeAreaProvider>
+        <I18nextProvider i18n={i18n}>
+          <ThemeContext value={theme}>
+            {children}
+            <DialogHost />
+            <ToastHost />
+          </ThemeContext>
+        </I18nextProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

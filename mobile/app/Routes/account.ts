@@ -1,0 +1,7 @@
+import type { ScreenRoutes } from './screenRoute';
+
+export type AccountParams = {
+  NeedsAttention: undefined;
+};
+
+export const accountRoutes: ScreenRoutes<AccountParams> = {};

@@ -1,0 +1,31 @@
+import { type ComponentType, lazy, useState } from 'react';
+
+type ScreenModule = Promise<{ default: ComponentType }>;
+
+export interface ScreenRoute {
+  /** The screen's address. `:name` is a param, and other params go in the query. */
+  path: string;
+  Component: ComponentType;
+  preload: () => Promise<unknown>;
+}
+
+export type ScreenRoutes<Params> = Partial<Record<keyof Params, ScreenRoute>>;
+
+/** A screen whose code stays out of start-up. It is fetched once the first screen has painted. */
+export function screenRoute(path: string, load: () => ScreenModule): ScreenRoute {
+  let loaded: ComponentType | undefined;
+  const preload = async () => {
+    const module = await load();
+    loaded = module.default;
+    return module;
+  };
+  const Suspending = lazy(preload);
+
+  function Component() {
+    // React holds a suspended screen back for 300 ms, so code that has arrived skips `lazy`.
+    const [Screen] = useState(() => loaded ?? Suspending);
+    return <Screen />;
+  }
+
+  return { path, Component, preload };
+}

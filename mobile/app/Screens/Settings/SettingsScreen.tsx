@@ -1,0 +1,7 @@
+import { Screen } from '@Components/Screen';
+import { useTranslation } from 'react-i18next';
+
+export default function SettingsScreen() {
+  const { t } = useTranslation();
+  return <Screen title={t('common.tabs.Settings')} />;
+}

@@ -1,0 +1,25 @@
+import type { ThemeMode } from '@Constants/Theme';
+import type { Language } from '@planner/core/account/language';
+import { deviceLocale } from '@Services/deviceLocale';
+import { preferenceStorage } from '@Services/preferenceStorage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+interface Preferences {
+  themeMode: ThemeMode;
+  /** The language and region follow the profile once someone is signed in. */
+  locale: Language;
+  region: string;
+  hasSeenIntro: boolean;
+}
+
+/** What this device remembers whoever is signed in. */
+export const usePreferences = create<Preferences>()(
+  persist(
+    (): Preferences => {
+      const { locale, region } = deviceLocale();
+      return { themeMode: 'dark', locale, region, hasSeenIntro: false };
+    },
+    { name: 'device', version: 1, storage: createJSONStorage(() => preferenceStorage) },
+  ),
+);
