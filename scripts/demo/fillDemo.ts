@@ -1,0 +1,32 @@
+import type { Language } from '@planner/core/account/language';
+import { dayAt } from '@planner/core/time/zones';
+
+import { signUpAt } from '../../server/src/testing/apiUser';
+import type { Demo, DemoStep } from './demo';
+
+export const DEMO_LOGIN = { email: 'demo@example.com', password: 'demo password' };
+
+/** In order: assignments need the free time that the schedule leaves, and the bank needs premium. */
+const steps: DemoStep[] = [
+  // schedule
+  // money
+  // bank
+  // companies
+];
+
+interface Options {
+  email?: string;
+  locale?: Language;
+  timeZone?: string;
+}
+
+/** Makes a sample account on a running server, with data around today. */
+export async function fillDemo(serverUrl: string, options: Options = {}): Promise<Demo> {
+  const { email = DEMO_LOGIN.email, locale = 'en', timeZone = 'America/New_York' } = options;
+  const signUp: Demo['signUp'] = (fields) =>
+    signUpAt(serverUrl, { password: DEMO_LOGIN.password, locale, timeZone, ...fields });
+  const user = await signUp({ email, displayName: 'Alex Sample' });
+  const demo = { user, signUp, today: dayAt(Date.now(), timeZone), timeZone, locale };
+  for (const step of steps) await step(demo);
+  return demo;
+}
