@@ -1,0 +1,83 @@
+import type { Language } from '../account/language';
+
+const en = {
+  fileName: 'report',
+  title: 'Monthly report',
+  byline: (name: string, currency: string, day: string) =>
+    `${name} · Amounts in ${currency} · Made on ${day}`,
+  soFar: (month: string) => `${month} (so far)`,
+  sameDays: (day: number, now: string, before: string, month: string) =>
+    `This month is not over. Through day ${day} you spent ${now}, against ${before} in the same days of ${month}.`,
+  income: 'Income',
+  expenses: 'Expenses',
+  net: 'Net',
+  total: 'Total',
+  category: 'Category',
+  amount: 'Amount',
+  share: 'Share',
+  change: 'Change',
+  isNew: 'new',
+  spending: 'Spending by category',
+  noSpending: 'No expenses this month.',
+  expensesCompared: (month: string) => `Expenses compared with ${month}`,
+  incomeCompared: (month: string) => `Income compared with ${month}`,
+  bills: 'Bills',
+  noBills: 'No bills are due this month.',
+  billsPaid: (paid: number, all: number) => `${paid} of ${all} paid.`,
+  bill: 'Bill',
+  dueDate: 'Due date',
+  status: 'Status',
+  billStatus: { due: 'Due', overdue: 'Overdue', match_pending: 'To confirm', paid: 'Paid' },
+  otherCurrencies: 'Other currencies',
+  notConverted: 'These are not converted, and are not part of the totals above.',
+  currency: 'Currency',
+  entries: 'Entries',
+  date: 'Date',
+  note: 'Note',
+  pending: (text: string) => `${text} (pending)`,
+};
+
+export type ReportWording = typeof en;
+
+const es: ReportWording = {
+  fileName: 'informe',
+  title: 'Informe mensual',
+  byline: (name, currency, day) => `${name} · Importes en ${currency} · Creado el ${day}`,
+  soFar: (month) => `${month} (hasta hoy)`,
+  sameDays: (day, now, before, month) =>
+    `El mes aún no termina. Hasta el día ${day} gastaste ${now}, frente a ${before} en los mismos días de ${month}.`,
+  income: 'Ingresos',
+  expenses: 'Gastos',
+  net: 'Neto',
+  total: 'Total',
+  category: 'Categoría',
+  amount: 'Importe',
+  share: 'Parte',
+  change: 'Cambio',
+  isNew: 'nuevo',
+  spending: 'Gastos por categoría',
+  noSpending: 'No hay gastos este mes.',
+  expensesCompared: (month) => `Gastos comparados con ${month}`,
+  incomeCompared: (month) => `Ingresos comparados con ${month}`,
+  bills: 'Facturas',
+  noBills: 'Este mes no vence ninguna factura.',
+  billsPaid: (paid, all) => `Pagadas: ${paid} de ${all}.`,
+  bill: 'Factura',
+  dueDate: 'Vencimiento',
+  status: 'Estado',
+  billStatus: {
+    due: 'Pendiente',
+    overdue: 'Vencida',
+    match_pending: 'Por confirmar',
+    paid: 'Pagada',
+  },
+  otherCurrencies: 'Otras monedas',
+  notConverted: 'No se convierten ni forman parte de los totales anteriores.',
+  currency: 'Moneda',
+  entries: 'Movimientos',
+  date: 'Fecha',
+  note: 'Nota',
+  pending: (text) => `${text} (pendiente)`,
+};
+
+export const REPORT_WORDING: Record<Language, ReportWording> = { en, es };
