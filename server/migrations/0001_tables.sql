@@ -43,6 +43,15 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "purchases" (
+	"id" text PRIMARY KEY NOT NULL,
+	"userId" text NOT NULL,
+	"receipt" text NOT NULL,
+	"planId" text NOT NULL,
+	"paidUntil" bigint NOT NULL,
+	"endedAt" bigint
+);
+--> statement-breakpoint
 CREATE TABLE "jobs" (
 	"kind" text NOT NULL,
 	"key" text NOT NULL,
@@ -189,6 +198,7 @@ CREATE TABLE "replies" (
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reset_codes" ADD CONSTRAINT "reset_codes_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "purchases" ADD CONSTRAINT "purchases_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "jobs" ADD CONSTRAINT "jobs_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bill_instances" ADD CONSTRAINT "bill_instances_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bills" ADD CONSTRAINT "bills_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -202,6 +212,7 @@ ALTER TABLE "replies" ADD CONSTRAINT "replies_userId_users_id_fk" FOREIGN KEY ("
 CREATE INDEX "profiles_userId_bucket_index" ON "profiles" USING btree ("userId","bucket");--> statement-breakpoint
 CREATE INDEX "profiles_userId_seq_index" ON "profiles" USING btree ("userId","seq");--> statement-breakpoint
 CREATE INDEX "sessions_userId_index" ON "sessions" USING btree ("userId");--> statement-breakpoint
+CREATE INDEX "purchases_userId_index" ON "purchases" USING btree ("userId");--> statement-breakpoint
 CREATE INDEX "jobs_dueAt_index" ON "jobs" USING btree ("dueAt");--> statement-breakpoint
 CREATE INDEX "jobs_userId_index" ON "jobs" USING btree ("userId");--> statement-breakpoint
 CREATE INDEX "bill_instances_userId_bucket_index" ON "bill_instances" USING btree ("userId","bucket");--> statement-breakpoint

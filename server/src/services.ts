@@ -3,6 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { type Logger, pino } from 'pino';
 
 import { createMailer, type Mailer } from './auth/mailer';
+import type { ReceiptVerifier } from './billing/receiptVerifier';
+import { testReceiptVerifier } from './billing/testStore';
 import type { Database } from './db/database';
 import { loadSecretKey } from './secretKey';
 import type { Settings } from './settings';
@@ -17,16 +19,20 @@ export interface Services {
   newId: () => string;
   secretKey: Buffer;
   mailer: Mailer;
+  /** Null when nobody sells Premium on this server. */
+  receiptVerifier: ReceiptVerifier | null;
 }
 
 export function createServices(settings: Settings, db: Database, now = Date.now): Services {
+  const secretKey = loadSecretKey(settings);
   return {
     settings,
     db,
     log: pino({ level: settings.logLevel }),
     now,
     newId: randomUUID,
-    secretKey: loadSecretKey(settings),
+    secretKey,
     mailer: createMailer(settings),
+    receiptVerifier: settings.sampleProviders ? testReceiptVerifier(secretKey) : null,
   };
 }
