@@ -39,8 +39,6 @@ export const billInstanceSchema = z.object({
   transactionId: idSchema.nullable(),
   /** Tells which month holds that transaction. */
   transactionDate: daySchema.nullable(),
-  /** Debits that the user refused with "Not this payment". */
-  refusedTransactionIds: z.array(idSchema),
 });
 
 export type Bill = z.infer<typeof billSchema>;

@@ -10,6 +10,7 @@ import {
   addMonthsToDay,
   type Day,
   dayInMonth,
+  firstDayOf,
   type Month,
   monthOf,
   monthSchema,
@@ -79,7 +80,7 @@ const updateBill = defineEdit(
     const oneOffDays = [bill, revised].flatMap((one) =>
       one.repeat === 'once' ? one.firstDueDate : [],
     );
-    await reconcile(book, context, [context.today, ...oneOffDays]);
+    await reconcile(book, context, [firstDayOf(monthOf(context.today)), ...oneOffDays]);
   },
 );
 

@@ -37,7 +37,6 @@ export const scheduledInstances = (bill: Bill, from: Month, to: Month): BillInst
       status: 'due',
       transactionId: null,
       transactionDate: null,
-      refusedTransactionIds: [],
     }));
 
 const byDueDate = (a: BillInstance, b: BillInstance) =>

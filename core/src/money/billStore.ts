@@ -25,10 +25,7 @@ export async function closeMonthsBefore(book: Book, bill: Bill, month: Month): P
   return book.update('bills', bill, { openFrom: month });
 }
 
-type InstanceState = Pick<
-  BillInstance,
-  'status' | 'transactionId' | 'transactionDate' | 'refusedTransactionIds'
->;
+type InstanceState = Pick<BillInstance, 'status' | 'transactionId' | 'transactionDate'>;
 
 /** The way to change an instance, stored or not. It is kept only while it holds something. */
 export async function setInstanceState(
@@ -40,7 +37,7 @@ export async function setInstanceState(
   const [stored] = await book.list('billInstances', { from: month, to: month, where: { id } });
   const changed = { ...(stored ?? instance), ...patch };
   const bill = await book.get('bills', billId);
-  const isBlank = changed.status === 'due' && changed.refusedTransactionIds.length === 0;
+  const isBlank = changed.status === 'due';
   const isKept = changed.status === 'paid' || (bill && (!isBlank || month < bill.openFrom));
 
   if (stored && isKept) book.update('billInstances', stored, patch);

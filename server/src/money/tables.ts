@@ -58,7 +58,6 @@ export const billInstances = pgTable(
     status: text().notNull(),
     transactionId: text(),
     transactionDate: date(),
-    refusedTransactionIds: json().notNull(),
   },
   financeKeys,
 );

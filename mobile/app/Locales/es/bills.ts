@@ -1,3 +1,61 @@
 import type { bills as en } from '../en/bills';
 
-export const bills: typeof en = {};
+export const bills: typeof en = {
+  title: 'Facturas',
+  dueThisMonth: 'Vencen este mes',
+  dueIn: 'Vencen en {{month}}',
+  seeAll: 'Ver todas',
+  add: 'Nueva factura',
+  left: 'Por pagar: {{amount}}',
+  allPaid: 'Todo pagado',
+  paidCount: 'Pagadas: {{paid}} de {{total}}',
+  noneDue: 'No vence ninguna factura.',
+  otherMonths: 'No vencen este mes',
+  empty: {
+    title: 'Aún no hay facturas',
+    hint: 'Añade el alquiler, una suscripción o cualquier pago con vencimiento.',
+  },
+  repeat: { monthly: 'Mensual', yearly: 'Anual', once: 'Una vez' },
+  status: {
+    paid: 'Pagada',
+    overdue_one: 'Venció ayer',
+    overdue_other: 'Venció hace {{count}} días',
+    today: 'Vence hoy',
+    inDays_one: 'Vence mañana',
+    inDays_other: 'Vence en {{count}} días',
+  },
+  reminder: {
+    sameDay: 'El mismo día',
+    before_one: '1 día antes',
+    before_other: '{{count}} días antes',
+  },
+  pay: {
+    action: 'Marcar pagada',
+    title: 'Marcar {{name}} como pagada',
+    recordExpense: 'Registrar también el gasto',
+    date: 'Fecha de pago',
+    done: 'Factura pagada: {{name}}',
+    undo: 'Marcar sin pagar',
+    undoTitle: '¿Marcar {{name}} como no pagada?',
+    undoMessage:
+      'Si se registró un gasto con ella, también se elimina. Los movimientos del banco se conservan.',
+  },
+  editor: {
+    edit: 'Editar factura',
+    name: 'Nombre',
+    namePlaceholder: 'Alquiler, teléfono, seguro…',
+    repeat: 'Repetición',
+    dueDate: 'Vencimiento',
+    firstDueDate: 'Primer vencimiento',
+    nextDueDate: 'Próximo vencimiento',
+    dueDay: 'Día de pago',
+    shortMonths: 'En un mes más corto vence el último día.',
+    reminder: 'Aviso',
+    pastStays: 'Los pagos ya hechos o vencidos conservan sus datos anteriores.',
+    saved: 'Factura guardada',
+    deleteTitle: '¿Eliminar {{name}}?',
+    deleteMessage: 'Se quitan sus meses sin pagar. Lo que ya pagaste queda registrado.',
+    deleted: 'Factura eliminada',
+    gone: 'Esta factura ya no existe',
+  },
+};
