@@ -76,7 +76,6 @@ CREATE TABLE "bill_instances" (
 	"status" text NOT NULL,
 	"transactionId" text,
 	"transactionDate" date,
-	"refusedTransactionIds" json NOT NULL,
 	CONSTRAINT "bill_instances_userId_id_pk" PRIMARY KEY("userId","id")
 );
 --> statement-breakpoint
