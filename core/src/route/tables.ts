@@ -1,1 +1,4 @@
-export const routeTables = {};
+import { defineTable } from '../sync/defineTable';
+import { placeSchema } from './place';
+
+export const routeTables = { places: defineTable(placeSchema) };

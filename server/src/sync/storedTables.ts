@@ -4,6 +4,7 @@ import type { PgTable } from 'drizzle-orm/pg-core';
 
 import { profiles } from '../account/tables';
 import * as money from '../money/tables';
+import { places } from '../route/tables';
 import * as schedule from '../schedule/tables';
 
 type Twin<T extends TableName> = PgTable & { $inferSelect: Record<keyof Row<T>, unknown> };
@@ -12,6 +13,7 @@ type Twin<T extends TableName> = PgTable & { $inferSelect: Record<keyof Row<T>, 
 const storedTables: { [T in TableName]: Twin<T> } = {
   profiles,
   ...schedule,
+  places,
   ...money,
 };
 

@@ -1,0 +1,34 @@
+import { z } from 'zod';
+
+import { foldText } from '../text/userText';
+import type { Coordinates } from './coordinates';
+
+/** Where the user said that an address is. */
+export const placeSchema = z.object({
+  id: z.string(),
+  address: z.string(),
+  lat: z.number(),
+  lng: z.number(),
+});
+
+export type Place = z.infer<typeof placeSchema>;
+
+export interface Addressed {
+  address: string | null;
+  lat: number | null;
+  lng: number | null;
+}
+
+/** Spellings that differ only in case, accents, spacing, commas or full stops are one address. */
+const addressKey = (address: string) => foldText(address.replace(/[.,]/g, ' '));
+
+export function findPlace(places: readonly Place[], address: string | null): Place | undefined {
+  const key = addressKey(address ?? '');
+  return places.find((place) => addressKey(place.address) === key);
+}
+
+/** What the user last said about the address, or else what the activity came with. */
+export function coordinatesOf(activity: Addressed, places: readonly Place[]): Coordinates | null {
+  const { lat, lng } = findPlace(places, activity.address) ?? activity;
+  return lat === null || lng === null ? null : { lat, lng };
+}

@@ -1,0 +1,14 @@
+import { doublePrecision, pgTable, text } from 'drizzle-orm/pg-core';
+
+import { syncedColumns, syncedKeys } from '../sync/syncedTable';
+
+export const places = pgTable(
+  'places',
+  {
+    ...syncedColumns(),
+    address: text().notNull(),
+    lat: doublePrecision().notNull(),
+    lng: doublePrecision().notNull(),
+  },
+  syncedKeys,
+);
