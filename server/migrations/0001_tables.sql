@@ -130,6 +130,17 @@ CREATE TABLE "transactions" (
 );
 --> statement-breakpoint
 ALTER TABLE "transactions" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "places" (
+	"userId" text NOT NULL,
+	"id" text NOT NULL,
+	"bucket" text NOT NULL,
+	"seq" bigint NOT NULL,
+	"address" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	CONSTRAINT "places_userId_id_pk" PRIMARY KEY("userId","id")
+);
+--> statement-breakpoint
 CREATE TABLE "activities" (
 	"userId" text NOT NULL,
 	"id" text NOT NULL,
@@ -203,6 +214,7 @@ ALTER TABLE "bill_instances" ADD CONSTRAINT "bill_instances_userId_users_id_fk" 
 ALTER TABLE "bills" ADD CONSTRAINT "bills_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "categories" ADD CONSTRAINT "categories_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transactions" ADD CONSTRAINT "transactions_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "places" ADD CONSTRAINT "places_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activities" ADD CONSTRAINT "activities_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activity_types" ADD CONSTRAINT "activity_types_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "occurrence_marks" ADD CONSTRAINT "occurrence_marks_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -222,6 +234,8 @@ CREATE INDEX "categories_userId_bucket_index" ON "categories" USING btree ("user
 CREATE INDEX "categories_userId_seq_index" ON "categories" USING btree ("userId","seq");--> statement-breakpoint
 CREATE INDEX "transactions_userId_bucket_index" ON "transactions" USING btree ("userId","bucket");--> statement-breakpoint
 CREATE INDEX "transactions_userId_seq_index" ON "transactions" USING btree ("userId","seq");--> statement-breakpoint
+CREATE INDEX "places_userId_bucket_index" ON "places" USING btree ("userId","bucket");--> statement-breakpoint
+CREATE INDEX "places_userId_seq_index" ON "places" USING btree ("userId","seq");--> statement-breakpoint
 CREATE INDEX "activities_userId_bucket_index" ON "activities" USING btree ("userId","bucket");--> statement-breakpoint
 CREATE INDEX "activities_userId_seq_index" ON "activities" USING btree ("userId","seq");--> statement-breakpoint
 CREATE INDEX "activity_types_userId_bucket_index" ON "activity_types" USING btree ("userId","bucket");--> statement-breakpoint
