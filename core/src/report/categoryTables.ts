@@ -2,6 +2,7 @@ import type { CategoryIndex } from '../money/category';
 import { categoryName, subcategoryName } from '../money/categoryNames';
 import type { Comparison } from '../money/comparison';
 import type { MonthSummary } from '../money/monthSummary';
+import { spendingShares } from '../money/spendingShares';
 import type { ReportRow, ReportTable } from './report';
 import { figureColumn, type ReportWriter, rowOf, textColumn, toneOf } from './reportWriter';
 
@@ -12,15 +13,13 @@ export function spendingTable(
   writer: ReportWriter,
 ): ReportTable {
   const { words, language } = writer;
-  const lines = expenses.categories
-    .filter(({ currentCents }) => currentCents !== 0)
-    .sort((a, b) => b.currentCents - a.currentCents);
-  const spent = lines.reduce((sum, { currentCents }) => sum + Math.max(currentCents, 0), 0);
-  const largest = lines[0]?.currentCents ?? 0;
+  const { slices, belowZero } = spendingShares(expenses.categories);
+  const spent = slices.reduce((sum, { currentCents }) => sum + currentCents, 0);
+  const largest = slices[0]?.currentCents ?? 0;
   const shareOf = (cents: number) =>
     cents * 200 < spent ? '<1%' : `${Math.round((cents * 100) / spent)}%`;
 
-  const rows = lines.map(({ categoryId, currentCents }) =>
+  const rows = [...slices, ...belowZero].map(({ categoryId, currentCents }) =>
     rowOf('line', [
       categoryName(categories.get(categoryId ?? ''), language),
       currentCents > 0 ? { text: '', bar: currentCents / largest } : '',

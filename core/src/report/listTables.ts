@@ -1,8 +1,8 @@
-import { merchantDisplayName } from '../bank/merchantName';
 import type { BillInstance } from '../money/bill';
 import { isOverdue } from '../money/billSchedule';
 import type { CategoryIndex } from '../money/category';
 import { categoryPath } from '../money/categoryNames';
+import { transactionTitle } from '../money/payee';
 import { countedCents, type Transaction } from '../money/transaction';
 import type { Day } from '../time/days';
 import type { ReportTable } from './report';
@@ -63,7 +63,7 @@ export function entriesTable(
     rows: counted.map((entry) => {
       const { bank, currency } = entry;
       const isIn = entry.type === 'income';
-      const note = entry.note || (bank ? merchantDisplayName(bank.description) : '');
+      const note = transactionTitle(entry);
       return rowOf('line', [
         writer.day(entry.date, 'dayAndMonth'),
         categoryPath(entry.categoryId, categories, language),
