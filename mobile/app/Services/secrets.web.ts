@@ -1,0 +1,7 @@
+export const readSecret = async (name: string): Promise<string | null> =>
+  localStorage.getItem(name);
+
+export async function writeSecret(name: string, value: string | null): Promise<void> {
+  if (value === null) localStorage.removeItem(name);
+  else localStorage.setItem(name, value);
+}
