@@ -1,6 +1,13 @@
 import { Refusal } from '../refusals/refusal';
 import type { RowSource } from '../sync/rowSource';
-import { addMonthsToDay, type Day, dayFromNumber, dayNumber, MINUTE_MS } from '../time/days';
+import {
+  addMonthsToDay,
+  type Day,
+  DAY_MS,
+  dayFromNumber,
+  dayNumber,
+  MINUTE_MS,
+} from '../time/days';
 import { dayOfWall, minuteOfWall, wallTimeOn } from '../time/wallClock';
 import { firstAbove } from '../time/zoneClock';
 import { instantOf, type TimeWindow } from '../time/zones';
@@ -92,8 +99,13 @@ export function clashesIn(rows: ScheduleRows, candidate: Candidate, today: Day):
   });
 
   const window = { from: starts[0] as number, to: (starts[starts.length - 1] as number) + length };
+  // Each day's first candidate that has not ended, which saves a search for every occurrence.
+  const firstOfDay = Int32Array.from({ length: (window.to - window.from) / DAY_MS + 1 }, (_, day) =>
+    firstAbove(starts, window.from + day * DAY_MS - length),
+  );
   forEachOccurrence(rows, window, (activity, date, start, end, mark) => {
-    let index = firstAbove(starts, start - length);
+    let index = firstOfDay[Math.max(0, Math.floor((start - window.from) / DAY_MS))] as number;
+    while (index < starts.length && (starts[index] as number) + length <= start) index++;
     for (; index < starts.length && (starts[index] as number) < end; index++) {
       if (isNoObstacle(candidate, activity, date, Boolean(mark?.moved))) return;
       if (start < (clashes.get(index)?.otherStart ?? Infinity)) {

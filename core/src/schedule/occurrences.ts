@@ -1,10 +1,10 @@
-import { type Day, dayFromNumber, dayNumber, MINUTE_MS } from '../time/days';
+import { type Day, DAY_MS, dayFromNumber, dayNumber, MINUTE_MS } from '../time/days';
 import type { TimeWindow } from '../time/zones';
 import { type Activity, holdsItsSlot } from './activity';
 import { markId, type OccurrenceMark } from './occurrenceMark';
 import { forEachStart } from './recurrence';
 import { sortByStart } from './sortByStart';
-import { type Slot, windowOfSlot } from './timing';
+import { MAX_DURATION_MIN, type Slot, windowOfSlot } from './timing';
 
 export interface ScheduleRows {
   activities: readonly Activity[];
@@ -85,15 +85,16 @@ export function forEachOccurrence(rows: ScheduleRows, window: TimeWindow, visit:
 /** The occurrences that touch a window, by start. Declined and cancelled ones are left out. */
 export function occurrencesIn(rows: ScheduleRows, window: TimeWindow): Occurrence[] {
   const found: Occurrence[] = [];
-  const days = new Map<number, Day>();
+  // A window has few dates and many occurrences, so each date is written out once.
+  const firstDate = Math.floor((window.from - MAX_DURATION_MIN * MINUTE_MS) / DAY_MS) - 1;
+  const days: Day[] = [];
   forEachOccurrence(rows, window, (activity, date, start, end, mark) => {
-    let day = days.get(date);
-    if (day === undefined) days.set(date, (day = dayFromNumber(date)));
-    found.push(
-      mark
-        ? occurrenceOn(activity, day, mark)
-        : { activity, day, start, end, done: activity.done, moved: null },
-    );
+    if (mark) {
+      found.push(occurrenceOn(activity, mark.day, mark));
+    } else {
+      const day = (days[date - firstDate] ??= dayFromNumber(date));
+      found.push({ activity, day, start, end, done: activity.done, moved: null });
+    }
   });
   return sortByStart(found);
 }
