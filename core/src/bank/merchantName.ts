@@ -9,6 +9,7 @@ const BANK_LEAD = new RegExp(
     'pos|ach|debit|dbt|card|crd|checkcard|check card|chkcard|visa|mastercard|interac|contactless',
     'purchase|purch|retail purchase|authorized on|pre-?auth(?:orized)?|pending|recurring(?: payment)?',
     'point of sale|bill pay(?:ment)?|payment to|refund|return|apple pay|google pay',
+    'compra (?:por |en )?internet(?: en)?',
     '(?:compra|pago|cargo|consumo|devoluci[oó]n|adeudo|recibo)(?: (?:m[oó]vil|con|en|de|a))*',
     '(?:tarj(?:eta)?|tj|tpv)(?: en| de (?:d[eé]bito|cr[eé]dito))?|sepa|domiciliad[oa]|pendiente',
     '[\\dx*]{4,}(?: en)?|#\\d+|\\d{1,2}[/.]\\d{1,2}(?:[/.]\\d{2,4})?',
@@ -18,7 +19,7 @@ const BANK_LEAD = new RegExp(
 
 /** Square, Toast, PayPal and the like put their own mark and a star before the merchant. */
 const PROCESSOR =
-  /^[\s.,:/-]*(sq|squ|tst|sp|pp|paypal|in|int|py|bt|wpy|clv|ckp|fs|fsp|ls|act|sumup|iz|zettle|ztl|clip(?: mx)?|mercadopago|merpago|mp|payu|stripe|conekta|openpay|netpay|gpay)[\s_]*\*/i;
+  /^[\s.,:/-]*(sq|squ|tst|sp|pp|paypal|in|int|py|bt|wpy|clv|ckp|fs|fsp|ls|act|sumup|iz|zettle|ztl|clip(?: mx)?|mercadopago|merpago|mp|payu|stripe|dlo|conekta|openpay|netpay|gpay)[\s_]*\*/i;
 
 const WEB_LEAD = /^\s*(?:https?:\/\/)?www[. ]/i;
 const WEB_AND_PHONE =

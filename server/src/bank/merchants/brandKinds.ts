@@ -39,14 +39,20 @@ export function categoryOfKind(kind: string): MerchantCategory | null {
   return CATEGORY_OF_VALUE.get(value) ?? (isGoods ? 'shopping' : null);
 }
 
-/** Kinds from a chain's main business to its sidelines. Anything not listed ranks second. */
+const USUAL_RANK = 3;
+export const SIDELINE_RANK = 4;
+
 const RANKS: [RegExp, number][] = [
-  [/^(?:operators|transit)\//, 4],
-  [/\/(?:convenience|pharmacy|optician|hearing_aids|alcohol|bakery|tyres|car_repair)$/, 3],
-  [/\/(?:fuel|charging_station|car_wash)$/, 2],
+  [/^(?:operators|transit)\//, SIDELINE_RANK + 1],
   [/\/(?:supermarket|department_store|wholesale|doityourself)$/, 0],
+  [/\/fuel$/, 1],
+  [/\/fast_food$/, 2],
+  [
+    /\/(?:convenience|pharmacy|optician|hearing_aids|alcohol|bakery|tyres|car_repair|car_wash|charging_station)$/,
+    SIDELINE_RANK,
+  ],
 ];
 
 /** A supermarket chain also runs pharmacies and pumps. Under one name, the lowest rank wins. */
 export const rankOfKind = (kind: string): number =>
-  RANKS.find(([pattern]) => pattern.test(kind))?.[1] ?? 1;
+  RANKS.find(([pattern]) => pattern.test(kind))?.[1] ?? USUAL_RANK;

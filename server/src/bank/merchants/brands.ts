@@ -1,7 +1,7 @@
 import { foldedWords } from '@planner/core/bank/merchantName';
 
 import { readBrandFile } from './brandFile';
-import { categoryOfKind, rankOfKind } from './brandKinds';
+import { categoryOfKind, rankOfKind, SIDELINE_RANK } from './brandKinds';
 import { CARD_NAMES } from './cardNames';
 import { Lexicon } from './lexicon';
 import { type MerchantCategory, termsOf } from './merchantCategory';
@@ -11,7 +11,7 @@ const MOST_WORDS = 6;
 const SHORTEST_DISTINCTIVE = 5;
 const SHORTEST_INSIDE = 6;
 const SHORTEST_RUN_TOGETHER = 7;
-const SHORTEST_CUT_SHORT = 9;
+const SHORTEST_CUT_SHORT = 7;
 
 /** Descriptors drop these as freely as they keep them. */
 export const withoutJoiners = (words: string[]): string[] =>
@@ -38,12 +38,12 @@ function buildIndex(): BrandIndex {
     for (const name of names) {
       const words = withoutJoiners(foldedWords(name));
       const term = words.join('');
-      if (category && term.length > 2 && rank <= (rankOfTerm.get(term) ?? rank)) {
+      if (category && term.length > 1 && rank <= (rankOfTerm.get(term) ?? rank)) {
         rankOfTerm.set(term, rank);
         entries.push([term, category]);
       }
       // A chain's sidelines repeat its name, which does not make the name an everyday word.
-      if (rank > 1 && rankOfTerm.has(words[0] ?? '')) continue;
+      if (rank >= SIDELINE_RANK && rankOfTerm.has(words[0] ?? '')) continue;
       for (const word of words) {
         if (!tradeOfWord.has(word)) tradeOfWord.set(word, category);
         else if (tradeOfWord.get(word) !== category) everydayWords.add(word);

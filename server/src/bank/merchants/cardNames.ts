@@ -7,7 +7,7 @@ import type { TermsByCategory } from './merchantCategory';
 export const CARD_NAMES: TermsByCategory = {
   groceries: `wholefds instacart amazon-fresh freshdirect hellofresh blue-apron shipt wm-supercenter
     kroger safeway albertsons publix meijer heb fred-meyer giant-eagle hy-vee wegmans 7-eleven oxxo
-    rcss loblaw sobeys lcbo saq carrefour alcampo eroski dia consum soriana chedraui bodega-aurrera
+    rcss loblaw sobeys lcbo saq carrefour carref alcampo eroski dia consum soriana chedraui bodega-aurrera bod-aurrera
     superama la-comer cornershop`,
   dining: `uber-eats doordash dd-doordash grubhub postmates seamless skipthedishes just-eat glovo
     deliveroo rappi didi-food sbux mcdonalds`,
@@ -24,10 +24,10 @@ export const CARD_NAMES: TermsByCategory = {
     cfe telmex telcel izzi totalplay megacable sacmex`,
   health: 'cvs walgreens rite-aid goodrx teladoc labcorp sanitas adeslas asisa dkv imss',
   shopping: `amazon amzn amz ebay etsy aliexpress alibaba temu shein zalando asos newegg zappos chewy
-    mercado-libre wallapop vinted walmart target costco costco-wholesale costco-whse sams-club apple-store dell lenovo vistaprint
+    mercado-libre wallapop vinted walmart target costco costco-wholesale costco-whse sams-club apple-store dollar-general dell lenovo vistaprint
     el-corte-ingles liverpool coppel`,
   entertainment: `netflix spotify hulu disney-plus hbo hbomax paramount peacock youtube google-youtube
-    prime-video amazon-prime-video amazon-music audible itunes apl-itunes apple-music crunchyroll
+    prime-video amazon-prime-video amazon-music audible itunes apl-itunes apple-music apple-com-bill crunchyroll
     twitch steam steamgames steampowered playstation xbox nintendo epic-games siriusxm pandora-media
     deezer dazn filmin vix ticketmaster stubhub seatgeek eventbrite fandango live-nation amc`,
   travel: `airbnb vrbo booking expedia hotels priceline hotwire kayak agoda trivago edreams despegar

@@ -6,6 +6,9 @@ const RULES = {
   'a brand, however it is written': [
     ['TRADER JOE S #552', 'groceries'],
     ['PAGO MOVIL EN LIDL GIRONA', 'groceries'],
+    ['COMPRA POR INTERNET EN AMAZON.ES', 'shopping'],
+    ['MICROSOFT*XBOX', 'entertainment'],
+    ['UNITED 0162345678901', 'travel'],
     ['CHICKFILA 0231', 'dining'],
     ['E.S. CEPSA LA RODA', 'transport'],
     ['FARMACIAS GUADALAJARA 1182', 'health'],
@@ -25,11 +28,13 @@ const RULES = {
   'a trade over the place that hosts it': [
     ['MERCY HOSPITAL PARKING', 'transport'],
     ['CAFETERÍA HOSPITAL DEL NORTE', 'dining'],
+    ['STARBUCKS HOSPITAL DEL NORTE', 'dining'],
     ['HOSPITAL DEL NORTE', 'health'],
   ],
   'words cut short or run together': [
     ['OLD HARBOUR FAMILY RESTAU', 'dining'],
     ['HERMANOS GUTIERREZ FERRET', 'home'],
+    ['GASOL. LA PAZ', 'transport'],
     ['LAKESIDEPHARMACY', 'health'],
   ],
   'the processor': [['TST* MARLOW', 'dining']],
@@ -41,6 +46,7 @@ const RULES = {
     ['ZELLE TO WENDY BAKER', null],
     ['BIZUM A ZARA LOPEZ', null],
     ['ATM WITHDRAWAL 7-ELEVEN', null],
+    ['STATE FARM INSURANCE', null],
     ['QX HOLDINGS 4471', null],
     ['CURRENT OPERATIONS LLC', null],
     ['', null],

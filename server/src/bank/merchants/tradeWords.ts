@@ -13,7 +13,7 @@ export const TRADES: TermsByCategory = {
     grille tavern pub taproom brewpub brewing brewery saloon steakhouse smokehouse bbq pizza pizzeria
     burger sandwich sushi ramen pho noodle dumpling taco burrito shawarma falafel kebab gyro bagel
     donut doughnut gelato ice-cream catering caterer takeout take-out cuisine buffet cafeteria
-    trattoria ristorante osteria teahouse wings restaurante taqueria cerveceria taberna meson asador
+    trattoria ristorante osteria teahouse wings restaurante rte taqueria cerveceria taberna meson asador
     marisqueria mariscos cantina fonda churreria heladeria pasteleria tapas tortas antojitos parrilla
     hamburgueseria churrasqueria comedor neveria bocateria`,
   transport: `taxi taxicab cab limo limousine parking transit toll tollway turnpike fuel gasoline
@@ -35,7 +35,7 @@ export const TRADES: TermsByCategory = {
   health: `pharmacy pharmacie pharma drugstore drug drugmart apothecary dental dentist dentistry
     orthodontics orthodontist dds clinic medical healthcare physician pediatrics dermatology
     optical optometry optometrist eyecare eye-care chiropractic chiropractor physio physiotherapy
-    therapy urgent-care radiology surgery surgical orthopedic gym farmacia parafarmacia clinica
+    therapy urgent-care radiology surgery surgical orthopedic gym farmacia fcia parafarmacia clinica
     dentista health-service health-center health-centre medico medica optica fisioterapia consultorio psicologia ortopedia sanatorio gimnasio`,
   shopping: `boutique clothing apparel fashion shoe footwear jewelry jewellery jeweler jeweller
     bookstore bookshop books toy hobby hobbies gift florist floral flowers electronics computer
@@ -51,7 +51,7 @@ export const TRADES: TermsByCategory = {
     aerolinea aerolineas hostal viajes vuelos parador alquiler-de-coches renta-de-autos`,
   education: `tuition tutoring tutor preschool daycare montessori student-loan driving-school
     colegiatura matricula academia autoescuela guarderia idiomas`,
-  salary: 'payroll salary wages paycheck nomina sueldo salario',
+  salary: 'payroll salary wages paycheck direct-dep direct-deposit dir-dep nomina sueldo salario',
 };
 
 /** Places that host other trades: a hospital's café is dining, and its car park is transport. */
@@ -65,10 +65,10 @@ export const VENUES: TermsByCategory = {
 /** Words that count only when nothing surer is in the name. */
 export const HINTS: TermsByCategory = {
   groceries: `market mkt food farm orchard fruit meat seafood wine vineyard winery beer cheese dairy
-    mercado super hiper frutas carnes`,
+    mercado horno super hiper frutas carnes`,
   dining: `bar kitchen deli chicken thai tea juice lounge eats dinner rest patisserie cocina comida pollo`,
-  transport: 'auto motors garage gas oil rail railway ferry shuttle taller talleres',
-  home: 'home garden nursery tool appliance glass door lock electrical lighting decor blinds hogar plant bolts',
+  transport: 'auto motors garage gas oil petro rail railway ferry shuttle taller talleres',
+  home: 'home garden nursery tool appliance glass door lock electrical lighting decor blinds hogar renta plant bolts',
   utilities: 'energy water wireless mobility cable communications energia luz agua fibra',
   health: 'health wellness rx yoga doctor vision rehab salud laboratorio',
   shopping: `shop store outlet sport craft party photo music leather wear surplus beauty pet art frame

@@ -53,10 +53,9 @@ function verdictOf(lexicon: Lexicon, words: string[]): Verdict {
 }
 
 /** What the name says outright that the business does. */
-export function statedTrade(words: string[]): Verdict {
-  const trade = verdictOf(trades, words);
-  return trade === undefined ? verdictOf(venues, words) : trade;
-}
+export const statedTrade = (words: string[]): Verdict => verdictOf(trades, words);
+
+export const statedVenue = (words: string[]): Verdict => verdictOf(venues, words);
 
 function runTogether(word: string): Verdict {
   for (let length = word.length - 3; length >= SHORTEST_ENDING; length--) {
@@ -68,12 +67,11 @@ function runTogether(word: string): Verdict {
   return undefined;
 }
 
-/** What a cut-off last word, words run together or a weaker word suggest. */
-export function suggestedTrade(words: string[], isCutShort: boolean): MerchantCategory | null {
-  const last = words.at(-1) ?? '';
-  if (isCutShort && last.length >= SHORTEST_CUT_SHORT && !hints.get(last)) {
-    const completed = singleWords.complete(last);
-    if (completed) return completed;
+/** What words that were cut short, words run together or a weaker word suggest. */
+export function suggestedTrade(words: string[], cutShort: string[]): MerchantCategory | null {
+  for (const word of cutShort) {
+    const completed = word.length >= SHORTEST_CUT_SHORT && singleWords.complete(word);
+    if (completed && !hints.get(word)) return completed;
   }
   const compound = words.find((word) => !FALSE_COMPOUND.test(word) && runTogether(word));
   return (compound ? runTogether(compound) : verdictOf(hints, words)) ?? null;
