@@ -52,6 +52,31 @@ CREATE TABLE "purchases" (
 	"endedAt" bigint
 );
 --> statement-breakpoint
+CREATE TABLE "companies" (
+	"id" text PRIMARY KEY NOT NULL,
+	"name" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "invite_codes" (
+	"codeHash" text PRIMARY KEY NOT NULL,
+	"companyId" text NOT NULL,
+	"role" text NOT NULL,
+	"createdBy" text NOT NULL,
+	"expiresAt" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "memberships" (
+	"userId" text NOT NULL,
+	"id" text NOT NULL,
+	"bucket" text NOT NULL,
+	"seq" bigint NOT NULL,
+	"companyId" text NOT NULL,
+	"companyName" text NOT NULL,
+	"role" text NOT NULL,
+	"joinedAt" bigint NOT NULL,
+	CONSTRAINT "memberships_userId_id_pk" PRIMARY KEY("userId","id")
+);
+--> statement-breakpoint
 CREATE TABLE "jobs" (
 	"kind" text NOT NULL,
 	"key" text NOT NULL,
@@ -130,6 +155,35 @@ CREATE TABLE "transactions" (
 );
 --> statement-breakpoint
 ALTER TABLE "transactions" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "mentions" (
+	"userId" text NOT NULL,
+	"recipientId" text NOT NULL,
+	"notificationId" text NOT NULL,
+	CONSTRAINT "mentions_recipientId_notificationId_pk" PRIMARY KEY("recipientId","notificationId")
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"userId" text NOT NULL,
+	"id" text NOT NULL,
+	"bucket" text NOT NULL,
+	"seq" bigint NOT NULL,
+	"kind" text NOT NULL,
+	"refId" text NOT NULL,
+	"event" text NOT NULL,
+	"companyName" text NOT NULL,
+	"memberName" text,
+	"slot" jsonb,
+	"cancelledCount" integer NOT NULL,
+	"sentAt" bigint NOT NULL,
+	"shown" boolean NOT NULL,
+	CONSTRAINT "notifications_userId_id_pk" PRIMARY KEY("userId","id")
+);
+--> statement-breakpoint
+CREATE TABLE "push_tokens" (
+	"sessionHash" text PRIMARY KEY NOT NULL,
+	"token" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "places" (
 	"userId" text NOT NULL,
 	"id" text NOT NULL,
@@ -209,11 +263,18 @@ ALTER TABLE "profiles" ADD CONSTRAINT "profiles_userId_users_id_fk" FOREIGN KEY 
 ALTER TABLE "reset_codes" ADD CONSTRAINT "reset_codes_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "purchases" ADD CONSTRAINT "purchases_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invite_codes" ADD CONSTRAINT "invite_codes_companyId_companies_id_fk" FOREIGN KEY ("companyId") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invite_codes" ADD CONSTRAINT "invite_codes_createdBy_users_id_fk" FOREIGN KEY ("createdBy") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "jobs" ADD CONSTRAINT "jobs_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bill_instances" ADD CONSTRAINT "bill_instances_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bills" ADD CONSTRAINT "bills_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "categories" ADD CONSTRAINT "categories_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transactions" ADD CONSTRAINT "transactions_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mentions" ADD CONSTRAINT "mentions_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mentions" ADD CONSTRAINT "mentions_recipientId_users_id_fk" FOREIGN KEY ("recipientId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_sessionHash_sessions_tokenHash_fk" FOREIGN KEY ("sessionHash") REFERENCES "public"."sessions"("tokenHash") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "places" ADD CONSTRAINT "places_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activities" ADD CONSTRAINT "activities_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activity_types" ADD CONSTRAINT "activity_types_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -224,6 +285,11 @@ CREATE INDEX "profiles_userId_bucket_index" ON "profiles" USING btree ("userId",
 CREATE INDEX "profiles_userId_seq_index" ON "profiles" USING btree ("userId","seq");--> statement-breakpoint
 CREATE INDEX "sessions_userId_index" ON "sessions" USING btree ("userId");--> statement-breakpoint
 CREATE INDEX "purchases_userId_index" ON "purchases" USING btree ("userId");--> statement-breakpoint
+CREATE INDEX "invite_codes_companyId_index" ON "invite_codes" USING btree ("companyId");--> statement-breakpoint
+CREATE INDEX "invite_codes_createdBy_index" ON "invite_codes" USING btree ("createdBy");--> statement-breakpoint
+CREATE INDEX "memberships_userId_bucket_index" ON "memberships" USING btree ("userId","bucket");--> statement-breakpoint
+CREATE INDEX "memberships_userId_seq_index" ON "memberships" USING btree ("userId","seq");--> statement-breakpoint
+CREATE UNIQUE INDEX "memberships_companyId_userId_index" ON "memberships" USING btree ("companyId","userId");--> statement-breakpoint
 CREATE INDEX "jobs_dueAt_index" ON "jobs" USING btree ("dueAt");--> statement-breakpoint
 CREATE INDEX "jobs_userId_index" ON "jobs" USING btree ("userId");--> statement-breakpoint
 CREATE INDEX "bill_instances_userId_bucket_index" ON "bill_instances" USING btree ("userId","bucket");--> statement-breakpoint
@@ -234,10 +300,14 @@ CREATE INDEX "categories_userId_bucket_index" ON "categories" USING btree ("user
 CREATE INDEX "categories_userId_seq_index" ON "categories" USING btree ("userId","seq");--> statement-breakpoint
 CREATE INDEX "transactions_userId_bucket_index" ON "transactions" USING btree ("userId","bucket");--> statement-breakpoint
 CREATE INDEX "transactions_userId_seq_index" ON "transactions" USING btree ("userId","seq");--> statement-breakpoint
+CREATE INDEX "mentions_userId_index" ON "mentions" USING btree ("userId");--> statement-breakpoint
+CREATE INDEX "notifications_userId_bucket_index" ON "notifications" USING btree ("userId","bucket");--> statement-breakpoint
+CREATE INDEX "notifications_userId_seq_index" ON "notifications" USING btree ("userId","seq");--> statement-breakpoint
 CREATE INDEX "places_userId_bucket_index" ON "places" USING btree ("userId","bucket");--> statement-breakpoint
 CREATE INDEX "places_userId_seq_index" ON "places" USING btree ("userId","seq");--> statement-breakpoint
 CREATE INDEX "activities_userId_bucket_index" ON "activities" USING btree ("userId","bucket");--> statement-breakpoint
 CREATE INDEX "activities_userId_seq_index" ON "activities" USING btree ("userId","seq");--> statement-breakpoint
+CREATE INDEX "activities_company_index" ON "activities" USING btree ((case when assignment->>'readOnly' = 'false' then assignment->>'companyId' end),"id") WHERE (case when assignment->>'readOnly' = 'false' then assignment->>'companyId' end) is not null;--> statement-breakpoint
 CREATE INDEX "activity_types_userId_bucket_index" ON "activity_types" USING btree ("userId","bucket");--> statement-breakpoint
 CREATE INDEX "activity_types_userId_seq_index" ON "activity_types" USING btree ("userId","seq");--> statement-breakpoint
 CREATE INDEX "occurrence_marks_userId_bucket_index" ON "occurrence_marks" USING btree ("userId","bucket");--> statement-breakpoint

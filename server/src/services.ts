@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
+import type { PushSender } from '@planner/core/push/pushService';
 import { type Logger, pino } from 'pino';
 
 import { createMailer, type Mailer } from './auth/mailer';
 import type { ReceiptVerifier } from './billing/receiptVerifier';
 import { testReceiptVerifier } from './billing/testStore';
 import type { Database } from './db/database';
+import { LocalPush } from './push/localPush';
 import { loadSecretKey } from './secretKey';
 import type { Settings } from './settings';
 
@@ -19,6 +21,7 @@ export interface Services {
   newId: () => string;
   secretKey: Buffer;
   mailer: Mailer;
+  push: PushSender;
   /** Null when nobody sells Premium on this server. */
   receiptVerifier: ReceiptVerifier | null;
 }
@@ -33,6 +36,7 @@ export function createServices(settings: Settings, db: Database, now = Date.now)
     newId: randomUUID,
     secretKey,
     mailer: createMailer(settings),
+    push: new LocalPush(db),
     receiptVerifier: settings.sampleProviders ? testReceiptVerifier(secretKey) : null,
   };
 }

@@ -1,1 +1,5 @@
-export const companiesRoutes = {};
+import { assignmentRoutes } from './assignments';
+import { joiningRoutes } from './joining';
+import { memberRoutes } from './members';
+
+export const companiesRoutes = { ...joiningRoutes, ...memberRoutes, ...assignmentRoutes };

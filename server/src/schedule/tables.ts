@@ -1,5 +1,15 @@
 import type { Activity } from '@planner/core/schedule/activity';
-import { boolean, date, doublePrecision, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  date,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+} from 'drizzle-orm/pg-core';
 
 import { syncedColumns, syncedKeys } from '../sync/syncedTable';
 
@@ -8,6 +18,9 @@ export const activityTypes = pgTable(
   { ...syncedColumns(), name: text(), color: text().notNull(), kind: text().notNull() },
   syncedKeys,
 );
+
+/** The company that may see an activity. Null for a private one, and for a copy after unlinking. */
+export const visibleTo = sql`(case when assignment->>'readOnly' = 'false' then assignment->>'companyId' end)`;
 
 export const activities = pgTable(
   'activities',
@@ -27,7 +40,12 @@ export const activities = pgTable(
     seriesId: text(),
     assignment: jsonb().$type<Activity['assignment']>(),
   },
-  syncedKeys,
+  (table) => [
+    ...syncedKeys(table),
+    index('activities_company_index')
+      .on(visibleTo, table.id)
+      .where(sql`${visibleTo} is not null`),
+  ],
 );
 
 export const occurrenceMarks = pgTable(

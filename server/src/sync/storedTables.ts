@@ -3,7 +3,9 @@ import { getTableColumns, getTableName, type SQL, sql } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 
 import { profiles } from '../account/tables';
+import { memberships } from '../companies/tables';
 import * as money from '../money/tables';
+import { notifications } from '../push/tables';
 import { places } from '../route/tables';
 import * as schedule from '../schedule/tables';
 
@@ -12,6 +14,8 @@ type Twin<T extends TableName> = PgTable & { $inferSelect: Record<keyof Row<T>, 
 /** Each of core's synced tables needs a twin of the same name, with a column for every field. */
 const storedTables: { [T in TableName]: Twin<T> } = {
   profiles,
+  memberships,
+  notifications,
   ...schedule,
   places,
   ...money,
