@@ -7,7 +7,7 @@ import { localLock } from '@Services/localLock';
 import { readSecret, writeSecret } from '@Services/secrets';
 import { defaultServerUrl } from '@Services/serverAddress';
 import { openStore } from '@Services/storage';
-import i18next from 'i18next';
+import { currentLanguage } from '@Locales/i18n';
 import { create } from 'zustand';
 
 import { startAutoSync } from './autoSync';
@@ -43,7 +43,7 @@ const openStoresOf = ({ userId }: Session) =>
   Promise.all([openStore(`cache-${userId}`), openStore(`outbox-${userId}`)]);
 
 export const sessionApiOptions = {
-  language: () => i18next.language,
+  language: currentLanguage,
   onSessionOver({ token }: ApiConnection, refusal: Refusal): void {
     // An expired session keeps its unsent edits for the next sign-in.
     if (token) void endSession({ token, keepOutbox: refusal.code === 'signedOut', refusal });
