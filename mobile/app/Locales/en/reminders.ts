@@ -1,1 +1,20 @@
-export const reminders = {};
+export const reminders = {
+  title: 'Reminders',
+  billDue: 'Due {{date}}',
+  refillTitle: 'Keep your reminders coming',
+  refillBody: 'Open the app so that it can set the next ones.',
+  notifications: 'Notifications',
+  status: {
+    granted: 'On, for activities and bills',
+    notAsked: 'Turn on reminders for activities and bills',
+    unsupported: 'This browser cannot show reminders',
+  },
+  deniedTitle: 'Notifications are off',
+  denied: 'You will not be reminded of activities or bills.',
+  deniedInBrowser: 'To be reminded, allow notifications for this site in the browser’s settings.',
+  openSettings: 'Open system settings',
+  exactAlarms: 'Allow exact alarms',
+  exactAlarmsHint: 'Without them, reminders can come late',
+  battery: 'Battery optimization',
+  batteryHint: 'Turn it off for this app so that no reminder is missed',
+};
