@@ -1,0 +1,73 @@
+import { Tappable } from '@Components/Tappable';
+import { SIZE } from '@Constants/Theme';
+import { themedStyles } from '@Hooks/useTheme';
+import { freeSlotAt } from '@planner/core/calendar/drag';
+import { placeInLanes } from '@planner/core/calendar/lanes';
+import type { Segment } from '@planner/core/calendar/segments';
+import { useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { type BlockLook, GridBlock } from './GridBlock';
+import { type GridMetrics, SHORTEST_BLOCK_MIN } from './metrics';
+
+/** Where a keyboard or screen reader, which has no point to give, starts a new block. */
+const USUAL_START_MIN = 9 * 60;
+
+interface Props<T> {
+  segments: readonly Segment<T>[];
+  lookOf: (item: T) => BlockLook;
+  /** What a press on an item does. An item without an action is only shown. */
+  actionOf: (item: T) => (() => void) | undefined;
+  /** Names the column's free time, such as "Add on Monday". */
+  freeLabel: string;
+  onPressFree: (minuteOfDay: number) => void;
+  /** Roughly how wide the column is, which decides how much its blocks say. */
+  width: number;
+  metrics: GridMetrics;
+}
+
+/** One day of blocks. All its free time is a single control, so empty hours cost nothing to draw. */
+export function GridColumn<T>({
+  segments,
+  lookOf,
+  actionOf,
+  freeLabel,
+  onPressFree,
+  width,
+  metrics,
+}: Props<T>) {
+  const styles = useStyles();
+  const pressedAt = useRef<number>(undefined);
+
+  function pressFree() {
+    const y = pressedAt.current;
+    pressedAt.current = undefined;
+    onPressFree(y ? freeSlotAt(y / metrics.minuteHeight, segments) : USUAL_START_MIN);
+  }
+
+  return (
+    <View style={styles.column}>
+      <Tappable
+        label={freeLabel}
+        onPressIn={({ nativeEvent }) => (pressedAt.current = nativeEvent.locationY)}
+        onPress={pressFree}
+        style={StyleSheet.absoluteFill}
+      />
+      {placeInLanes(segments, SHORTEST_BLOCK_MIN).map((segment, place) => (
+        // Keyed by place, so that another week reuses these views.
+        <GridBlock
+          key={place}
+          segment={segment}
+          look={lookOf(segment.item)}
+          columnWidth={width}
+          metrics={metrics}
+          onPress={actionOf(segment.item)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  column: { flex: 1, borderLeftWidth: SIZE.line, borderColor: colors.surface },
+}));
