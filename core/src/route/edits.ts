@@ -7,23 +7,15 @@ import { findPlace } from './place';
 const addressSchema = userText(200, 'addressTooLong').regex(/[^\s.,]/, 'placeAddressRequired');
 
 /** `id` is used only if the address is new, so two devices that place it end with one row. */
-const rememberPlace = defineEdit(
-  'place.remember',
-  { id: idSchema, address: addressSchema, ...coordinatesSchema.shape },
-  async ({ id, address, lat, lng }, book) => {
+const setPlace = defineEdit(
+  'place.set',
+  { id: idSchema, address: addressSchema, coordinates: coordinatesSchema.nullable() },
+  async ({ id, address, coordinates }, book) => {
+    const fields = { address, lat: coordinates?.lat ?? null, lng: coordinates?.lng ?? null };
     const known = findPlace(await book.list('places'), address);
-    if (known) book.update('places', known, { address, lat, lng });
-    else book.insert('places', { id, address, lat, lng });
+    if (known) book.update('places', known, fields);
+    else book.insert('places', { id, ...fields });
   },
 );
 
-const forgetPlace = defineEdit(
-  'place.forget',
-  { address: addressSchema },
-  async ({ address }, book) => {
-    const known = findPlace(await book.list('places'), address);
-    if (known) book.remove('places', known);
-  },
-);
-
-export const routeEdits = [rememberPlace, forgetPlace] as const;
+export const routeEdits = [setPlace] as const;

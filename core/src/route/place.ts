@@ -1,14 +1,14 @@
 import { z } from 'zod';
 
-import { foldText } from '../text/userText';
+import { foldText, textMatcher } from '../text/userText';
 import type { Coordinates } from './coordinates';
 
-/** Where the user said that an address is. */
+/** Where the user said that an address is. Null means that they took it off the map. */
 export const placeSchema = z.object({
   id: z.string(),
   address: z.string(),
-  lat: z.number(),
-  lng: z.number(),
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
 });
 
 export type Place = z.infer<typeof placeSchema>;
@@ -31,4 +31,17 @@ export function findPlace(places: readonly Place[], address: string | null): Pla
 export function coordinatesOf(activity: Addressed, places: readonly Place[]): Coordinates | null {
   const { lat, lng } = findPlace(places, activity.address) ?? activity;
   return lat === null || lng === null ? null : { lat, lng };
+}
+
+const SUGGEST_FROM_LENGTH = 2;
+const MOST_SUGGESTIONS = 3;
+
+/** Placed addresses that hold every word typed so far. */
+export function suggestedPlaces(places: readonly Place[], typed: string): Place[] {
+  const key = addressKey(typed);
+  if (key.length < SUGGEST_FROM_LENGTH) return [];
+  const matches = textMatcher(key);
+  return places
+    .filter(({ address, lat }) => lat !== null && matches(address))
+    .slice(0, MOST_SUGGESTIONS);
 }

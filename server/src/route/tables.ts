@@ -7,8 +7,8 @@ export const places = pgTable(
   {
     ...syncedColumns(),
     address: text().notNull(),
-    lat: doublePrecision().notNull(),
-    lng: doublePrecision().notNull(),
+    lat: doublePrecision(),
+    lng: doublePrecision(),
   },
   syncedKeys,
 );
