@@ -190,8 +190,8 @@ CREATE TABLE "places" (
 	"bucket" text NOT NULL,
 	"seq" bigint NOT NULL,
 	"address" text NOT NULL,
-	"lat" double precision NOT NULL,
-	"lng" double precision NOT NULL,
+	"lat" double precision,
+	"lng" double precision,
 	CONSTRAINT "places_userId_id_pk" PRIMARY KEY("userId","id")
 );
 --> statement-breakpoint
