@@ -3,25 +3,28 @@ import type { Book } from '../sync/book';
 import { foldText } from '../text/userText';
 import type { ActivityKind, ActivityType } from './activityType';
 
-const DEFAULT_TYPES = [
-  { id: 'work', kind: 'general', color: '#5B7CFA', en: 'Work', es: 'Trabajo' },
-  { id: 'visit', kind: 'visit', color: '#2FBF8F', en: 'Visit', es: 'Visita' },
-  { id: 'study', kind: 'general', color: '#F5A623', en: 'Study', es: 'Estudio' },
-  { id: 'personal', kind: 'general', color: '#E86AA6', en: 'Personal', es: 'Personal' },
-] as const;
-
 /** The colours offered for a type. */
-export const TYPE_COLORS = [
-  ...DEFAULT_TYPES.map(({ color }) => color),
-  '#9B6BF2',
-  '#22B8CF',
-  '#F2695C',
-  '#8BC34A',
-  '#E6C229',
-  '#B5835A',
-  '#14907F',
-  '#8A94A6',
-];
+export const TYPE_COLORS = {
+  blue: '#5B7CFA',
+  green: '#2FBF8F',
+  orange: '#F5A623',
+  pink: '#E86AA6',
+  violet: '#9B6BF2',
+  cyan: '#22B8CF',
+  coral: '#F2695C',
+  lime: '#8BC34A',
+  yellow: '#E6C229',
+  brown: '#B5835A',
+  teal: '#14907F',
+  grey: '#8A94A6',
+};
+
+const DEFAULT_TYPES = [
+  { id: 'work', kind: 'general', color: TYPE_COLORS.blue, en: 'Work', es: 'Trabajo' },
+  { id: 'visit', kind: 'visit', color: TYPE_COLORS.green, en: 'Visit', es: 'Visita' },
+  { id: 'study', kind: 'general', color: TYPE_COLORS.orange, en: 'Study', es: 'Estudio' },
+  { id: 'personal', kind: 'general', color: TYPE_COLORS.pink, en: 'Personal', es: 'Personal' },
+] as const;
 
 export function addDefaultTypes(book: Book): void {
   for (const { id, kind, color } of DEFAULT_TYPES) {

@@ -1,0 +1,89 @@
+import type { NamedType } from '@Hooks/useActivityTypes';
+import { useAppNavigation } from '@Hooks/useAppNavigation';
+import { useNow } from '@Hooks/useNow';
+import { useScheduleText } from '@Hooks/useScheduleText';
+import { useToggleDone } from '@Hooks/useToggleDone';
+import { isConfirmed } from '@planner/core/schedule/activity';
+import type { Occurrence } from '@planner/core/schedule/occurrences';
+import { repeats } from '@planner/core/schedule/timing';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { ListCard } from './ListCard';
+import { KIND_ICONS } from './Schedule/kindIcons';
+import { OccurrenceBadges } from './Schedule/OccurrenceBadges';
+import { Inline, Stack } from './Stack';
+
+interface Props {
+  occurrence: Occurrence;
+  type: NamedType;
+  isQueued?: boolean;
+  /** For a list that is not already under the day's heading. */
+  showsDate?: boolean;
+}
+
+/** An occurrence in a list. It opens its detail, and can be marked done where it stands. */
+export const OccurrenceCard = memo(function OccurrenceCard({
+  occurrence,
+  type,
+  isQueued,
+  showsDate,
+}: Props) {
+  const { t } = useTranslation();
+  const text = useScheduleText();
+  const navigation = useAppNavigation();
+  const now = useNow();
+  const toggleDone = useToggleDone(occurrence);
+
+  const { activity, day, start, end, done, moved } = occurrence;
+  const { title, timing } = activity;
+  const window = { from: start, to: end };
+  const time = showsDate ? text.when(window) : text.hours(window);
+  const asides = [
+    text.inOwnZone(window, (moved ?? timing).timeZone),
+    !done && end > now && text.countdown(window, now),
+  ].filter(Boolean);
+
+  return (
+    <ListCard
+      icon={KIND_ICONS[activity.kind]}
+      tint={type.color}
+      title={title}
+      subtitle={activity.address ?? activity.notes}
+      topRight={type.name}
+      label={`${title}, ${time}`}
+      isDashed={!isConfirmed(activity)}
+      isQueued={isQueued}
+      onPress={() => navigation.navigate('ActivityDetail', { activityId: activity.id, date: day })}
+      footer={
+        <>
+          <Stack gap="xs" fill>
+            <Inline gap="xs" wrap>
+              <AppText variant="small" tabular>
+                {time}
+              </AppText>
+              {repeats(timing) && <Icon name="repeat" size="small" tone="muted" />}
+              <OccurrenceBadges occurrence={occurrence} />
+            </Inline>
+            {asides.length > 0 && (
+              <AppText variant="caption" tone="muted">
+                {asides.join(' · ')}
+              </AppText>
+            )}
+          </Stack>
+          {toggleDone && (
+            <IconButton
+              icon={done ? 'checkmark-circle' : 'checkmark-circle-outline'}
+              tone={done ? 'success' : 'muted'}
+              label={t(done ? 'schedule.markTitleNotDone' : 'schedule.markTitleDone', { title })}
+              onPress={toggleDone}
+            />
+          )}
+        </>
+      }
+    />
+  );
+});

@@ -1,0 +1,41 @@
+import { Refusal } from '@planner/core/refusals/refusal';
+import { type Conflict, conflictOf, type SaveEdit } from '@planner/core/schedule/draft';
+import { editContextOf } from '@planner/core/sync/edits';
+import type { Month } from '@planner/core/time/days';
+import { readBook } from '@Stores/edits';
+import { useEffect, useState } from 'react';
+
+import { useScheduleRows } from './useOccurrences';
+
+/** What a save would clash with among the rows on this device. */
+export async function findConflict(edit: SaveEdit): Promise<Conflict | null> {
+  const book = readBook();
+  return conflictOf(book, edit, await editContextOf(book, Date.now()));
+}
+
+/**
+ * The live check of a memoised edit: its conflict, null when it is free, or undefined when that is
+ * not known. It runs again when a series, or an activity in `month`, changes.
+ */
+export function useConflict(edit: SaveEdit | null, month: Month): Conflict | null | undefined {
+  const [conflict, setConflict] = useState<Conflict | null>();
+  const { rows } = useScheduleRows({ from: month, to: month });
+
+  useEffect(() => {
+    let isCurrent = true;
+    const show = (found?: Conflict | null) => isCurrent && setConflict(found);
+    if (!edit) show(undefined);
+    else {
+      findConflict(edit).then(show, (fault: unknown) => {
+        // Any other refusal is the save's to report.
+        if (!(fault instanceof Refusal)) throw fault;
+        show(undefined);
+      });
+    }
+    return () => {
+      isCurrent = false;
+    };
+  }, [edit, rows]);
+
+  return conflict;
+}
