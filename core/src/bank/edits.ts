@@ -1,1 +1,4 @@
-export const bankEdits = [] as const;
+import { paymentEdits } from './paymentEdits';
+import { rowEdits } from './rowEdits';
+
+export const bankEdits = [...rowEdits, ...paymentEdits] as const;

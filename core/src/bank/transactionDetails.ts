@@ -11,18 +11,21 @@ export const bankDetailsSchema = z.object({
   /** The aggregator's id, unique within the account. Null when a re-link did not bring it back. */
   providerId: z.string().nullable(),
   description: z.string(),
-  /** The comparable merchant name. Empty when the description has none. */
+  /** The comparable merchant name. */
   merchant: z.string(),
   isPending: z.boolean(),
-  /** How a posted row stood while pending, when that differed. It can still pair that way. */
-  whilePending: z.object({ date: daySchema, amountCents: z.int() }).nullable(),
+  /** The pending row that this posted one replaced. It still pairs as that one did. */
+  whilePending: z
+    .object({ providerId: z.string().nullable(), date: daySchema, amountCents: z.int() })
+    .nullable(),
   /** What the provider's hint or the description says that the row is. */
   looksLike: z.enum(['transfer', 'refund', 'income']).nullable(),
-  /** The category that it takes when it is neither chosen nor a purchase's. */
+  /** From the provider's hint, or else the merchant's name. */
   suggestedCategoryId: idSchema.nullable(),
 
   // The user's word.
-  isCategoryChosen: z.boolean(),
+  /** `user` chose this row's category; `learned` follows their choice for the same merchant. */
+  categorySource: z.enum(['user', 'learned', 'automatic']),
   transferMark: z.boolean().nullable(),
   isHidden: z.boolean(),
   /** "Not this payment". */
@@ -30,7 +33,7 @@ export const bankDetailsSchema = z.object({
 
   // What the rules worked out.
   isTransfer: z.boolean(),
-  /** Money back. It lowers spending, even while it has no category. */
+  /** Recognised as money back. It lowers spending, even while it has no category. */
   isRefund: z.boolean(),
   /** On money in: the latest earlier purchase from the same merchant. */
   purchase: rowRefSchema.nullable(),
