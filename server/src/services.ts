@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
 import type { PushSender } from '@planner/core/push/pushService';
+import type { AggregatorService } from '@planner/core/bank/aggregator';
 import { type Logger, pino } from 'pino';
 
 import { createMailer, type Mailer } from './auth/mailer';
+import { localAggregator } from './bank/sample/localAggregator';
 import type { ReceiptVerifier } from './billing/receiptVerifier';
 import { testReceiptVerifier } from './billing/testStore';
 import type { Database } from './db/database';
@@ -22,6 +24,8 @@ export interface Services {
   secretKey: Buffer;
   mailer: Mailer;
   push: PushSender;
+  /** Null when the server has no bank provider. */
+  aggregator: AggregatorService | null;
   /** Null when nobody sells Premium on this server. */
   receiptVerifier: ReceiptVerifier | null;
 }
@@ -37,6 +41,7 @@ export function createServices(settings: Settings, db: Database, now = Date.now)
     secretKey,
     mailer: createMailer(settings),
     push: new LocalPush(db),
+    aggregator: settings.sampleProviders ? localAggregator({ db, now }) : null,
     receiptVerifier: settings.sampleProviders ? testReceiptVerifier(secretKey) : null,
   };
 }

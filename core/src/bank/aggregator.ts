@@ -66,6 +66,13 @@ export interface Institution {
   name: string;
 }
 
+export interface CreatedLink {
+  linkId: string;
+  institution: Institution;
+  /** The app labels such a link as sample data. */
+  isSample: boolean;
+}
+
 export interface LinkRequest {
   /** Names the user to the aggregator. It says nothing about them. */
   userRef: string;
@@ -79,11 +86,7 @@ export interface LinkRequest {
 
 /** `restart` means that the data changed while paging: begin again from the saved cursor. */
 export type AggregatorFailure =
-  | 'login_required'
-  | 'rate_limited'
-  | 'not_ready'
-  | 'restart'
-  | 'unavailable';
+  'login_required' | 'rate_limited' | 'not_ready' | 'restart' | 'unavailable';
 
 export class AggregatorError extends Error {
   constructor(readonly failure: AggregatorFailure) {
@@ -96,7 +99,7 @@ export class AggregatorError extends Error {
  * never leaves the server. Each call fails with an `AggregatorError`.
  */
 export interface AggregatorService {
-  createLink(request: LinkRequest): Promise<{ linkId: string; institution: Institution }>;
+  createLink(request: LinkRequest): Promise<CreatedLink>;
   /** Closed accounts too, for as long as their rows are served. */
   listAccounts(linkId: string): Promise<ProviderAccount[]>;
   /** One page of changes after the cursor `since`. With null, the history from its start. */

@@ -41,7 +41,11 @@ async function readCandidates(book: Book, span: MonthSpan) {
   );
   const dues = billInstancesIn(billRows, from, to)
     .filter(({ status }) => status !== 'paid')
-    .map((instance): Due => ({ date: instance.dueDate, amountCents: instance.amountCents, instance }));
+    .map((instance): Due => ({
+      date: instance.dueDate,
+      amountCents: instance.amountCents,
+      instance,
+    }));
 
   const byId = new Map(rows.map((row) => [row.id, row]));
   const paysRecordedBill = async ({ mergedWith }: BankRow) =>

@@ -4,19 +4,12 @@ import { indexCategories } from '../money/category';
 import type { Transaction } from '../money/transaction';
 import type { Book } from '../sync/book';
 import { addDays, type Day, DAY_MS, monthOf } from '../time/days';
-import {
-  AggregatorError,
-  type Institution,
-  type ProviderAccount,
-  providerKey,
-  type ProviderRef,
-  type ProviderRow,
-} from './aggregator';
+import { AggregatorError, providerKey, type ProviderRef, type ProviderRow } from './aggregator';
 import { type Filing, rowReader } from './arrivingRow';
 import { type BankRow, carriesUsersWord, followRef, isBankRow } from './bankRow';
 import { canMerge, writePair } from './pairs';
 import { type ImportPlan, planImport, withoutProviderIds } from './planImport';
-import { recogniseAccounts } from './recogniseAccounts';
+import { type Listing, recogniseAccounts } from './recogniseAccounts';
 import { reconcile } from './reconcile';
 import { linkRefunds } from './refunds';
 
@@ -32,9 +25,7 @@ export interface WithdrawnRow {
 }
 
 /** All that one sync brought, with its pages folded together. */
-export interface Batch {
-  link: { id: string; institution: Institution };
-  accounts: readonly ProviderAccount[];
+export interface Batch extends Listing {
   rows: readonly ProviderRow[];
   removed: readonly ProviderRef[];
 }
@@ -47,6 +38,9 @@ export interface ImportContext extends Pick<Filing, 'categoryOfMerchant'> {
   /** The date of the oldest stored row that the batch names by id. Nothing earlier is read. */
   oldestNamed: Day | null;
 }
+
+/** An account's ids have changed, so its rows can only be recognised against its whole history. */
+export class WholeHistoryNeeded extends Error {}
 
 const earliest = (days: readonly Day[]) => days.reduce((a, b) => (a < b ? a : b));
 
@@ -73,7 +67,8 @@ async function writePlan(book: Book, stored: readonly BankRow[], plan: ImportPla
   for (const row of plan.rows) {
     const before = storedById.get(row.id);
     if (!before) changed.push(book.insert('transactions', row));
-    else if (!deepEqual(before, row)) changed.push(before, book.update('transactions', before, row));
+    else if (!deepEqual(before, row))
+      changed.push(before, book.update('transactions', before, row));
   }
   for (const row of plan.rows.filter(({ mergedWith }) => mergedWith)) {
     await restorePair(book, row, changed);
@@ -94,14 +89,18 @@ export async function importBatch(
   context: ImportContext,
 ): Promise<WithdrawnRow[]> {
   const { now, newId } = context;
-  const { idOf, relinkedAccountIds } = await recogniseAccounts(book, batch.link, batch.accounts, newId);
+  const { idOf, relinkedAccountIds } = await recogniseAccounts(book, batch, newId);
+  if (relinkedAccountIds.size > 0 && !batch.isWholeHistory) throw new WholeHistoryNeeded();
   const waiting = context.withdrawn
     .filter(({ at }) => now - at < WITHDRAWN_KEPT_MS)
     .map(({ row, at }) => ({
       row: relinkedAccountIds.has(row.accountId ?? '') ? withoutProviderIds(row) : row,
       at,
     }));
-  const days = [...batch.rows.map(({ date }) => date), ...(context.oldestNamed ? [context.oldestNamed] : [])];
+  const days = [
+    ...batch.rows.map(({ date }) => date),
+    ...(context.oldestNamed ? [context.oldestNamed] : []),
+  ];
   if (days.length === 0 && relinkedAccountIds.size === 0) return waiting;
 
   const rules = await book.list('merchantRules');
@@ -112,7 +111,7 @@ export async function importBatch(
   };
   const readRow = rowReader(filing);
   const arrivals = batch.rows
-    .filter(({ amountCents }) => amountCents !== 0)
+    .filter(({ accountId, amountCents }) => amountCents !== 0 && idOf.get(accountId) !== null)
     .map((row) => {
       const accountId = idOf.get(row.accountId);
       // Skipping the row would lose it for good, so the whole sync waits instead.
@@ -121,12 +120,15 @@ export async function importBatch(
     });
   const voided = batch.rows.filter(({ amountCents }) => amountCents === 0);
   const removedKeys = new Set(
-    [...batch.removed, ...voided].map(({ accountId, id }) => providerKey(idOf.get(accountId) ?? null, id)),
+    [...batch.removed, ...voided].map(({ accountId, id }) =>
+      providerKey(idOf.get(accountId) ?? null, id),
+    ),
   );
 
   const accountIds = new Set(idOf.values());
-  const isOurs = ({ accountId }: Transaction) => accountIds.has(accountId ?? '');
-  const months = relinkedAccountIds.size > 0 ? {} : { from: monthOf(addDays(earliest(days), -LOOK_BACK_DAYS)) };
+  const isOurs = ({ accountId }: Transaction) => accountId !== null && accountIds.has(accountId);
+  const months =
+    relinkedAccountIds.size > 0 ? {} : { from: monthOf(addDays(earliest(days), -LOOK_BACK_DAYS)) };
   const stored = (await book.list('transactions', months)).filter(isBankRow).filter(isOurs);
   const withdrawn = waiting.map(({ row }) => withKnownCategory(row, filing)).filter(isOurs);
   const plan = planImport({ stored, withdrawn, arrivals, removedKeys, relinkedAccountIds });

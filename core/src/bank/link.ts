@@ -6,6 +6,7 @@ export const MAX_LINKS = 10;
 
 export const bankLinkSchema = z.object({
   id: idSchema,
+  institutionId: z.string(),
   institutionName: z.string(),
   /** `importing` lasts until the first sync. `error` keeps the last data and is retried. */
   status: z.enum(['importing', 'ok', 'login_required', 'error']),

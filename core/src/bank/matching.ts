@@ -61,7 +61,7 @@ export function bestMatching<Left, Right>(
 
     const leftOut = end.step && byRight.get(end.step.right);
     if (leftOut) byLeft.delete(leftOut.left);
-    for (let step = end.step; step; ) {
+    for (let step = end.step; step;) {
       const vacated: Step | undefined = byLeft.get(step.left);
       byLeft.set(step.left, step);
       byRight.set(step.right, step);

@@ -10,7 +10,10 @@ export const merchantRuleSchema = z.object({ id: idSchema, categoryId: idSchema 
 
 /** Derived from the merchant, so that two devices that learn the same one write the same row. */
 export const merchantRuleId = (type: Transaction['type'], merchant: string): string =>
-  `${type}:${merchant.replace(/\W/g, (char) => `.${char.charCodeAt(0).toString(36)}`)}`.slice(0, 100);
+  `${type}:${merchant.replace(/\W/g, (char) => `.${char.charCodeAt(0).toString(36)}`)}`.slice(
+    0,
+    100,
+  );
 
 export async function learnCategory(book: Book, row: BankRow, categoryId: string): Promise<void> {
   if (!row.bank.merchant) return;
@@ -21,7 +24,11 @@ export async function learnCategory(book: Book, row: BankRow, categoryId: string
 }
 
 /** The merchant's other rows that a correction could apply to. One that the user filed stays. */
-export const rowsToRefile = (rows: readonly Transaction[], corrected: BankRow, categoryId: string) =>
+export const rowsToRefile = (
+  rows: readonly Transaction[],
+  corrected: BankRow,
+  categoryId: string,
+) =>
   rows
     .filter(isBankRow)
     .filter(
@@ -41,6 +48,7 @@ export async function reassignBankCategory(book: Book, from: string, to: string 
     else book.remove('merchantRules', rule);
   }
   for (const row of (await book.list('transactions')).filter(isBankRow)) {
-    if (row.bank.suggestedCategoryId === from) updateBankRow(book, row, { suggestedCategoryId: to });
+    if (row.bank.suggestedCategoryId === from)
+      updateBankRow(book, row, { suggestedCategoryId: to });
   }
 }

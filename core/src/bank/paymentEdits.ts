@@ -29,7 +29,9 @@ const confirmPayment = defineEdit('bill.confirmPayment', matchShape, async (edit
 const rejectPayment = defineEdit('bill.rejectPayment', matchShape, async (edit, book) => {
   const instance = await requireInstance(book, edit.billId, edit.month);
   const debit = await requireBankRow(book, edit.debit);
-  const rejectedBillInstanceIds = [...new Set([...debit.bank.rejectedBillInstanceIds, instance.id])];
+  const rejectedBillInstanceIds = [
+    ...new Set([...debit.bank.rejectedBillInstanceIds, instance.id]),
+  ];
   await reconcile(book, [updateBankRow(book, debit, { rejectedBillInstanceIds })]);
 });
 

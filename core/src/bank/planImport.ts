@@ -54,7 +54,9 @@ export function planImport(input: ImportInput): ImportPlan {
   const isRelinked = (row: BankRow) => relinkedAccountIds.has(row.accountId ?? '');
   const stored = input.stored.map((row) => (isRelinked(row) ? withoutProviderIds(row) : row));
   const known = [...input.withdrawn, ...stored];
-  const byKey = new Map(known.filter(({ bank }) => bank.providerId).map((row) => [keyOf(row), row]));
+  const byKey = new Map(
+    known.filter(({ bank }) => bank.providerId).map((row) => [keyOf(row), row]),
+  );
 
   const results = new Map<string, BankRow>();
   const absorbedIds = new Set<string>();
@@ -72,7 +74,9 @@ export function planImport(input: ImportInput): ImportPlan {
   );
   const unknown = new Map<string, BankRow>();
   const pendingFirst = groupBy(arrivals, ({ row }) => String(row.bank.isPending));
-  for (const { row, pendingId } of ['true', 'false'].flatMap((key) => pendingFirst.get(key) ?? [])) {
+  for (const { row, pendingId } of ['true', 'false'].flatMap(
+    (key) => pendingFirst.get(key) ?? [],
+  )) {
     if (row.bank.isPending && replacedKeys.has(keyOf(row))) continue;
     const latest = (match?: BankRow) => match && (results.get(match.id) ?? match);
     const own = latest(byKey.get(keyOf(row)));
@@ -89,7 +93,9 @@ export function planImport(input: ImportInput): ImportPlan {
   }
 
   const isOld = relinkedAccountIds.size > 0 ? beforeHistory(arrivals) : () => false;
-  const gone = stored.filter((row) => (isRelinked(row) ? !isOld(row) : removedKeys.has(keyOf(row))));
+  const gone = stored.filter((row) =>
+    isRelinked(row) ? !isOld(row) : removedKeys.has(keyOf(row)),
+  );
   const unnamed = stored.filter(({ bank }) => bank.providerId === null);
   const recognise = (
     find: (known: BankRow[], arrived: BankRow[]) => Candidate<BankRow>[],
@@ -112,7 +118,8 @@ export function planImport(input: ImportInput): ImportPlan {
     .filter((row) => results.has(row.id) || !goneIds.has(row.id))
     .map((row) => results.get(row.id) ?? row)
     .filter(({ bank }) => !bank.whilePending);
-  for (const [pending, posted] of postedRows(gone.filter(isOpen), earlier)) takeOver(pending, posted);
+  for (const [pending, posted] of postedRows(gone.filter(isOpen), earlier))
+    takeOver(pending, posted);
 
   const kept = stored.filter((row) => isRelinked(row) && isOld(row) && isOpen(row));
   return {

@@ -19,7 +19,10 @@ import { reconcile } from './reconcile';
 export const locatorSchema = z.object({ id: idSchema, month: monthSchema });
 const locatorShape = locatorSchema.shape;
 
-export const locatorOf = ({ id, date }: Pick<Transaction, 'id' | 'date'>) => ({ id, month: monthOf(date) });
+export const locatorOf = ({ id, date }: Pick<Transaction, 'id' | 'date'>) => ({
+  id,
+  month: monthOf(date),
+});
 
 async function requireRow(book: Book, { id, month }: { id: string; month: Month }) {
   return (await book.get('transactions', id, month)) ?? book.require('transactions', id);
@@ -57,7 +60,11 @@ const updateRow = defineEdit(
   async (edit, book, context) => {
     requireEditable(context);
     const before = await requireBankRow(book, edit);
-    const { categoryId, note = before.note, ...marks } = mergeFields(rowWordOf(before), edit.changes);
+    const {
+      categoryId,
+      note = before.note,
+      ...marks
+    } = mergeFields(rowWordOf(before), edit.changes);
     if (categoryId === null) throw new Refusal('categoryRequired', { field: 'categoryId' });
     // The later word wins: a row that is a transfer is no longer merged.
     const mergedWith = marks.transferMark ? null : before.mergedWith;
@@ -65,24 +72,37 @@ const updateRow = defineEdit(
     if (categoryId) {
       await checkCategoryFor(book, before.type, categoryId);
       await learnCategory(book, before, categoryId);
-      after = updateBankRow(book, after, { categorySource: 'user', isRefund: false }, { categoryId });
+      after = updateBankRow(
+        book,
+        after,
+        { categorySource: 'user', isRefund: false },
+        { categoryId },
+      );
     }
     await reconcile(book, [before, after]);
   },
 );
 
 /** Gives the merchant's past rows the category that this row has. */
-const refileMerchant = defineEdit('bankRow.refileMerchant', locatorShape, async (edit, book, context) => {
-  requireEditable(context);
-  const corrected = await requireBankRow(book, edit);
-  const { categoryId } = corrected;
-  if (!categoryId) throw new Refusal('categoryRequired', { field: 'categoryId' });
-  const refiled = rowsToRefile(await book.list('transactions'), corrected, categoryId).map((row) =>
-    updateBankRow(book, row, { categorySource: 'learned', isRefund: false }, { categoryId }),
-  );
-  // A category changes nothing but where a purchase's refunds are filed.
-  await reconcile(book, refiled.filter(({ bank }) => bank.refunds.length > 0));
-});
+const refileMerchant = defineEdit(
+  'bankRow.refileMerchant',
+  locatorShape,
+  async (edit, book, context) => {
+    requireEditable(context);
+    const corrected = await requireBankRow(book, edit);
+    const { categoryId } = corrected;
+    if (!categoryId) throw new Refusal('categoryRequired', { field: 'categoryId' });
+    const refiled = rowsToRefile(await book.list('transactions'), corrected, categoryId).map(
+      (row) =>
+        updateBankRow(book, row, { categorySource: 'learned', isRefund: false }, { categoryId }),
+    );
+    // A category changes nothing but where a purchase's refunds are filed.
+    await reconcile(
+      book,
+      refiled.filter(({ bank }) => bank.refunds.length > 0),
+    );
+  },
+);
 
 const mergeByHand = defineEdit(
   'pair.merge',

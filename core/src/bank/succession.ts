@@ -17,10 +17,15 @@ function categoryOf(known: BankRow, arrived: BankRow) {
 
 /** `known` with the bank's new facts. Its id, its pair and the user's word stay. */
 export function succeed(known: BankRow, arrived: BankRow): BankRow {
-  const { providerId, description, merchant, isPending, looksLike, suggestedCategoryId } = arrived.bank;
+  const { providerId, description, merchant, isPending, looksLike, suggestedCategoryId } =
+    arrived.bank;
   const filed = categoryOf(known, arrived);
   const hasPosted = known.bank.isPending && !isPending;
-  const asPending = { providerId: known.bank.providerId, date: known.date, amountCents: known.amountCents };
+  const asPending = {
+    providerId: known.bank.providerId,
+    date: known.date,
+    amountCents: known.amountCents,
+  };
   // After a long hold the rules no longer reach back to the pending date, so the pair is fixed.
   const isLongHold = hasPosted && daysApart(known.date, arrived.date) > POSTING_DAYS;
   return {
@@ -30,7 +35,8 @@ export function succeed(known: BankRow, arrived: BankRow): BankRow {
     currency: arrived.currency,
     date: arrived.date,
     categoryId: filed.categoryId,
-    mergedWith: isLongHold && known.mergedWith ? { ...known.mergedWith, state: 'fixed' } : known.mergedWith,
+    mergedWith:
+      isLongHold && known.mergedWith ? { ...known.mergedWith, state: 'fixed' } : known.mergedWith,
     bank: {
       ...known.bank,
       providerId,

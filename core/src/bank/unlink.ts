@@ -19,6 +19,10 @@ export async function removeAccounts(book: Book, accountIds: readonly string[]):
 export async function unlink(book: Book, linkId: string, rows: 'keep' | 'remove'): Promise<void> {
   book.remove('bankLinks', await book.require('bankLinks', linkId));
   const accounts = await book.list('bankAccounts', { where: { linkId } });
-  if (rows === 'remove') await removeAccounts(book, accounts.map(({ id }) => id));
+  if (rows === 'remove')
+    await removeAccounts(
+      book,
+      accounts.map(({ id }) => id),
+    );
   else for (const account of accounts) book.update('bankAccounts', account, { linkId: null });
 }

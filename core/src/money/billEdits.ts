@@ -63,7 +63,7 @@ const createBill = defineEdit(
     }
     const { currency } = context.profile;
     book.insert('bills', { id, ...fields, currency, openFrom: monthOf(fields.firstDueDate) });
-    await reconcile(book, context, [fields.firstDueDate, context.today]);
+    await reconcile(book, [fields.firstDueDate, context.today]);
   },
 );
 
@@ -80,7 +80,7 @@ const updateBill = defineEdit(
     const oneOffDays = [bill, revised].flatMap((one) =>
       one.repeat === 'once' ? one.firstDueDate : [],
     );
-    await reconcile(book, context, [firstDayOf(monthOf(context.today)), ...oneOffDays]);
+    await reconcile(book, [firstDayOf(monthOf(context.today)), ...oneOffDays]);
   },
 );
 
@@ -99,7 +99,6 @@ const deleteBill = defineEdit('bill.delete', { id: idSchema }, async ({ id }, bo
   const matched = stored.filter(({ status }) => status === 'match_pending');
   await reconcile(
     book,
-    context,
     matched.map(({ dueDate }) => dueDate),
   );
 });
@@ -124,7 +123,7 @@ const markPaid = defineEdit(
     // A debit that is already matched is the expense.
     if (!expense || instance.status === 'match_pending') {
       await setInstanceState(book, instance, { status: 'paid' });
-      return reconcile(book, context, [instance.dueDate]);
+      return reconcile(book, [instance.dueDate]);
     }
     const { categoryId } = await book.require('bills', billId);
     const { id, ...paid } = expense;
@@ -142,7 +141,7 @@ const markPaid = defineEdit(
       transactionId: id,
       transactionDate: entry.date,
     });
-    await reconcile(book, context, [entry, instance.dueDate]);
+    await reconcile(book, [entry, instance.dueDate]);
   },
 );
 
@@ -167,7 +166,7 @@ const markUnpaid = defineEdit(
       transactionId: null,
       transactionDate: null,
     });
-    await reconcile(book, context, [...recorded, instance.dueDate]);
+    await reconcile(book, [...recorded, instance.dueDate]);
   },
 );
 

@@ -1,4 +1,5 @@
 import type { Language } from '../account/language';
+import { reassignBankCategory } from '../bank/merchantRules';
 import { Refusal } from '../refusals/refusal';
 import type { Book } from '../sync/book';
 import { defineEdit } from '../sync/defineEdit';
@@ -86,6 +87,7 @@ const deleteCategory = defineEdit(
           book.update(table, row, { categoryId: replacementId });
         }
       }
+      await reassignBankCategory(book, category.id, replacementId);
       book.remove('categories', category);
     }
   },

@@ -36,7 +36,7 @@ const createTransaction = defineEdit(
   async ({ id, fields }, book, context) => {
     await checkFields(book, fields);
     const entry = book.insert('transactions', manualEntry(id, context.profile.currency, fields));
-    await reconcile(book, context, [entry]);
+    await reconcile(book, [entry]);
   },
 );
 
@@ -48,7 +48,7 @@ const updateTransaction = defineEdit(
     const patch = mergeFields(transactionFieldsOf(before), changes);
     const after = book.update('transactions', before, patch);
     await checkFields(book, transactionFieldsOf(after));
-    await reconcile(book, context, [before, after]);
+    await reconcile(book, [before, after]);
   },
 );
 
@@ -58,7 +58,7 @@ const deleteTransaction = defineEdit(
   async ({ id, month }, book, context) => {
     const entry = await requireManualEntry(book, id, month);
     book.remove('transactions', entry);
-    await reconcile(book, context, [entry]);
+    await reconcile(book, [entry]);
   },
 );
 
@@ -74,7 +74,7 @@ const restoreTransaction = defineEdit(
   async ({ id, fields, currency, billInstanceId, keptApart }, book, context) => {
     await checkFields(book, fields);
     const entry = { ...manualEntry(id, currency, fields), billInstanceId, keptApart };
-    await reconcile(book, context, [book.insert('transactions', entry)]);
+    await reconcile(book, [book.insert('transactions', entry)]);
   },
 );
 

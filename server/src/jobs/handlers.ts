@@ -1,4 +1,6 @@
 import { mailResetCode } from '../auth/passwordReset';
+import { removeBankLink } from '../bank/removeLinks';
+import { syncBankLink } from '../bank/syncLink';
 import { checkRenewal } from '../billing/receipts';
 import { sendPush } from '../push/notify';
 import { deleteExpired } from './housekeeping';
@@ -7,6 +9,8 @@ export const jobHandlers = {
   mailResetCode,
   sendPush,
   deleteExpired,
+  syncBankLink,
+  removeBankLink,
   checkRenewal,
 };
 

@@ -4,6 +4,7 @@ import type { PgTable } from 'drizzle-orm/pg-core';
 
 import { profiles } from '../account/tables';
 import { memberships } from '../companies/tables';
+import * as bank from '../bank/tables';
 import * as money from '../money/tables';
 import { notifications } from '../push/tables';
 import { places } from '../route/tables';
@@ -19,6 +20,7 @@ const storedTables: { [T in TableName]: Twin<T> } = {
   ...schedule,
   places,
   ...money,
+  ...bank,
 };
 
 const BOOKKEEPING = ['userId', 'bucket', 'seq'];
