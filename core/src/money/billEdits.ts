@@ -80,7 +80,7 @@ const updateBill = defineEdit(
     const oneOffDays = [bill, revised].flatMap((one) =>
       one.repeat === 'once' ? one.firstDueDate : [],
     );
-    await reconcile(book, [firstDayOf(monthOf(context.today)), ...oneOffDays]);
+    await reconcile(book, [firstDayOf(monthOf(context.today)), context.today, ...oneOffDays]);
   },
 );
 
@@ -149,7 +149,7 @@ const markPaid = defineEdit(
 const markUnpaid = defineEdit(
   'bill.markUnpaid',
   { billId: idSchema, month: monthSchema },
-  async ({ billId, month }, book, context) => {
+  async ({ billId, month }, book) => {
     const instance = await requireInstance(book, billId, month);
     if (instance.status !== 'paid') return;
     const { transactionId, transactionDate } = instance;

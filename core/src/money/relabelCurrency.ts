@@ -1,3 +1,4 @@
+import { reconcile } from '../bank/reconcile';
 import type { Book } from '../sync/book';
 
 /** Gives manual entries and bills in the old home currency the new one. Bank rows keep theirs. */
@@ -7,4 +8,5 @@ export async function relabelCurrency(book: Book, from: string, to: string): Pro
       if (!('bank' in row && row.bank)) book.update(table, row, { currency: to });
     }
   }
+  await reconcile(book, 'all');
 }

@@ -28,6 +28,7 @@ async function requireManualEntry(book: Book, id: string, month: Month): Promise
 
 async function checkFields(book: Book, fields: TransactionFields): Promise<void> {
   await checkCategoryFor(book, fields.type, fields.categoryId);
+  if (fields.accountId !== null) await book.require('bankAccounts', fields.accountId);
 }
 
 const createTransaction = defineEdit(
@@ -43,7 +44,7 @@ const createTransaction = defineEdit(
 const updateTransaction = defineEdit(
   'transaction.update',
   { id: idSchema, month: monthSchema, changes: fieldChangesSchema(transactionFieldsSchema) },
-  async ({ id, month, changes }, book, context) => {
+  async ({ id, month, changes }, book) => {
     const before = await requireManualEntry(book, id, month);
     const patch = mergeFields(transactionFieldsOf(before), changes);
     const after = book.update('transactions', before, patch);
@@ -55,7 +56,7 @@ const updateTransaction = defineEdit(
 const deleteTransaction = defineEdit(
   'transaction.delete',
   { id: idSchema, month: monthSchema },
-  async ({ id, month }, book, context) => {
+  async ({ id, month }, book) => {
     const entry = await requireManualEntry(book, id, month);
     book.remove('transactions', entry);
     await reconcile(book, [entry]);
@@ -71,7 +72,7 @@ const restoreTransaction = defineEdit(
     billInstanceId: idSchema.nullable(),
     keptApart: z.boolean(),
   },
-  async ({ id, fields, currency, billInstanceId, keptApart }, book, context) => {
+  async ({ id, fields, currency, billInstanceId, keptApart }, book) => {
     await checkFields(book, fields);
     const entry = { ...manualEntry(id, currency, fields), billInstanceId, keptApart };
     await reconcile(book, [book.insert('transactions', entry)]);

@@ -2,6 +2,7 @@ import { isPremium, PROFILE_ID } from '@planner/core/account/profile';
 import type { Entitlement } from '@planner/core/contract/billing';
 import { desc, eq, sql } from 'drizzle-orm';
 
+import { scheduleBankSyncs } from '../bank/connections';
 import type { Tx } from '../db/database';
 import { scheduleJob } from '../jobs/jobs';
 import type { Services } from '../services';
@@ -38,6 +39,7 @@ export async function changePurchases(
     book.update('profiles', profile, { premiumUntil });
     if (premiumUntil !== null && isPremium(entitlement, now)) {
       await scheduleJob(tx, { kind: 'checkRenewal', key: userId, userId, dueAt: premiumUntil });
+      await scheduleBankSyncs(tx, userId, now);
     }
     return entitlement;
   });
