@@ -43,6 +43,102 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "sample_banks" (
+	"userId" text NOT NULL,
+	"id" text NOT NULL,
+	"currency" text NOT NULL,
+	"seq" integer DEFAULT 0 NOT NULL,
+	"historyThrough" date,
+	"pageSize" integer DEFAULT 1000 NOT NULL,
+	"closedAccounts" json DEFAULT '[]'::json NOT NULL,
+	"answers" json DEFAULT '[]'::json NOT NULL,
+	"failsNextRemoval" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "sample_banks_userId_id_pk" PRIMARY KEY("userId","id")
+);
+--> statement-breakpoint
+ALTER TABLE "sample_banks" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "sample_links" (
+	"tokenHash" text PRIMARY KEY NOT NULL,
+	"userId" text NOT NULL,
+	"bankId" text NOT NULL,
+	"needsLogin" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "sample_links" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "sample_rows" (
+	"userId" text NOT NULL,
+	"bankId" text NOT NULL,
+	"account" text NOT NULL,
+	"id" text NOT NULL,
+	"seq" integer NOT NULL,
+	"amountCents" bigint NOT NULL,
+	"step" json,
+	CONSTRAINT "sample_rows_userId_bankId_account_id_pk" PRIMARY KEY("userId","bankId","account","id")
+);
+--> statement-breakpoint
+ALTER TABLE "sample_rows" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "bank_accounts" (
+	"userId" text NOT NULL,
+	"id" text NOT NULL,
+	"bucket" text NOT NULL,
+	"seq" bigint NOT NULL,
+	"linkId" text,
+	"providerId" text NOT NULL,
+	"institutionId" text NOT NULL,
+	"institutionName" text NOT NULL,
+	"name" text NOT NULL,
+	"mask" text NOT NULL,
+	"type" text NOT NULL,
+	"balanceCents" bigint NOT NULL,
+	"currency" text NOT NULL,
+	"isClosed" boolean NOT NULL,
+	CONSTRAINT "bank_accounts_userId_id_pk" PRIMARY KEY("userId","id")
+);
+--> statement-breakpoint
+ALTER TABLE "bank_accounts" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "bank_connections" (
+	"userId" text NOT NULL,
+	"id" text NOT NULL,
+	"sealedToken" text NOT NULL,
+	"cursor" text,
+	"version" integer DEFAULT 0 NOT NULL,
+	"failures" integer DEFAULT 0 NOT NULL,
+	"notBefore" bigint DEFAULT 0 NOT NULL,
+	CONSTRAINT "bank_connections_userId_id_pk" PRIMARY KEY("userId","id")
+);
+--> statement-breakpoint
+ALTER TABLE "bank_connections" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "bank_links" (
+	"userId" text NOT NULL,
+	"id" text NOT NULL,
+	"bucket" text NOT NULL,
+	"seq" bigint NOT NULL,
+	"institutionId" text NOT NULL,
+	"institutionName" text NOT NULL,
+	"status" text NOT NULL,
+	"lastSync" bigint,
+	"fetchedRows" integer NOT NULL,
+	"isSample" boolean NOT NULL,
+	CONSTRAINT "bank_links_userId_id_pk" PRIMARY KEY("userId","id")
+);
+--> statement-breakpoint
+ALTER TABLE "bank_links" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "merchant_rules" (
+	"userId" text NOT NULL,
+	"id" text NOT NULL,
+	"bucket" text NOT NULL,
+	"seq" bigint NOT NULL,
+	"categoryId" text NOT NULL,
+	CONSTRAINT "merchant_rules_userId_id_pk" PRIMARY KEY("userId","id")
+);
+--> statement-breakpoint
+ALTER TABLE "merchant_rules" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "withdrawn_bank_rows" (
+	"userId" text PRIMARY KEY NOT NULL,
+	"rows" json NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "withdrawn_bank_rows" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "purchases" (
 	"id" text PRIMARY KEY NOT NULL,
 	"userId" text NOT NULL,
@@ -262,6 +358,14 @@ CREATE TABLE "replies" (
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reset_codes" ADD CONSTRAINT "reset_codes_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sample_banks" ADD CONSTRAINT "sample_banks_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sample_links" ADD CONSTRAINT "sample_links_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sample_rows" ADD CONSTRAINT "sample_rows_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bank_accounts" ADD CONSTRAINT "bank_accounts_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bank_connections" ADD CONSTRAINT "bank_connections_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bank_links" ADD CONSTRAINT "bank_links_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "merchant_rules" ADD CONSTRAINT "merchant_rules_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "withdrawn_bank_rows" ADD CONSTRAINT "withdrawn_bank_rows_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "purchases" ADD CONSTRAINT "purchases_userId_users_id_fk" FOREIGN KEY ("userId") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invite_codes" ADD CONSTRAINT "invite_codes_companyId_companies_id_fk" FOREIGN KEY ("companyId") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invite_codes" ADD CONSTRAINT "invite_codes_createdBy_users_id_fk" FOREIGN KEY ("createdBy") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -284,6 +388,13 @@ ALTER TABLE "replies" ADD CONSTRAINT "replies_userId_users_id_fk" FOREIGN KEY ("
 CREATE INDEX "profiles_userId_bucket_index" ON "profiles" USING btree ("userId","bucket");--> statement-breakpoint
 CREATE INDEX "profiles_userId_seq_index" ON "profiles" USING btree ("userId","seq");--> statement-breakpoint
 CREATE INDEX "sessions_userId_index" ON "sessions" USING btree ("userId");--> statement-breakpoint
+CREATE INDEX "sample_rows_userId_bankId_seq_index" ON "sample_rows" USING btree ("userId","bankId","seq");--> statement-breakpoint
+CREATE INDEX "bank_accounts_userId_bucket_index" ON "bank_accounts" USING btree ("userId","bucket");--> statement-breakpoint
+CREATE INDEX "bank_accounts_userId_seq_index" ON "bank_accounts" USING btree ("userId","seq");--> statement-breakpoint
+CREATE INDEX "bank_links_userId_bucket_index" ON "bank_links" USING btree ("userId","bucket");--> statement-breakpoint
+CREATE INDEX "bank_links_userId_seq_index" ON "bank_links" USING btree ("userId","seq");--> statement-breakpoint
+CREATE INDEX "merchant_rules_userId_bucket_index" ON "merchant_rules" USING btree ("userId","bucket");--> statement-breakpoint
+CREATE INDEX "merchant_rules_userId_seq_index" ON "merchant_rules" USING btree ("userId","seq");--> statement-breakpoint
 CREATE INDEX "purchases_userId_index" ON "purchases" USING btree ("userId");--> statement-breakpoint
 CREATE INDEX "invite_codes_companyId_index" ON "invite_codes" USING btree ("companyId");--> statement-breakpoint
 CREATE INDEX "invite_codes_createdBy_index" ON "invite_codes" USING btree ("createdBy");--> statement-breakpoint
@@ -313,6 +424,14 @@ CREATE INDEX "activity_types_userId_seq_index" ON "activity_types" USING btree (
 CREATE INDEX "occurrence_marks_userId_bucket_index" ON "occurrence_marks" USING btree ("userId","bucket");--> statement-breakpoint
 CREATE INDEX "occurrence_marks_userId_seq_index" ON "occurrence_marks" USING btree ("userId","seq");--> statement-breakpoint
 CREATE INDEX "removals_userId_seq_index" ON "removals" USING btree ("userId","seq");--> statement-breakpoint
+CREATE POLICY "owner_only" ON "sample_banks" AS PERMISSIVE FOR ALL TO public USING ("userId" = current_setting('planner.user_id', true)) WITH CHECK ("userId" = current_setting('planner.user_id', true));--> statement-breakpoint
+CREATE POLICY "owner_only" ON "sample_links" AS PERMISSIVE FOR ALL TO public USING ("userId" = current_setting('planner.user_id', true)) WITH CHECK ("userId" = current_setting('planner.user_id', true));--> statement-breakpoint
+CREATE POLICY "owner_only" ON "sample_rows" AS PERMISSIVE FOR ALL TO public USING ("userId" = current_setting('planner.user_id', true)) WITH CHECK ("userId" = current_setting('planner.user_id', true));--> statement-breakpoint
+CREATE POLICY "owner_only" ON "bank_accounts" AS PERMISSIVE FOR ALL TO public USING ("userId" = current_setting('planner.user_id', true)) WITH CHECK ("userId" = current_setting('planner.user_id', true));--> statement-breakpoint
+CREATE POLICY "owner_only" ON "bank_connections" AS PERMISSIVE FOR ALL TO public USING ("userId" = current_setting('planner.user_id', true)) WITH CHECK ("userId" = current_setting('planner.user_id', true));--> statement-breakpoint
+CREATE POLICY "owner_only" ON "bank_links" AS PERMISSIVE FOR ALL TO public USING ("userId" = current_setting('planner.user_id', true)) WITH CHECK ("userId" = current_setting('planner.user_id', true));--> statement-breakpoint
+CREATE POLICY "owner_only" ON "merchant_rules" AS PERMISSIVE FOR ALL TO public USING ("userId" = current_setting('planner.user_id', true)) WITH CHECK ("userId" = current_setting('planner.user_id', true));--> statement-breakpoint
+CREATE POLICY "owner_only" ON "withdrawn_bank_rows" AS PERMISSIVE FOR ALL TO public USING ("userId" = current_setting('planner.user_id', true)) WITH CHECK ("userId" = current_setting('planner.user_id', true));--> statement-breakpoint
 CREATE POLICY "owner_only" ON "bill_instances" AS PERMISSIVE FOR ALL TO public USING ("userId" = current_setting('planner.user_id', true)) WITH CHECK ("userId" = current_setting('planner.user_id', true));--> statement-breakpoint
 CREATE POLICY "owner_only" ON "bills" AS PERMISSIVE FOR ALL TO public USING ("userId" = current_setting('planner.user_id', true)) WITH CHECK ("userId" = current_setting('planner.user_id', true));--> statement-breakpoint
 CREATE POLICY "owner_only" ON "categories" AS PERMISSIVE FOR ALL TO public USING ("userId" = current_setting('planner.user_id', true)) WITH CHECK ("userId" = current_setting('planner.user_id', true));--> statement-breakpoint

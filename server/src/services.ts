@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import type { PushSender } from '@planner/core/push/pushService';
 import type { AggregatorService } from '@planner/core/bank/aggregator';
+import type { PushSender } from '@planner/core/push/pushService';
 import { type Logger, pino } from 'pino';
 
 import { createMailer, type Mailer } from './auth/mailer';

@@ -3,8 +3,8 @@ import { getTableColumns, getTableName, type SQL, sql } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 
 import { profiles } from '../account/tables';
-import { memberships } from '../companies/tables';
 import * as bank from '../bank/tables';
+import { memberships } from '../companies/tables';
 import * as money from '../money/tables';
 import { notifications } from '../push/tables';
 import { places } from '../route/tables';
