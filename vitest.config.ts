@@ -15,6 +15,19 @@ export default defineConfig({
           hookTimeout: 120_000,
         },
       },
+      {
+        resolve: {
+          alias: [
+            { find: /^@(Services|Stores)\//, replacement: `${import.meta.dirname}/mobile/app/$1/` },
+          ],
+        },
+        test: {
+          name: 'devices',
+          include: ['faults/devices/*.test.ts'],
+          testTimeout: 60_000,
+          hookTimeout: 120_000,
+        },
+      },
     ],
   },
 });
