@@ -16,13 +16,13 @@ export type Entitlement = z.infer<typeof entitlementSchema>;
 
 const changedEntitlementSchema = entitlementSchema.extend(writtenSchema.shape);
 
-const providerSchema = z.enum(['store', 'test', 'none']);
-export type BillingProvider = z.infer<typeof providerSchema>;
+const statusSchema = entitlementSchema.extend({ provider: z.enum(['store', 'test', 'none']) });
+export type BillingStatus = z.infer<typeof statusSchema>;
 
 export const billingContract = {
   status: route
     .route({ method: 'GET', path: '/billing', summary: 'Who sells Premium here, and your plan' })
-    .output(entitlementSchema.extend({ provider: providerSchema })),
+    .output(statusSchema),
   redeem: route
     .route({ method: 'POST', path: '/billing/receipts', summary: 'Verify a receipt and apply it' })
     .input(z.object({ receipt: receiptSchema }))

@@ -1,4 +1,5 @@
 import { Refusal } from '@planner/core/refusals/refusal';
+import { MINUTE_MS } from '@planner/core/time/days';
 import { and, eq, isNull } from 'drizzle-orm';
 
 import { countAttempt } from '../auth/attempts';
@@ -8,6 +9,9 @@ import { changePurchases, readEntitlement } from './entitlement';
 import { redeemReceipt, restorePurchases } from './receipts';
 import { purchases } from './tables';
 import { issueTestReceipt } from './testStore';
+
+/** An ended purchase is dated this far back, so that a device whose clock lags sees it as over. */
+const CLOCK_SLACK_MS = 2 * MINUTE_MS;
 
 /** Each of these calls the store, whose quota every user shares. */
 const limitStoreCalls = (services: Services, userId: string) =>
@@ -44,7 +48,7 @@ export const billingRoutes = {
     return changePurchases(services, user.id, ({ tx, now }) =>
       tx
         .update(purchases)
-        .set({ endedAt: now })
+        .set({ endedAt: now - CLOCK_SLACK_MS })
         .where(and(eq(purchases.userId, user.id), isNull(purchases.endedAt))),
     );
   }),

@@ -1,1 +1,52 @@
-export const premium = {};
+export const premium = {
+  title: 'Premium',
+  pitch: { title: 'Let your bank do the typing', subtitle: 'Everything else stays free.' },
+  benefits: {
+    link: 'Link banks and cards, read-only',
+    import: 'Transactions arrive sorted, and count once',
+    overview: 'All your balances in one view',
+    bills: 'Confirm a paid bill with one tap',
+  },
+  plans: 'Plans',
+  plan: { monthly: 'Monthly', yearly: 'Yearly' },
+  price: { monthly: '{{price}} a month', yearly: '{{price}} a year' },
+  comesTo: 'That is {{price}}',
+  saving: 'Save {{percent}}%',
+  subscribe: 'Subscribe',
+  terms: 'It renews until you cancel it in the store, which you can do at any time.',
+  restore: 'Restore purchases',
+  manage: { title: 'Manage subscription', hint: 'Change or cancel it in the store' },
+  openAccounts: 'Go to Accounts',
+  active: {
+    title: 'Premium is active',
+    monthly: 'Monthly plan, until {{date}}',
+    yearly: 'Yearly plan, until {{date}}',
+  },
+  lapsed: {
+    title: 'Premium ended on {{date}}',
+    message:
+      'Bank syncing has stopped. What was imported stays in your totals, read-only. Subscribe again to catch up.',
+  },
+  noProvider: {
+    title: 'Premium is not sold here',
+    message: 'This server has no billing provider. Everything else works as usual.',
+  },
+  news: {
+    purchased: 'Purchase complete. You can link a bank now.',
+    cancelled: 'Purchase cancelled. You were not charged.',
+    failed: 'The purchase failed, and you were not charged. Try again.',
+    unconfirmed: 'The purchase is not confirmed yet. Choose Restore purchases to finish it.',
+    restored: 'Your subscription is restored.',
+    nothingToRestore: 'There is no active subscription to restore.',
+  },
+  test: {
+    title: 'Test purchase',
+    notice: 'This is a test purchase: nothing is charged, and it does not renew.',
+    choose: 'No store is connected and nothing is charged. Choose how this purchase goes.',
+    succeed: 'Complete the purchase',
+    fail: 'Make it fail',
+    cancel: 'Cancel the purchase',
+    end: 'End the test purchase',
+    endHint: 'Premium lapses at once',
+  },
+};

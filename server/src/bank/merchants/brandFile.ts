@@ -1,6 +1,6 @@
 import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { dirname } from 'node:path';
+import { dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 /** Brand names by the index's own path, such as `brands/shop/supermarket`. */
@@ -13,7 +13,6 @@ interface IndexEntry {
 }
 
 const BRAND_FILE = fileURLToPath(new URL('./.cache/brands.json', import.meta.url));
-const CREDIT = 'Copyright name-suggestion-index contributors, BSD 3-Clause licence.';
 
 /** The four countries, their parts, and the UN regions that hold them (001 is the world). */
 const SERVED = /^(?:(?:us|ca|mx|es|conus)(?:-|$)|001|003|019|021|150|419|eu$|northern.america)/i;
@@ -38,6 +37,9 @@ export function writeBrandFile(): void {
     nsi: Record<string, { items: IndexEntry[] }>;
   };
 
+  // Its BSD licence asks that the notice travel with any copy of the data.
+  const license = readFileSync(join(source, '../../../LICENSE.md'), 'utf8');
+
   const brands: BrandsByKind = {};
   for (const [kind, { items }] of Object.entries(nsi)) {
     if (!KEPT.test(kind)) continue;
@@ -50,7 +52,7 @@ export function writeBrandFile(): void {
   // Renamed into place, because several processes may start at once.
   const draft = `${BRAND_FILE}.${process.pid}`;
   mkdirSync(dirname(BRAND_FILE), { recursive: true });
-  writeFileSync(draft, JSON.stringify({ credit: CREDIT, brands }));
+  writeFileSync(draft, JSON.stringify({ license, brands }));
   renameSync(draft, BRAND_FILE);
 }
 

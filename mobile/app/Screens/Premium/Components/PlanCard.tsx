@@ -1,0 +1,65 @@
+import { AppText } from '@Components/AppText';
+import { Badge } from '@Components/Badge';
+import { Icon } from '@Components/Icon';
+import { Inline, Stack } from '@Components/Stack';
+import { Tappable } from '@Components/Tappable';
+import { RADIUS, SIZE, SPACE } from '@Constants/Theme';
+import { themedStyles } from '@Hooks/useTheme';
+import { type Plan, PLAN_MONTHS } from '@planner/core/billing/plans';
+import { useTranslation } from 'react-i18next';
+
+import { usePlanWording } from '../hooks/usePlanWording';
+
+interface Props {
+  plan: Plan;
+  percentSaved: number;
+  isChosen: boolean;
+  onChoose: () => void;
+}
+
+export function PlanCard({ plan, percentSaved, isChosen, onChoose }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const wording = usePlanWording();
+  const saving = percentSaved > 0 && t('premium.saving', { percent: percentSaved });
+  return (
+    <Tappable
+      role="radio"
+      aria-checked={isChosen}
+      label={[wording.name(plan), wording.price(plan), saving].filter(Boolean).join(', ')}
+      onPress={onChoose}
+      style={[styles.card, isChosen && styles.chosen]}
+    >
+      <Icon
+        name={isChosen ? 'radio-button-on' : 'radio-button-off'}
+        tone={isChosen ? 'accent' : 'muted'}
+      />
+      <Stack gap="xxs" fill>
+        <Inline wrap spread>
+          <AppText variant="strong">{wording.name(plan)}</AppText>
+          {saving && <Badge label={saving} tone="success" />}
+        </Inline>
+        <AppText tabular>{wording.price(plan)}</AppText>
+        {PLAN_MONTHS[plan.id] > 1 && (
+          <AppText variant="small" tone="muted" tabular>
+            {t('premium.comesTo', { price: wording.monthlyPrice(plan) })}
+          </AppText>
+        )}
+      </Stack>
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    padding: SPACE.md,
+    borderRadius: RADIUS.card,
+    borderWidth: SIZE.thickLine,
+    borderColor: colors.surface,
+    backgroundColor: colors.surface,
+  },
+  chosen: { borderColor: colors.accentText },
+}));

@@ -1,0 +1,78 @@
+import { AppText } from '@Components/AppText';
+import { Card } from '@Components/Card';
+import { Inline, Stack } from '@Components/Stack';
+import { RADIUS, SIZE, SPACE } from '@Constants/Theme';
+import { themedStyles } from '@Hooks/useTheme';
+import type { ReportRow, ReportTable } from '@planner/core/report/report';
+import { View } from 'react-native';
+
+import { TEXT_TONES } from '../textTones';
+
+/** A phone is too narrow for columns: a row's first and last cells, and the rest under them. */
+function PreviewRow({ row: { level, cells } }: { row: ReportRow }) {
+  const styles = useStyles();
+  const [first, ...others] = cells.filter(({ text }) => text !== '');
+  const last = others.pop();
+  const bar = cells.find((cell) => cell.bar !== undefined)?.bar;
+  const variant = level === 'total' ? 'strong' : 'body';
+  return (
+    <Stack gap="xxs" accessible style={level === 'total' && styles.total}>
+      <Inline>
+        <AppText variant={variant} style={styles.name}>
+          {first?.text}
+        </AppText>
+        <AppText variant={variant} tone={TEXT_TONES[last?.tone ?? 'plain']} tabular>
+          {last?.text}
+        </AppText>
+      </Inline>
+      <Inline wrap>
+        {bar !== undefined && (
+          <View style={styles.name}>
+            <View style={[styles.bar, { width: `${bar * 100}%` }]} />
+          </View>
+        )}
+        {others.map(({ text, tone = 'plain' }, index) => (
+          <AppText
+            key={index}
+            variant="caption"
+            tone={TEXT_TONES[tone] ?? 'muted'}
+            tabular
+            style={bar !== undefined && styles.share}
+          >
+            {text}
+          </AppText>
+        ))}
+      </Inline>
+    </Stack>
+  );
+}
+
+export function PreviewTable({ table: { title, caption, rows } }: { table: ReportTable }) {
+  return (
+    <Card>
+      <AppText variant="strong" role="heading">
+        {title}
+      </AppText>
+      {!!caption && (
+        <AppText variant="small" tone="muted">
+          {caption}
+        </AppText>
+      )}
+      {rows.map((row, index) => (
+        <PreviewRow key={index} row={row} />
+      ))}
+    </Card>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  name: { flex: 1 },
+  share: { minWidth: SIZE.touch, textAlign: 'right' },
+  total: { paddingTop: SPACE.sm, borderTopWidth: SIZE.line, borderColor: colors.border },
+  bar: {
+    height: SPACE.xs,
+    minWidth: SPACE.xs,
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.accentText,
+  },
+}));

@@ -1,0 +1,62 @@
+import { Checkbox } from '@Components/Form/Checkbox';
+import { Loading } from '@Components/Loading';
+import { MonthSwitcher } from '@Components/MonthSwitcher';
+import { listStyles, Screen } from '@Components/Screen';
+import { Inline } from '@Components/Stack';
+import { useAppNavigation, useParams } from '@Hooks/useAppNavigation';
+import { useToday } from '@Hooks/useNow';
+import { monthOf } from '@planner/core/time/days';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+
+import { ExportButton } from './Components/ExportButton';
+import { PreviewTable } from './Components/PreviewTable';
+import { PreviewTotals } from './Components/PreviewTotals';
+import { useReport } from './hooks/useReport';
+
+export default function ReportScreen() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const { month = monthOf(today) } = useParams<'Report'>();
+  const [hasEntries, setHasEntries] = useState(true);
+  const report = useReport(month, today);
+  const build = report ? (hasEntries ? report.withEntries : () => report.brief) : undefined;
+
+  return (
+    <Screen
+      title={t('report.title')}
+      scrolls={false}
+      top={
+        <MonthSwitcher value={month} onChange={(next) => navigation.setParams({ month: next })} />
+      }
+      footer={
+        <>
+          <Checkbox label={t('report.withEntries')} value={hasEntries} onChange={setHasEntries} />
+          <Inline wrap>
+            <ExportButton way="save" build={build} />
+            <ExportButton way="print" build={build} />
+            <ExportButton way="share" build={build} />
+          </Inline>
+        </>
+      }
+    >
+      {report ? (
+        <FlatList
+          aria-label={t('report.preview')}
+          role="region"
+          tabIndex={0}
+          data={report.brief.tables}
+          initialNumToRender={1}
+          maxToRenderPerBatch={1}
+          ListHeaderComponent={<PreviewTotals report={report.brief} />}
+          renderItem={({ item }) => <PreviewTable table={item} />}
+          contentContainerStyle={listStyles.content}
+        />
+      ) : (
+        <Loading />
+      )}
+    </Screen>
+  );
+}
