@@ -1,10 +1,11 @@
 import { type Day, DAY_MS, dayFromNumber, dayNumber, MINUTE_MS } from '../time/days';
+import { dayOfWall } from '../time/wallClock';
 import type { TimeWindow } from '../time/zones';
 import { type Activity, holdsItsSlot } from './activity';
 import { markId, type OccurrenceMark } from './occurrenceMark';
-import { forEachStart } from './recurrence';
+import { fallsOn, forEachStart } from './recurrence';
 import { sortByStart } from './sortByStart';
-import { MAX_DURATION_MIN, type Slot, windowOfSlot } from './timing';
+import { MAX_DURATION_MIN, repeats, type Slot, windowOfSlot } from './timing';
 
 export interface ScheduleRows {
   activities: readonly Activity[];
@@ -44,6 +45,17 @@ export function occurrenceOn(activity: Activity, day: Day, mark?: OccurrenceMark
     done: mark?.done ?? activity.done,
     moved,
   };
+}
+
+/** The row and mark behind an occurrence that is still there, also after its series was split. */
+export function findOccurrence({ activities, marks }: ScheduleRows, id: string, day: Day) {
+  const named = activities.find((activity) => activity.id === id);
+  if (!named) return null;
+  if (!repeats(named.timing)) return { activity: named, day: dayOfWall(named.timing.start) };
+  const parts = activities.filter(({ seriesId }) => seriesId === named.seriesId);
+  const activity = [named, ...parts].find(({ timing }) => fallsOn(timing, day));
+  const mark = activity && marks.find((other) => other.id === markId(activity.id, day));
+  return activity && !mark?.skipped ? { activity, day, mark } : null;
 }
 
 function marksByActivity(marks: readonly OccurrenceMark[]) {

@@ -1,0 +1,42 @@
+import { AppText } from '@Components/AppText';
+import { Button } from '@Components/Button';
+import { Icon } from '@Components/Icon';
+import { Inline, Stack } from '@Components/Stack';
+import type { Conflict } from '@planner/core/schedule/draft';
+import { useTranslation } from 'react-i18next';
+
+interface Props {
+  conflict: Conflict | null;
+  isSeries: boolean;
+  wasRefused: boolean;
+  onShow: () => void;
+}
+
+/** The live check in one line, pinned over Save, where it shows wherever the form is scrolled to. */
+export function CheckStatus({ conflict, isSeries, wasRefused, onShow }: Props) {
+  const { t } = useTranslation();
+  const tone = conflict ? 'warning' : 'success';
+
+  function message() {
+    if (!conflict) return t(isSeries ? 'schedule.conflict.freeSeries' : 'schedule.conflict.free');
+    const [{ other }] = conflict.clashes;
+    const reason = other
+      ? t('schedule.conflict.with', { title: other.activity.title })
+      : t('schedule.conflict.itself');
+    return wasRefused ? t('schedule.conflict.notSaved', { reason }) : reason;
+  }
+
+  return (
+    <Inline gap="xs">
+      <Icon name={conflict ? 'warning' : 'checkmark-circle'} size="small" tone={tone} />
+      <Stack fill role="status" aria-live="polite">
+        <AppText variant="small" tone={tone} numberOfLines={2}>
+          {message()}
+        </AppText>
+      </Stack>
+      {conflict && (
+        <Button compact variant="text" label={t('schedule.conflict.options')} onPress={onShow} />
+      )}
+    </Inline>
+  );
+}

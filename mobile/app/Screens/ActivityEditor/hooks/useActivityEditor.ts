@@ -1,0 +1,84 @@
+import { showToast } from '@Components/toast';
+import { useAppNavigation } from '@Hooks/useAppNavigation';
+import { findConflict, useConflict } from '@Hooks/useConflict';
+import { useProfile } from '@Hooks/useProfile';
+import { useUnsavedGuard } from '@Hooks/useUnsavedGuard';
+import { useZodForm } from '@Hooks/useZodForm';
+import { draftOf, editOfDraft } from '@planner/core/schedule/draft';
+import { firstDateOf } from '@planner/core/schedule/recurrence';
+import { type Timing, windowOfSlot } from '@planner/core/schedule/timing';
+import { type Day, monthOf } from '@planner/core/time/days';
+import { dayAt } from '@planner/core/time/zones';
+import { commitEdit } from '@Stores/edits';
+import { useMemo, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { activityFormSchema, TIMING_FIELDS, timingOf, valuesOf } from '../activityForm';
+import type { EditorStart } from './useEditorStart';
+
+/** The editor's form, its live overlap check, and saving. `onRefused` runs when a clash stops a save. */
+export function useActivityEditor(
+  { target, draft, newId, fixKey }: EditorStart,
+  onRefused: () => void,
+) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { timeZone } = useProfile();
+  const form = useZodForm(activityFormSchema, valuesOf(draft));
+  const leave = useUnsavedGuard(form.formState.isDirty);
+
+  // As text, so that typing a title does not run the check again.
+  useWatch({ control: form.control, name: TIMING_FIELDS });
+  const typeId = useWatch({ control: form.control, name: 'typeId' });
+  const timingText = JSON.stringify(timingOf(form.getValues()) ?? null);
+  const timing = useMemo(
+    () => (JSON.parse(timingText) as Timing | null) ?? undefined,
+    [timingText],
+  );
+  const checked = useMemo(() => {
+    const details = target ? draftOf(target) : { ...draft, typeId };
+    return timing ? editOfDraft(target, { ...details, timing }, newId) : null;
+  }, [target, draft, typeId, timing, newId]);
+  const conflict = useConflict(checked, monthOf((timing ?? draft.timing).start));
+  const [refusedTiming, setRefusedTiming] = useState<string>();
+
+  function close(saved: Timing) {
+    if (fixKey) return navigation.goBack();
+    // The detail underneath shows an occurrence that the edit may have replaced.
+    if (target)
+      return navigation.pop(navigation.getState().routes.at(-2)?.name === 'ActivityDetail' ? 2 : 1);
+    const first = { ...saved, start: `${firstDateOf(saved)}${saved.start.slice(10)}` };
+    const date = dayAt(windowOfSlot(first).from, timeZone);
+    navigation.popTo('Tabs', { screen: 'Calendar', params: { date }, merge: true });
+  }
+
+  const save = (skip?: Day[]) =>
+    form.submit(async (fields) => {
+      const edit = editOfDraft(target, fields, newId, skip);
+      if (await findConflict(edit)) {
+        setRefusedTiming(JSON.stringify(fields.timing));
+        return onRefused();
+      }
+      await commitEdit(edit, fixKey);
+      showToast(
+        skip
+          ? t('schedule.editor.savedSkipping', { count: skip.length })
+          : t('schedule.editor.saved'),
+      );
+      leave(() => close(fields.timing));
+    })();
+
+  return {
+    form,
+    typeId,
+    timing,
+    /** Undefined also while a stored activity's time is as it was, since that is not checked. */
+    conflict:
+      checked && 'changes' in checked && Object.keys(checked.changes).length === 0
+        ? undefined
+        : conflict,
+    wasRefused: refusedTiming === timingText,
+    save,
+  };
+}
