@@ -1,4 +1,4 @@
-import type { MonthSide, SubcategoryLine } from './monthSummary';
+import type { SubcategoryLine } from './monthSummary';
 
 /** The lines that one sentence about a side should name. */
 export interface Movers {
@@ -8,7 +8,7 @@ export interface Movers {
   against: SubcategoryLine | null;
 }
 
-export function moversOf({ changeCents, categories }: MonthSide): Movers {
+export function moversOf({ changeCents, categories }: { changeCents: number; categories: readonly SubcategoryLine[] }): Movers {
   const moved = categories.filter((line) => line.changeCents !== 0);
   const isUp = (changeCents || (moved[0]?.changeCents ?? 0)) > 0;
   const along = moved.filter((line) => line.changeCents > 0 === isUp);

@@ -1,0 +1,77 @@
+import { RADIUS, SPACE } from '@Constants/Theme';
+import { useMoneyFormat } from '@Hooks/useMoneyFormat';
+import { themedStyles } from '@Hooks/useTheme';
+import type { CategoryKind } from '@planner/core/money/category';
+import type { Comparison } from '@planner/core/money/comparison';
+import type { MonthSummary } from '@planner/core/money/monthSummary';
+import { View } from 'react-native';
+
+import { AppText } from '../AppText';
+import { Badge } from '../Badge';
+import type { IconName } from '../Icon';
+import { IconTile } from '../IconTile';
+import { Inline } from '../Stack';
+import { Tappable } from '../Tappable';
+import { PairedBars } from './PairedBars';
+import { useChangeNews } from './useChangeNews';
+
+interface Props {
+  summary: MonthSummary;
+  kind: CategoryKind;
+  line: Comparison;
+  name: string;
+  icon: IconName;
+  tint: string;
+  fullCents: number;
+  reason?: string;
+  onPress?: () => unknown;
+}
+
+/** One line of the comparison: both amounts, the change, and its main reason. */
+export function ComparisonCard({ summary, kind, line, name, icon, tint, fullCents, reason, onPress }: Props) {
+  const styles = useStyles();
+  const format = useMoneyFormat(summary.currency);
+  const news = useChangeNews(line, kind, summary.currency);
+  const content = (
+    <>
+      <Inline wrap>
+        <IconTile icon={icon} tint={tint} />
+        <View style={styles.heading}>
+          <AppText variant="strong" numberOfLines={2}>
+            {name}
+          </AppText>
+          <AppText variant="small" tone={news.tone} tabular>
+            {news.words}
+          </AppText>
+        </View>
+        <Badge icon={news.icon} tone={news.tone} label={news.percent} />
+      </Inline>
+      <PairedBars summary={summary} line={line} fullCents={fullCents} tint={tint} />
+      {!!reason && (
+        <AppText variant="caption" tone="muted" numberOfLines={2}>
+          {reason}
+        </AppText>
+      )}
+    </>
+  );
+  if (!onPress) return <View style={styles.card}>{content}</View>;
+
+  const label = [
+    name,
+    news.percent,
+    news.words,
+    `${format.month(summary.month, 'month')} ${format.money(line.currentCents)}`,
+    `${format.month(summary.previousMonth, 'month')} ${format.money(line.previousCents)}`,
+    reason,
+  ];
+  return (
+    <Tappable label={label.filter(Boolean).join(', ')} onPress={onPress} style={styles.card}>
+      {content}
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  card: { gap: SPACE.sm, padding: SPACE.sm, borderRadius: RADIUS.card, backgroundColor: colors.surface },
+  heading: { flexGrow: 1, flexBasis: '45%' },
+}));
