@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { userText } from '../text/userText';
-import { daySchema } from '../time/days';
+import { type Day, dayInMonth, daySchema, monthOf } from '../time/days';
 import { amountCentsSchema } from './amount';
 import { type Bill, billRepeatSchema } from './bill';
 import { chosenCategorySchema } from './category';
@@ -24,4 +24,11 @@ export type BillFields = z.infer<typeof billFieldsSchema>;
 export function billFieldsOf(bill: Bill): BillFields {
   const { name, amountCents, firstDueDate, dueDay, repeat, reminderDays, categoryId } = bill;
   return { name, amountCents, firstDueDate, dueDay, repeat, reminderDays, categoryId };
+}
+
+/** The due days that fall on this date: 30 April may mean the 30th, or the 31st cut short. */
+export function dueDaysFor(date: Day): number[] {
+  if (!daySchema.safeParse(date).success) return [];
+  const days = Array.from({ length: 31 }, (_, index) => index + 1);
+  return days.filter((day) => dayInMonth(monthOf(date), day) === date);
 }

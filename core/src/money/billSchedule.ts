@@ -1,4 +1,5 @@
 import {
+  addMonths,
   type Day,
   dayInMonth,
   type Month,
@@ -61,4 +62,22 @@ export function billsDueIn(rows: BillRows, month: Month, today: Day): BillInstan
   return billInstancesIn(rows, '1900-01', month).filter(
     (instance) => instance.month === month || instance.status !== 'paid',
   );
+}
+
+/** Cents still unpaid, by currency. */
+export function leftToPay(instances: readonly BillInstance[]): Map<string, number> {
+  const left = new Map<string, number>();
+  for (const { status, currency, amountCents } of instances) {
+    if (status !== 'paid') left.set(currency, (left.get(currency) ?? 0) + amountCents);
+  }
+  return left;
+}
+
+/** The first due date from today on that the bill's present terms give. */
+export function nextDueDate(bill: Bill, today: Day): Day | undefined {
+  const from = [monthOf(today), monthOf(bill.firstDueDate), bill.openFrom].reduce((a, b) =>
+    a > b ? a : b,
+  );
+  const upcoming = scheduledInstances(bill, from, addMonths(from, 12));
+  return upcoming.find(({ dueDate }) => dueDate >= today)?.dueDate;
 }

@@ -75,7 +75,7 @@ const deleteCategory = defineEdit(
     const family = await book.list('categories', { where: { kind } });
     const leaving = family.filter((category) => category.id === id || category.parentId === id);
     const staying = family.filter((category) => !leaving.includes(category));
-    if (staying.length === 0) throw new Refusal('lastCategory');
+    if (staying.length === 0) throw new Refusal('lastCategory', { field: 'replacementId' });
     if (replacementId !== null && !staying.some((category) => category.id === replacementId)) {
       throw new Refusal('categoryReplacementInvalid', { field: 'replacementId' });
     }
@@ -83,7 +83,8 @@ const deleteCategory = defineEdit(
     for (const category of leaving) {
       for (const table of ['bills', 'transactions'] as const) {
         for (const row of await book.list(table, { where: { categoryId: category.id } })) {
-          if (replacementId === null) throw new Refusal('categoryInUse');
+          if (replacementId === null)
+            throw new Refusal('categoryInUse', { field: 'replacementId' });
           book.update(table, row, { categoryId: replacementId });
         }
       }

@@ -1,5 +1,6 @@
 import type { Language } from '../account/language';
 import { textMatcher } from '../text/userText';
+import type { Day } from '../time/days';
 import { parseAmount } from './amount';
 import type { CategoryIndex } from './category';
 import { categoryPath } from './categoryNames';
@@ -14,7 +15,27 @@ export const newestFirst = (a: Transaction, b: Transaction): number =>
       : -1;
 
 /** A merged pair is listed once, as its manual row. */
-export const isListed = ({ bank, mergedWith }: Transaction): boolean => !(bank && mergedWith);
+const isListed = ({ bank, mergedWith }: Transaction): boolean => !(bank && mergedWith);
+
+interface ListedDay {
+  day: Day;
+  /** Money in less money out, in the home currency. */
+  netCents: number;
+  transactions: Transaction[];
+}
+
+export function listByDay(transactions: readonly Transaction[], currency: string): ListedDay[] {
+  const days = new Map<Day, ListedDay>();
+  for (const transaction of transactions.filter(isListed).sort(newestFirst)) {
+    const { date, type } = transaction;
+    const listed = days.get(date) ?? { day: date, netCents: 0, transactions: [] };
+    const cents = transaction.currency === currency ? countedCents(transaction) : 0;
+    listed.netCents += type === 'income' ? cents : -cents;
+    listed.transactions.push(transaction);
+    days.set(date, listed);
+  }
+  return [...days.values()];
+}
 
 interface SearchContext {
   categories: CategoryIndex;

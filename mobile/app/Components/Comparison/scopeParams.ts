@@ -1,5 +1,7 @@
+import { useParams } from '@Hooks/useAppNavigation';
 import { type CategoryKind, categoryKindSchema } from '@planner/core/money/category';
 import type { Scope } from '@planner/core/money/entries';
+import { useMemo } from 'react';
 
 // No id can hold this character.
 const UNCATEGORISED = '~';
@@ -17,8 +19,15 @@ export const paramsOfScope = ({ kind, categoryId, subcategoryId }: Scope): Scope
   subcategory: subcategoryId ?? undefined,
 });
 
-export const scopeOfParams = ({ kind, category, subcategory }: ScopeParams): Scope => ({
-  kind: categoryKindSchema.catch('expense').parse(kind),
-  categoryId: category === UNCATEGORISED ? null : category,
-  subcategoryId: category === undefined ? undefined : subcategory,
-});
+/** The scope that the screen was opened with. */
+export function useScopeParam(): Scope {
+  const { kind, category, subcategory } = useParams<'Comparison'>();
+  return useMemo(
+    () => ({
+      kind: categoryKindSchema.catch('expense').parse(kind),
+      categoryId: category === UNCATEGORISED ? null : category,
+      subcategoryId: category === undefined ? undefined : subcategory,
+    }),
+    [kind, category, subcategory],
+  );
+}

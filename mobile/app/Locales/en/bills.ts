@@ -23,6 +23,7 @@ export const bills = {
     inDays_other: 'Due in {{count}} days',
   },
   reminder: {
+    short: 'Reminder {{when}}',
     sameDay: 'On the day',
     before_one: '1 day before',
     before_other: '{{count}} days before',

@@ -25,6 +25,7 @@ export const bills: typeof en = {
     inDays_other: 'Vence en {{count}} días',
   },
   reminder: {
+    short: 'Aviso {{when}}',
     sameDay: 'El mismo día',
     before_one: '1 día antes',
     before_other: '{{count}} días antes',

@@ -3,12 +3,11 @@ import type { money as en } from '../en/money';
 export const money: typeof en = {
   income: 'Ingresos',
   expenses: 'Gastos',
-  spending: 'Gastos',
   net: 'Balance',
   soFar: 'Hasta hoy',
   new: 'nuevo',
   noChange: 'Sin cambios',
-  versus: 'Comparado con {{month}}',
+  inMonth: '{{amount}} en {{month}}',
   sameDays: '{{amount}} al {{day}}',
   otherCurrencies: 'Otras monedas',
   otherCurrenciesHint: 'Se suman aparte y nunca se convierten.',
@@ -82,8 +81,11 @@ export const money: typeof en = {
     size: 'Cuánto cada vez',
     sizeDetail: 'Promedio: {{previous}} → {{current}}',
     refunds: 'Reembolsos',
-    total: 'Cambio total',
-    payees: 'Dónde cambió',
+    habits: 'Por hábito',
+    payees: 'Por nombre',
+    newPayee: 'Nuevo este mes',
+    addNotes:
+      'Escribe el comercio o el pagador en la nota de cada movimiento para ver cuáles cambiaron.',
     elsewhere: 'Todo lo demás',
     later:
       '{{amount}} de {{month}} fueron después del {{day}}, así que quizá aún estén por llegar.',
@@ -102,7 +104,7 @@ export const money: typeof en = {
   chart: {
     title: 'Gráfico de gastos',
     label: 'Gastos por categoría',
-    all: 'Todas las categorías',
+    belowZeroHint: 'Restan del total, pero no aparecen en el gráfico.',
     belowZero: 'Más reembolsos que gastos',
     empty: 'No hay gastos en {{month}}',
   },

@@ -1,7 +1,69 @@
+import { RunningChart } from '@Components/Comparison/RunningChart';
+import { EmptyState } from '@Components/EmptyState';
+import { Loading } from '@Components/Loading';
+import { MonthSwitcher } from '@Components/MonthSwitcher';
 import { Screen } from '@Components/Screen';
+import { useAppNavigation } from '@Hooks/useAppNavigation';
+import { useFormat } from '@Hooks/useFormat';
+import { useLedger } from '@Hooks/useLedger';
+import { useShownMonth } from '@Hooks/useShownMonth';
+import { useTheme } from '@Hooks/useTheme';
+import type { Scope } from '@planner/core/money/entries';
+import { summarizeMonth } from '@planner/core/money/summarizeMonth';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+
+import { BankLinks } from './Components/BankLinks';
+import { DueBills } from './Components/DueBills';
+import { OtherCurrencies } from './Components/OtherCurrencies';
+import { Shortcuts } from './Components/Shortcuts';
+import { Totals } from './Components/Totals';
+import { WhatChanged } from './Components/WhatChanged';
+
+const SPENDING: Scope = { kind: 'expense' };
 
 export default function MoneyScreen() {
   const { t } = useTranslation();
-  return <Screen title={t('common.tabs.Money')} />;
+  const format = useFormat();
+  const { colors } = useTheme();
+  const navigation = useAppNavigation();
+  const [month, setMonth] = useShownMonth();
+  const { ledger, loading } = useLedger(month);
+  const summary = useMemo(() => summarizeMonth(ledger), [ledger]);
+  const hasEntries = ledger.transactions.length > 0;
+
+  return (
+    <Screen
+      title={t('common.tabs.Money')}
+      top={<MonthSwitcher value={month} onChange={setMonth} />}
+    >
+      {loading ? (
+        <Loading />
+      ) : (
+        <>
+          {hasEntries ? (
+            <Totals summary={summary} />
+          ) : (
+            <EmptyState
+              drawing="wallet"
+              title={t('money.empty.title', { month: format.month(month, 'month') })}
+              hint={t('money.empty.hint')}
+              action={{
+                label: t('money.empty.action'),
+                onPress: () => navigation.navigate('TransactionEditor', { type: 'expense', month }),
+              }}
+            />
+          )}
+          <Shortcuts month={month} />
+          <DueBills month={month} />
+          {hasEntries && <WhatChanged ledger={ledger} />}
+          {summary.expenses.categories.length > 0 && (
+            <RunningChart ledger={ledger} scope={SPENDING} tint={colors.primary} />
+          )}
+          <OtherCurrencies totals={summary.otherCurrencies} />
+          <BankLinks />
+        </>
+      )}
+    </Screen>
+  );
 }

@@ -1,0 +1,23 @@
+import type { CategoryKind } from '@planner/core/money/category';
+import { useTranslation } from 'react-i18next';
+
+import { Segmented } from '../Segmented';
+
+interface Props {
+  label: string;
+  value: CategoryKind;
+  onChange: (kind: CategoryKind) => void;
+}
+
+export function KindSwitch(props: Props) {
+  const { t } = useTranslation();
+  return (
+    <Segmented<CategoryKind>
+      {...props}
+      options={[
+        { value: 'expense', label: t('money.expenses') },
+        { value: 'income', label: t('money.income') },
+      ]}
+    />
+  );
+}

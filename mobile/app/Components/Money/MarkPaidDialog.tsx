@@ -1,0 +1,71 @@
+import { useAction } from '@Hooks/useAction';
+import { useFormat } from '@Hooks/useFormat';
+import { useZodForm } from '@Hooks/useZodForm';
+import { amountText, typedAmountSchema } from '@planner/core/money/amount';
+import type { BillInstance } from '@planner/core/money/bill';
+import { type Day, daySchema } from '@planner/core/time/days';
+import { newId } from '@Services/ids';
+import { commitEdit } from '@Stores/edits';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { Button } from '../Button';
+import { Dialog } from '../Dialog';
+import { Checkbox } from '../Form/Checkbox';
+import { DateField } from '../Form/fields';
+import { showToast } from '../toast';
+import { AmountField } from './moneyFields';
+
+interface Props {
+  instance: BillInstance;
+  today: Day;
+  onClose: () => void;
+}
+
+export function MarkPaidDialog({ instance, today, onClose }: Props) {
+  const { t } = useTranslation();
+  const { localeTag } = useFormat();
+  const { billId, month, name, dueDate } = instance;
+  const [recordsExpense, setRecordsExpense] = useState(true);
+  const { control, submit } = useZodForm(
+    z.object({ amountCents: typedAmountSchema(localeTag), date: daySchema }),
+    {
+      amountCents: amountText(instance.amountCents, localeTag),
+      date: dueDate < today ? dueDate : today,
+    },
+  );
+
+  async function pay(paid: { amountCents: number; date: Day } | null) {
+    await commitEdit({
+      action: 'bill.markPaid',
+      billId,
+      month,
+      expense: paid && { id: newId(), ...paid },
+    });
+    onClose();
+    const undo = () => commitEdit({ action: 'bill.markUnpaid', billId, month });
+    showToast(t('bills.pay.done', { name }), {
+      action: { label: t('common.undo'), onPress: undo },
+    });
+  }
+  const payOnly = useAction(() => pay(null));
+
+  return (
+    <Dialog title={t('bills.pay.title', { name })} onClose={onClose}>
+      <Checkbox
+        label={t('bills.pay.recordExpense')}
+        value={recordsExpense}
+        onChange={setRecordsExpense}
+      />
+      {recordsExpense && (
+        <>
+          <AmountField control={control} name="amountCents" currency={instance.currency} />
+          <DateField control={control} name="date" label={t('bills.pay.date')} />
+        </>
+      )}
+      <Button label={t('bills.pay.action')} onPress={recordsExpense ? submit(pay) : payOnly.run} />
+      <Button variant="text" label={t('common.cancel')} onPress={onClose} />
+    </Dialog>
+  );
+}

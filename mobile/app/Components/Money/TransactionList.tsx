@@ -1,0 +1,65 @@
+import { SPACE } from '@Constants/Theme';
+import { useCategoryIndex } from '@Hooks/useLedger';
+import { useQueuedIds } from '@Hooks/useReplica';
+import type { Transaction } from '@planner/core/money/transaction';
+import type { ReactElement } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { AppText } from '../AppText';
+import { listStyles } from '../Screen';
+import { Inline } from '../Stack';
+import { TransactionRow } from './TransactionRow';
+
+export interface TransactionGroup {
+  title: string;
+  /** Such as the group's total. */
+  summary: string;
+  transactions: readonly Transaction[];
+}
+
+interface Props {
+  groups: readonly TransactionGroup[];
+  showsDates?: boolean;
+  header?: ReactElement;
+  empty?: ReactElement;
+  /** Fewer when the header fills the screen. */
+  rowsAtFirst?: number;
+}
+
+export function TransactionList({ groups, showsDates, header, empty, rowsAtFirst = 14 }: Props) {
+  const categories = useCategoryIndex();
+  const queuedIds = useQueuedIds();
+  return (
+    <FlatList
+      data={groups.flatMap((group) => [group, ...group.transactions])}
+      keyExtractor={(item) => ('id' in item ? item.id : item.title)}
+      renderItem={({ item }) =>
+        'id' in item ? (
+          <TransactionRow
+            transaction={item}
+            categories={categories}
+            showsDate={showsDates}
+            isQueued={queuedIds.has(item.id)}
+          />
+        ) : (
+          <Inline wrap spread style={styles.heading}>
+            <AppText role="heading" variant="strong">
+              {item.title}
+            </AppText>
+            <AppText variant="small" tone="muted" tabular>
+              {item.summary}
+            </AppText>
+          </Inline>
+        )
+      }
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty}
+      initialNumToRender={rowsAtFirst}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={listStyles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ heading: { marginTop: SPACE.sm } });

@@ -1,0 +1,95 @@
+import { SIZE, SPACE } from '@Constants/Theme';
+import { useAppNavigation } from '@Hooks/useAppNavigation';
+import { useMoneyFormat } from '@Hooks/useMoneyFormat';
+import { currentLanguage } from '@Locales/i18n';
+import type { CategoryIndex } from '@planner/core/money/category';
+import { categoryName, categoryPath } from '@planner/core/money/categoryNames';
+import { transactionTitle } from '@planner/core/money/payee';
+import { postingOf } from '@planner/core/money/posting';
+import { countedCents, type Transaction } from '@planner/core/money/transaction';
+import { monthOf } from '@planner/core/time/days';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../AppText';
+import { IconTile } from '../IconTile';
+import { QueuedMark } from '../QueuedMark';
+import { Tappable } from '../Tappable';
+import { categoryLook } from './categoryLook';
+
+interface Props {
+  transaction: Transaction;
+  categories: CategoryIndex;
+  /** For a list that is not grouped by day. */
+  showsDate?: boolean;
+  isQueued?: boolean;
+}
+
+export const TransactionRow = memo(function TransactionRow({
+  transaction,
+  categories,
+  showsDate,
+  isQueued,
+}: Props) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { id, type, date, categoryId, bank } = transaction;
+  const format = useMoneyFormat(transaction.currency);
+  const language = currentLanguage();
+
+  const counted = countedCents(transaction);
+  const cents = counted || transaction.amountCents;
+  const amount = format.moneyChange(type === 'income' ? cents : -cents);
+  const ownTitle = transactionTitle(transaction);
+  const title = ownTitle || categoryName(categories.get(categoryId ?? ''), language);
+  const path = categoryPath(categoryId, categories, language);
+  const isRefund = type === 'income' && postingOf(transaction, categories).kind === 'expense';
+  const details = [
+    showsDate && format.day(date, 'dayAndMonth'),
+    path !== title && path,
+    isRefund && t('money.list.refund'),
+  ].filter(Boolean);
+
+  function open() {
+    const month = monthOf(date);
+    if (bank) navigation.navigate('BankTransaction', { id, month });
+    else navigation.navigate('TransactionEditor', { transactionId: id, month });
+  }
+
+  const label = [title, amount, ...details, isQueued && t('common.notSentYet')];
+  return (
+    <Tappable label={label.filter(Boolean).join(', ')} onPress={open} style={styles.row}>
+      <IconTile {...categoryLook(categoryId, categories)} />
+      <View style={styles.text}>
+        <AppText numberOfLines={2}>{title}</AppText>
+        {details.length > 0 && (
+          <AppText variant="small" tone="muted" numberOfLines={2}>
+            {details.join(' · ')}
+          </AppText>
+        )}
+        {isQueued && <QueuedMark />}
+      </View>
+      <AppText
+        variant="strong"
+        tone={counted === 0 ? 'muted' : type === 'income' ? 'success' : 'normal'}
+        tabular
+        style={styles.amount}
+      >
+        {amount}
+      </AppText>
+    </Tappable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: SIZE.touch,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACE.sm,
+  },
+  text: { flexGrow: 1, flexBasis: '35%' },
+  amount: { marginLeft: 'auto' },
+});

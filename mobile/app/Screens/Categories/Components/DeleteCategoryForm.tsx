@@ -1,0 +1,58 @@
+import { AppText } from '@Components/AppText';
+import { Button } from '@Components/Button';
+import { SelectField } from '@Components/Form/fields';
+import { showToast } from '@Components/toast';
+import { useCategoryIndex } from '@Hooks/useLedger';
+import { useZodForm } from '@Hooks/useZodForm';
+import { currentLanguage } from '@Locales/i18n';
+import type { Category } from '@planner/core/money/category';
+import { categoryPath } from '@planner/core/money/categoryNames';
+import { commitEdit } from '@Stores/edits';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+const schema = z.object({ replacementId: z.string().nullable() });
+
+interface Props {
+  category: Category;
+  hasChildren: boolean;
+  onClose: () => void;
+}
+
+export function DeleteCategoryForm({
+  category: { id, kind, parentId },
+  hasChildren,
+  onClose,
+}: Props) {
+  const { t } = useTranslation();
+  const index = useCategoryIndex();
+  const options = [...index.values()]
+    .filter((one) => one.kind === kind && one.id !== id && one.parentId !== id)
+    .map((one) => ({ value: one.id, label: categoryPath(one.id, index, currentLanguage()) }))
+    .sort((a, b) => a.label.localeCompare(b.label));
+  const { control, submit } = useZodForm(schema, { replacementId: parentId });
+
+  const remove = submit(async ({ replacementId }) => {
+    await commitEdit({ action: 'category.delete', id, replacementId });
+    onClose();
+    showToast(t('money.categories.deleted'));
+  });
+
+  return (
+    <>
+      {hasChildren && (
+        <AppText variant="small" tone="muted" centered>
+          {t('money.categories.deletesChildren')}
+        </AppText>
+      )}
+      <SelectField
+        control={control}
+        name="replacementId"
+        label={t('money.categories.replacement')}
+        options={options}
+      />
+      <Button isDestructive label={t('common.delete')} onPress={remove} />
+      <Button variant="text" label={t('common.cancel')} onPress={onClose} />
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import { AppText } from '@Components/AppText';
+import { Icon } from '@Components/Icon';
+import { Inline } from '@Components/Stack';
+import { Tappable } from '@Components/Tappable';
+import { RADIUS, SIZE, SPACE } from '@Constants/Theme';
+import { useAppNavigation } from '@Hooks/useAppNavigation';
+import { themedStyles } from '@Hooks/useTheme';
+import type { Month } from '@planner/core/time/days';
+import { useTranslation } from 'react-i18next';
+
+const SHORTCUTS = [
+  { name: 'transactions', icon: 'list', screen: 'Transactions' },
+  { name: 'chart', icon: 'pie-chart', screen: 'SpendingChart' },
+  { name: 'bills', icon: 'receipt', screen: 'Bills' },
+  { name: 'report', icon: 'document-text', screen: 'Report' },
+] as const;
+
+export function Shortcuts({ month }: { month: Month }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  return (
+    <Inline wrap gap="xs">
+      {SHORTCUTS.map(({ name, icon, screen }) => (
+        <Tappable
+          key={name}
+          label={t(`money.links.${name}`)}
+          onPress={() => navigation.navigate(screen, { month })}
+          style={styles.shortcut}
+        >
+          <Icon name={icon} tone="accent" />
+          <AppText variant="caption">{t(`money.links.${name}`)}</AppText>
+        </Tappable>
+      ))}
+    </Inline>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  shortcut: {
+    flexGrow: 1,
+    minWidth: '23%',
+    alignItems: 'center',
+    gap: SPACE.xxs,
+    paddingVertical: SPACE.sm,
+    paddingHorizontal: SPACE.xs,
+    borderRadius: RADIUS.card,
+    borderWidth: SIZE.line,
+    borderColor: colors.border,
+  },
+}));

@@ -1,0 +1,115 @@
+import { AppText } from '@Components/AppText';
+import { Badge } from '@Components/Badge';
+import { Card } from '@Components/Card';
+import { type Subject, useChangeNews } from '@Components/Comparison/useChangeNews';
+import { Icon } from '@Components/Icon';
+import { Inline, Stack } from '@Components/Stack';
+import { Tappable } from '@Components/Tappable';
+import { RADIUS, SPACE } from '@Constants/Theme';
+import { useAppNavigation } from '@Hooks/useAppNavigation';
+import { useMoneyFormat } from '@Hooks/useMoneyFormat';
+import { themedStyles, useTheme } from '@Hooks/useTheme';
+import type { CategoryKind } from '@planner/core/money/category';
+import type { MonthFigure, MonthSummary } from '@planner/core/money/monthSummary';
+import { dayInMonth } from '@planner/core/time/days';
+import { useTranslation } from 'react-i18next';
+
+const MIN_SIDE_WIDTH = 140;
+
+function useFigureText(summary: MonthSummary, figure: MonthFigure, subject: Subject) {
+  const { t } = useTranslation();
+  const format = useMoneyFormat(summary.currency);
+  const news = useChangeNews(figure, subject, summary.currency);
+  const day = format.day(dayInMonth(summary.previousMonth, summary.throughDay ?? 1), 'dayAndMonth');
+  const month = format.month(summary.previousMonth, 'shortMonth');
+  const before = [
+    t('money.inMonth', { amount: format.money(figure.previousCents), month }),
+    ...(figure.sameDays
+      ? [t('money.sameDays', { amount: format.money(figure.sameDays.previousCents), day })]
+      : []),
+  ];
+  return { amount: format.money(figure.currentCents), news, before };
+}
+
+/** Net, income and expenses, each with its change. */
+export function Totals({ summary }: { summary: MonthSummary }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { amount, news, before } = useFigureText(summary, summary.net, 'net');
+  return (
+    <Stack>
+      <Card tint={colors.primary} style={styles.net} role="group" aria-label={t('money.net')}>
+        <Inline wrap spread>
+          <AppText tone="muted">{t('money.net')}</AppText>
+          {summary.throughDay !== null && (
+            <Badge label={t('money.soFar')} icon="hourglass-outline" tone="accent" />
+          )}
+        </Inline>
+        <AppText variant="display" tabular maxFontSizeMultiplier={1.3}>
+          {amount}
+        </AppText>
+        <Inline gap="xs">
+          <Icon name={news.icon} tone={news.tone} size="small" />
+          <AppText variant="small" tone={news.tone} style={styles.shrinks}>
+            {news.percent} · {news.words}
+          </AppText>
+        </Inline>
+        <AppText variant="caption" tone="muted">
+          {before.join(' · ')}
+        </AppText>
+      </Card>
+      <Inline wrap style={styles.sides}>
+        <Side summary={summary} kind="income" />
+        <Side summary={summary} kind="expense" />
+      </Inline>
+    </Stack>
+  );
+}
+
+function Side({ summary, kind }: { summary: MonthSummary; kind: CategoryKind }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const side = kind === 'income' ? 'income' : 'expenses';
+  const title = t(`money.${side}`);
+  const { amount, news, before } = useFigureText(summary, summary[side], kind);
+  return (
+    <Tappable
+      label={[title, amount, news.percent, news.words, ...before].join(', ')}
+      onPress={() => navigation.navigate('Comparison', { month: summary.month, kind })}
+      style={styles.side}
+    >
+      <Inline wrap spread gap="xs">
+        <AppText variant="small" tone="muted">
+          {title}
+        </AppText>
+        <Badge icon={news.icon} tone={news.tone} label={news.percent} />
+      </Inline>
+      <AppText variant="section" tabular>
+        {amount}
+      </AppText>
+      <AppText variant="caption" tone={news.tone}>
+        {news.words}
+      </AppText>
+      <AppText variant="caption" tone="muted">
+        {before.join('\n')}
+      </AppText>
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  net: { gap: SPACE.xxs },
+  shrinks: { flexShrink: 1 },
+  sides: { alignItems: 'stretch' },
+  side: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: MIN_SIDE_WIDTH,
+    gap: SPACE.xxs,
+    padding: SPACE.sm,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.surface,
+  },
+}));

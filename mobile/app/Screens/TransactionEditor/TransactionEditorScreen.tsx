@@ -1,0 +1,18 @@
+import { EmptyState } from '@Components/EmptyState';
+import { Loading } from '@Components/Loading';
+import { Screen } from '@Components/Screen';
+import { useTranslation } from 'react-i18next';
+
+import { EntryForm } from './Components/EntryForm';
+import { useEntryDraft } from './hooks/useEntryDraft';
+
+export default function TransactionEditorScreen() {
+  const { t } = useTranslation();
+  const draft = useEntryDraft();
+  if (typeof draft === 'object') return <EntryForm draft={draft} />;
+  return (
+    <Screen title={t('money.list.title')}>
+      {draft ? <EmptyState drawing="problem" title={t('money.editor.gone')} /> : <Loading />}
+    </Screen>
+  );
+}

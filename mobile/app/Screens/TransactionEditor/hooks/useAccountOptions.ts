@@ -1,0 +1,16 @@
+import { useRows } from '@Hooks/useRows';
+import { useTranslation } from 'react-i18next';
+
+/** The open linked accounts that an entry in this currency can name, and the one it already does. */
+export function useAccountOptions(currency: string, chosenId: string | null) {
+  const { t } = useTranslation();
+  const accounts = useRows('bankAccounts').rows.filter(
+    (account) =>
+      account.id === chosenId ||
+      (account.linkId !== null && !account.isClosed && account.currency === currency),
+  );
+  return [
+    { value: null, label: t('money.editor.noAccount') },
+    ...accounts.map(({ id, name, mask }) => ({ value: id, label: `${name} ••${mask}` })),
+  ];
+}

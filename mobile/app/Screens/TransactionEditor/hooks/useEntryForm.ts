@@ -1,0 +1,57 @@
+import { showToast } from '@Components/toast';
+import { useAction } from '@Hooks/useAction';
+import { useFormat } from '@Hooks/useFormat';
+import { useUnsavedGuard } from '@Hooks/useUnsavedGuard';
+import { useZodForm } from '@Hooks/useZodForm';
+import { amountText, typedAmountSchema } from '@planner/core/money/amount';
+import { restoreEditOf } from '@planner/core/money/transactionEdits';
+import {
+  type TransactionFields,
+  transactionFieldsOf,
+  transactionFieldsSchema,
+} from '@planner/core/money/transactionFields';
+import type { Edit } from '@planner/core/sync/edits';
+import { diffFields } from '@planner/core/sync/fieldChanges';
+import { monthOf } from '@planner/core/time/days';
+import { commitEdit, readBook } from '@Stores/edits';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { EntryDraft } from './useEntryDraft';
+
+function editOf({ id, stored }: EntryDraft, fields: TransactionFields): Edit {
+  if (!stored) return { action: 'transaction.create', id, fields };
+  const changes = diffFields(transactionFieldsOf(stored), fields);
+  return { action: 'transaction.update', id, month: monthOf(stored.date), changes };
+}
+
+export function useEntryForm(draft: EntryDraft) {
+  const { t } = useTranslation();
+  const { localeTag } = useFormat();
+  const { id, fields, fixKey } = draft;
+  const schema = useMemo(
+    () => transactionFieldsSchema.extend({ amountCents: typedAmountSchema(localeTag) }),
+    [localeTag],
+  );
+  const amountCents = fields.amountCents ? amountText(fields.amountCents, localeTag) : '';
+  const form = useZodForm(schema, { ...fields, amountCents });
+  const leave = useUnsavedGuard(form.formState.isDirty);
+
+  const save = form.submit(async (values) => {
+    await commitEdit(editOf(draft, values), fixKey);
+    leave();
+    showToast(t(`money.editor.saved.${values.type}`));
+  });
+
+  const remove = useAction(async () => {
+    const month = monthOf(draft.stored?.date ?? fields.date);
+    const entry = await readBook().require('transactions', id, month);
+    await commitEdit({ action: 'transaction.delete', id, month }, fixKey);
+    leave();
+    showToast(t('money.editor.deleted'), {
+      action: { label: t('common.undo'), onPress: () => commitEdit(restoreEditOf(entry)) },
+    });
+  });
+
+  return { form, save, remove: remove.run };
+}

@@ -1,0 +1,70 @@
+import { EmptyState } from '@Components/EmptyState';
+import { IconButton } from '@Components/IconButton';
+import { Loading } from '@Components/Loading';
+import { TransactionList } from '@Components/Money/TransactionList';
+import { MonthSwitcher } from '@Components/MonthSwitcher';
+import { Screen } from '@Components/Screen';
+import { SearchField } from '@Components/SearchField';
+import { useAppNavigation } from '@Hooks/useAppNavigation';
+import { useCategoryIndex, useLedger } from '@Hooks/useLedger';
+import { useMoneyFormat } from '@Hooks/useMoneyFormat';
+import { useShownMonth } from '@Hooks/useShownMonth';
+import { currentLanguage } from '@Locales/i18n';
+import { listByDay, transactionMatcher } from '@planner/core/money/monthList';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+export default function TransactionsScreen() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const [month, setMonth] = useShownMonth();
+  const { ledger, loading } = useLedger(month, month);
+  const categories = useCategoryIndex();
+  const format = useMoneyFormat(ledger.currency);
+  const [typed, setTyped] = useState('');
+  const query = useDeferredValue(typed.trim());
+
+  const groups = useMemo(() => {
+    const context = { categories, language: currentLanguage(), localeTag: format.localeTag };
+    const found = query
+      ? ledger.transactions.filter(transactionMatcher(query, context))
+      : ledger.transactions;
+    return listByDay(found, ledger.currency).map(({ day, netCents, transactions }) => ({
+      title: format.relativeDay(day, ledger.today),
+      summary: transactions.length > 1 ? format.moneyChange(netCents) : '',
+      transactions,
+    }));
+  }, [ledger, categories, format, query]);
+
+  const add = () => navigation.navigate('TransactionEditor', { type: 'expense', month });
+  const empty = query ? (
+    <EmptyState
+      drawing="search"
+      title={t('money.list.noMatches')}
+      hint={t('money.list.noMatchesHint')}
+    />
+  ) : (
+    <EmptyState
+      drawing="wallet"
+      title={t('money.empty.title', { month: format.month(month, 'month') })}
+      hint={t('money.empty.hint')}
+      action={{ label: t('money.empty.action'), onPress: add }}
+    />
+  );
+
+  return (
+    <Screen
+      title={t('money.list.title')}
+      scrolls={false}
+      right={<IconButton icon="add" label={t('money.empty.action')} onPress={add} />}
+      top={
+        <>
+          <MonthSwitcher value={month} onChange={setMonth} />
+          <SearchField label={t('money.list.search')} value={typed} onChange={setTyped} />
+        </>
+      }
+    >
+      {loading ? <Loading /> : <TransactionList key={month} groups={groups} empty={empty} />}
+    </Screen>
+  );
+}
