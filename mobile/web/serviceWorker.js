@@ -1,0 +1,13 @@
+/* global self, PRECACHE_MANIFEST */
+import { clientsClaim } from 'workbox-core';
+import { createHandlerBoundToURL, precacheAndRoute } from 'workbox-precaching';
+import { NavigationRoute, registerRoute } from 'workbox-routing';
+
+const SERVER_PAGES = [/^\/api\//, /^\/health$/, /^\/openapi\.json$/];
+
+self.skipWaiting();
+clientsClaim();
+precacheAndRoute(PRECACHE_MANIFEST);
+registerRoute(
+  new NavigationRoute(createHandlerBoundToURL('/index.html'), { denylist: SERVER_PAGES }),
+);
