@@ -8,12 +8,20 @@ import { AppText } from './AppText';
 interface Props {
   title: string;
   onClose: () => void;
+  /** Pass false when the content has a list of its own. */
+  scrolls?: boolean;
   children: ReactNode;
 }
 
 /** A centred dialog, shown for as long as it is mounted. It needs a button that closes it. */
-export function Dialog({ title, onClose, children }: Props) {
+export function Dialog({ title, onClose, scrolls = true, children }: Props) {
   const styles = useStyles();
+const content = (<View style={styles.content}>
+            <AppText role="heading" variant="section" centered>
+              {title}
+            </AppText>
+            {children}
+          </View>);
   return (
     <Modal
       transparent
@@ -29,12 +37,7 @@ export function Dialog({ title, onClose, children }: Props) {
           onResponderRelease={onClose}
         />
         <View style={styles.dialog}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            <AppText role="heading" variant="section" centered>
-              {title}
-            </AppText>
-            {children}
-          </ScrollView>
+          {scrolls ? <ScrollView keyboardShouldPersistTaps="handled">{content}</ScrollView> : content}
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -55,5 +58,5 @@ const useStyles = themedStyles(({ colors }) => ({
     borderRadius: RADIUS.sheet,
     backgroundColor: colors.background,
   },
-  content: { gap: SPACE.sm, padding: SPACE.lg },
+  content: { flexShrink: 1, gap: SPACE.sm, padding: SPACE.lg },
 }));

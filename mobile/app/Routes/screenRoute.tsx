@@ -1,5 +1,7 @@
 import { type ComponentType, lazy, useState } from 'react';
 
+const RETRY_AFTER_MS = 500;
+
 type ScreenModule = Promise<{ default: ComponentType }>;
 
 export interface ScreenRoute {
@@ -19,7 +21,15 @@ export function screenRoute(path: string, load: () => ScreenModule): ScreenRoute
     loaded = module.default;
     return module;
   };
-  const Suspending = lazy(preload);
+  let Suspending = lazy(preloadOrReset);
+
+  // `lazy` remembers a failure for good, and "Try again" has to fetch again.
+  function preloadOrReset(): ScreenModule {
+    return preload().catch((error: unknown) => {
+      setTimeout(() => (Suspending = lazy(preloadOrReset)), RETRY_AFTER_MS);
+      throw error;
+    });
+  }
 
   function Component() {
     // React holds a suspended screen back for 300 ms, so code that has arrived skips `lazy`.

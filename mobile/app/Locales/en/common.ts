@@ -2,6 +2,7 @@ export const common = {
   appName: 'Planner',
   add: 'Add',
   back: 'Back',
+  backToCalendar: 'Back to the calendar',
   cancel: 'Cancel',
   clear: 'Clear',
   close: 'Close',

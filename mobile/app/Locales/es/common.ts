@@ -4,6 +4,7 @@ export const common: typeof en = {
   appName: 'Planner',
   add: 'Añadir',
   back: 'Atrás',
+  backToCalendar: 'Volver al calendario',
   cancel: 'Cancelar',
   clear: 'Borrar',
   close: 'Cerrar',

@@ -5,6 +5,8 @@ import { RADIUS, SIZE, SPACE } from '@Constants/Theme';
 import { useSheet } from '@Hooks/useSheet';
 import { themedStyles, useTheme } from '@Hooks/useTheme';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { offerAddShortcut } from '@Services/launcherShortcut';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
@@ -22,6 +24,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { colors } = useTheme();
   const styles = useStyles();
   const chooser = useSheet();
+
+  useEffect(() => offerAddShortcut(t('common.add'), chooser.open), [t, chooser.open]);
 
   const tabs = state.routes.map((route, index) => {
     const name = route.name as TabName;

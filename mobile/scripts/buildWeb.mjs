@@ -1,18 +1,19 @@
-// Runs after `expo export`: adds the service worker, and compressed copies for the server to send.
+// Exports the web build, then adds the service worker and compressed copies for the server to send.
 import { readFile, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
-import { fileURLToPath } from 'node:url';
 import { gzipSync } from 'node:zlib';
 
 import { build } from 'esbuild';
 
+import { appPath, expo } from './expo.mjs';
+
 // The package's entry point also loads Rollup and Babel, which take seconds and are not used here.
 const { getManifest } = createRequire(import.meta.url)('workbox-build/build/get-manifest');
 
-const pathOf = (relative) => fileURLToPath(new URL(relative, import.meta.url));
+expo('export', '--platform', 'web', '--max-workers', '2');
 
 const { manifestEntries, warnings } = await getManifest({
-  globDirectory: pathOf('../dist'),
+  globDirectory: appPath('dist'),
   globPatterns: ['**/*'],
   // The default leaves out node_modules, which is in the path of every font.
   globIgnores: ['metadata.json', '**/*.{gz,map}', 'sw.js'],
@@ -22,14 +23,14 @@ const { manifestEntries, warnings } = await getManifest({
 if (warnings.length > 0) throw new Error(warnings.join('\n'));
 
 await build({
-  entryPoints: [pathOf('serviceWorker.js')],
-  outfile: pathOf('../dist/sw.js'),
+  entryPoints: [appPath('scripts/serviceWorker.js')],
+  outfile: appPath('dist/sw.js'),
   bundle: true,
   minify: true,
   define: { PRECACHE_MANIFEST: JSON.stringify(manifestEntries) },
 });
 
 for (const { url } of manifestEntries.filter(({ url }) => /\.(m?js|css|json|ttf)$/.test(url))) {
-  const file = pathOf(`../dist/${url}`);
+  const file = appPath(`dist/${url}`);
   await writeFile(`${file}.gz`, gzipSync(await readFile(file)));
 }
