@@ -2,7 +2,7 @@
 import 'intl-pluralrules';
 
 import { languageOf } from '@planner/core/account/language';
-import { createInstance } from 'i18next';
+import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import { en } from './en';
@@ -15,7 +15,7 @@ declare module 'i18next' {
   }
 }
 
-export const i18n = createInstance();
+export const i18n = i18next;
 
 void i18n.use(initReactI18next).init({
   resources: { en: { translation: en }, es: { translation: es satisfies typeof en } },

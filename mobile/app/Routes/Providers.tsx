@@ -3,10 +3,26 @@ import { ToastHost } from '@Components/toast';
 import { ThemeContext, useChosenTheme } from '@Hooks/useTheme';
 import { i18n } from '@Locales/i18n';
 import { usePreferences } from '@Stores/preferences';
+import { useSession } from '@Stores/session';
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { SlowCallSpinner } from './Components/SlowCallSpinner';
+
+// A failed read says so at once and offers "Try again", rather than waiting for a connection.
+const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: { retry: false, networkMode: 'always' },
+    mutations: { networkMode: 'always' },
+  },
+});
+
+useSession.subscribe(({ session }, previous) => {
+  if (session?.token !== previous.session?.token) queryClient.clear();
+});
 
 function followLanguage() {
   const { locale } = usePreferences.getState();
@@ -24,7 +40,8 @@ export function Providers({ children }: { children: ReactNode }) {
       <SafeAreaProvider>
         <I18nextProvider i18n={i18n}>
           <ThemeContext value={theme}>
-            {children}
+<QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+<SlowCallSpinner />
             <DialogHost />
             <ToastHost />
           </ThemeContext>

@@ -1,9 +1,17 @@
+import { FADE_MS } from '@Constants/Theme';
+import { useProfileIfAny } from '@Hooks/useProfile';
+import FirstSyncScreen from '@Screens/FirstSync/FirstSyncScreen';
+import { appFrame } from '@Services/appFrame';
+import { usePreferences } from '@Stores/preferences';
+import { useSession } from '@Stores/session';
+import { signedOutRoutes } from './account';
+import type { ScreenRoute } from './screenRoute';
 import { useTheme } from '@Hooks/useTheme';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { navigationRef } from '@Services/navigationRef';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useLayoutEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { screenLayout } from './Components/ScreenBoundary';
@@ -13,6 +21,7 @@ import { stackRoutes } from './stack';
 import { tabRoutes } from './tabs';
 
 const PRELOAD_DELAY_MS = 500;
+const FADE = { animation: 'fade', animationDuration: FADE_MS } as const;
 
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
@@ -40,6 +49,40 @@ function Tabs() {
   );
 }
 
+const stackScreens = (routes: Record<string, ScreenRoute>) =>
+  Object.entries(routes).map(([name, { Component }]) => (
+    <Stack.Screen key={name} name={name} component={Component} />
+  ));
+
+function RootStack() {
+  const token = useSession((state) => state.session?.token);
+  const hasSeenIntro = usePreferences((state) => state.hasSeenIntro);
+  const { locale, region } = useProfileIfAny() ?? {};
+  const { Intro, ...signInRoutes } = signedOutRoutes;
+
+  useLayoutEffect(() => {
+    if (locale && region) usePreferences.setState({ locale, region, hasSeenIntro: true });
+  }, [locale, region]);
+
+  return (
+    <Stack.Navigator
+      // A link that was opened while signed out is followed after signing in.
+      UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+      screenLayout={screenLayout}
+      screenOptions={{ headerShown: false, animation: 'slide_from_right' }}
+    >
+      {!token && stackScreens(hasSeenIntro ? { ...signInRoutes, Intro } : signedOutRoutes)}
+      {token && !locale && <Stack.Screen name="FirstSync" component={FirstSyncScreen} options={FADE} />}
+      {token && locale && (
+        <Stack.Group navigationKey={token}>
+          <Stack.Screen name="Tabs" component={Tabs} options={FADE} />
+          {stackScreens(stackRoutes)}
+        </Stack.Group>
+      )}
+    </Stack.Navigator>
+  );
+}
+
 export function Routes() {
   const { t } = useTranslation();
   const { mode, colors } = useTheme();
@@ -56,18 +99,10 @@ export function Routes() {
     <NavigationContainer
       ref={navigationRef}
       theme={theme}
-      linking={linking}
+      linking={linking} onReady={appFrame.onFirstScreen}
       documentTitle={{ formatter: () => t('common.appName') }}
     >
-      <Stack.Navigator
-        screenLayout={screenLayout}
-        screenOptions={{ headerShown: false, animation: 'slide_from_right' }}
-      >
-        <Stack.Screen name="Tabs" component={Tabs} />
-        {Object.entries(stackRoutes).map(([name, { Component }]) => (
-          <Stack.Screen key={name} name={name} component={Component} />
-        ))}
-      </Stack.Navigator>
+      <RootStack />
     </NavigationContainer>
   );
 }

@@ -1,5 +1,6 @@
 import type { LinkingOptions } from '@react-navigation/native';
 
+import { signedOutRoutes } from './account';
 import type { ScreenRoute } from './screenRoute';
 import { stackRoutes } from './stack';
 import { tabRoutes } from './tabs';
@@ -12,6 +13,6 @@ export const linking: LinkingOptions<ReactNavigation.RootParamList> = {
   config: {
     // A screen opened from a link still has the tabs to go back to.
     initialRouteName: 'Tabs',
-    screens: { Tabs: { screens: pathsOf(tabRoutes) }, ...pathsOf(stackRoutes) },
+    screens: { Tabs: { screens: pathsOf(tabRoutes) }, ...pathsOf({ ...stackRoutes, ...signedOutRoutes }) },
   },
 };

@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
-import { type AccountParams, accountRoutes } from './account';
+import { type AccountParams, accountRoutes, type SignedOutParams } from './account';
 import { type BankParams, bankRoutes } from './bank';
 import { type CalendarParams, calendarRoutes } from './calendar';
 import { type CompaniesParams, companiesRoutes } from './companies';
@@ -9,7 +9,7 @@ import { type PremiumParams, premiumRoutes } from './premium';
 import { type ScheduleParams, scheduleRoutes } from './schedule';
 import type { TabParams } from './tabs';
 
-type StackParams = { Tabs: NavigatorScreenParams<TabParams> | undefined } & AccountParams &
+type StackParams = { Tabs: NavigatorScreenParams<TabParams> | undefined } & AccountParams & SignedOutParams &
   BankParams &
   CalendarParams &
   CompaniesParams &

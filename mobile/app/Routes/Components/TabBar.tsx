@@ -13,6 +13,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { TAB_ICONS, type TabName } from '../tabs';
 import { AddChooser } from './AddChooser';
+import { SyncPill } from './SyncPill';
 
 const RAISE = 22;
 const NOTCH_WIDTH = 110;
@@ -74,6 +75,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       <Tappable label={t('common.add')} onPress={chooser.open} style={styles.add}>
         <Icon name="add" size="large" color={colors.onFill} />
       </Tappable>
+      <SyncPill bottom={insets.bottom + SIZE.tabBar} />
       <AddChooser sheet={chooser} />
     </View>
   );

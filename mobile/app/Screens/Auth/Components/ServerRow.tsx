@@ -1,0 +1,37 @@
+import { Row } from '@Components/Row';
+import { TextPrompt } from '@Components/TextPrompt';
+import { serverUrlSchema } from '@planner/core/account/serverUrl';
+import { Refusal } from '@planner/core/refusals/refusal';
+import { CAN_CHOOSE_SERVER } from '@Services/serverAddress';
+import { useSession } from '@Stores/session';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+export function requireServer(): void {
+  if (!useSession.getState().serverUrl) throw new Refusal('serverUrlRequired');
+}
+
+export function ServerRow() {
+  const { t } = useTranslation();
+  const serverUrl = useSession((state) => state.serverUrl);
+  const [isEditing, setIsEditing] = useState(false);
+  if (!CAN_CHOOSE_SERVER) return null;
+  return (
+    <>
+      <Row icon="server-outline" title={t('account.server.title')} subtitle={serverUrl || t('account.server.unset')} hasAlert={!serverUrl} onPress={() => setIsEditing(true)} />
+      {isEditing && (
+        <TextPrompt
+          label={t('account.server.address')}
+          hint={t('account.server.hint')}
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+          schema={serverUrlSchema}
+          value={serverUrl}
+          onSave={(url) => useSession.setState({ serverUrl: url })}
+          onClose={() => setIsEditing(false)}
+        />
+      )}
+    </>
+  );
+}
