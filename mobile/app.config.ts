@@ -6,7 +6,10 @@ const APP_ID = 'com.example.planner';
 const BRAND = '#405DF0';
 const BACKGROUND = '#303334';
 
-const notifeeLibraries = join(dirname(require.resolve('@notifee/react-native/package.json')), 'android/libs');
+const notifeeLibraries = join(
+  dirname(require.resolve('@notifee/react-native/package.json')),
+  'android/libs',
+);
 
 const config: ExpoConfig = {
   name: 'Planner',
@@ -38,7 +41,16 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', name: 'Planner', favicon: './assets/favicon.png' },
   plugins: [
-    ['expo-build-properties', { ios: { enableSceneSupport: true }, android: { extraMavenRepos: [notifeeLibraries] } }],
+    [
+      'expo-build-properties',
+      {
+        ios: { enableSceneSupport: true },
+        android: {
+          extraMavenRepos: [notifeeLibraries],
+          usesCleartextTraffic: process.env.EXPO_PUBLIC_SERVER_URL?.startsWith('http://'),
+        },
+      },
+    ],
     ['expo-localization', { supportedLocales: ['en', 'es'] }],
     [
       'expo-location',
@@ -49,7 +61,10 @@ const config: ExpoConfig = {
         motionUsagePermission: false,
       },
     ],
-    ['expo-quick-actions', { androidIcons: { add: { foregroundImage: './assets/add.png', backgroundColor: BRAND } } }],
+    [
+      'expo-quick-actions',
+      { androidIcons: { add: { foregroundImage: './assets/add.png', backgroundColor: BRAND } } },
+    ],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 240, backgroundColor: BRAND }],
     '@maplibre/maplibre-react-native',

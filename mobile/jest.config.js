@@ -14,7 +14,9 @@ const TRANSFORMED = [
 
 function project(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
-  const [, babelJest] = Object.entries(preset.transform).find(([files]) => files.includes('[jt]sx'));
+  const [, babelJest] = Object.entries(preset.transform).find(([files]) =>
+    files.includes('[jt]sx'),
+  );
   const { watchPlugins, ...options } = preset;
   return {
     ...options,

@@ -19,11 +19,17 @@ const ICONS = {
 const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
 const page = await browser.newPage();
 for (const [name, { shape, size, scale, cornerRadius }] of Object.entries(ICONS)) {
-  const ground = cornerRadius === undefined ? '' : `<rect width="100" height="100" rx="${cornerRadius}" fill="#405DF0"/>`;
+  const ground =
+    cornerRadius === undefined
+      ? ''
+      : `<rect width="100" height="100" rx="${cornerRadius}" fill="#405DF0"/>`;
   await page.setViewportSize({ width: size, height: size });
   await page.setContent(`<body style="margin:0"><svg viewBox="0 0 100 100" style="display:block">
     ${ground}<g fill="none" stroke="#FFF" stroke-width="5.5" stroke-linecap="round"
     transform-origin="50 50" transform="scale(${scale})">${shape}</g></svg>`);
-  await page.screenshot({ path: appPath(`assets/${name}.png`), omitBackground: cornerRadius !== 0 });
+  await page.screenshot({
+    path: appPath(`assets/${name}.png`),
+    omitBackground: cornerRadius !== 0,
+  });
 }
 await browser.close();

@@ -25,9 +25,21 @@ export const accountRefusals = {
   },
   regionInvalid: { status: 400, en: 'Choose a region.', es: 'Elige una región.' },
   currencyInvalid: { status: 400, en: 'Choose a currency.', es: 'Elige una moneda.' },
-  serverUrlInvalid: { status: 400, en: 'Enter an address, such as https://planner.example.com.', es: 'Escribe una dirección, como https://planner.example.com.' },
-  serverUrlRequired: { status: 400, en: 'Set the server’s address first.', es: 'Primero configura la dirección del servidor.' },
-  deletionNotConfirmed: { status: 400, en: 'Type DELETE to confirm.', es: 'Escribe DELETE para confirmar.' },
+  serverUrlInvalid: {
+    status: 400,
+    en: 'Enter an address, such as https://planner.example.com.',
+    es: 'Escribe una dirección, como https://planner.example.com.',
+  },
+  serverUrlRequired: {
+    status: 400,
+    en: 'Set the server’s address first.',
+    es: 'Primero configura la dirección del servidor.',
+  },
+  deletionNotConfirmed: {
+    status: 400,
+    en: 'Type DELETE to confirm.',
+    es: 'Escribe DELETE para confirmar.',
+  },
   birthDateInFuture: {
     status: 400,
     en: 'That birth date is in the future.',

@@ -10,6 +10,13 @@ test.each([
   expect(serverUrlSchema.parse(typed)).toBe(url);
 });
 
-test.each(['', 'https://', 'two words', 'ftp://example.com', 'https://a@example.com', 'example.com?x'])('refuses %j', (typed) => {
+test.each([
+  '',
+  'https://',
+  'two words',
+  'ftp://example.com',
+  'https://a@example.com',
+  'example.com?x',
+])('refuses %j', (typed) => {
   expect(serverUrlSchema.safeParse(typed).error?.issues[0]?.message).toBe('serverUrlInvalid');
 });

@@ -16,12 +16,14 @@ interface Props {
 /** A centred dialog, shown for as long as it is mounted. It needs a button that closes it. */
 export function Dialog({ title, onClose, scrolls = true, children }: Props) {
   const styles = useStyles();
-const content = (<View style={styles.content}>
-            <AppText role="heading" variant="section" centered>
-              {title}
-            </AppText>
-            {children}
-          </View>);
+  const content = (
+    <View style={styles.content}>
+      <AppText role="heading" variant="section" centered>
+        {title}
+      </AppText>
+      {children}
+    </View>
+  );
   return (
     <Modal
       transparent
@@ -37,7 +39,11 @@ const content = (<View style={styles.content}>
           onResponderRelease={onClose}
         />
         <View style={styles.dialog}>
-          {scrolls ? <ScrollView keyboardShouldPersistTaps="handled">{content}</ScrollView> : content}
+          {scrolls ? (
+            <ScrollView keyboardShouldPersistTaps="handled">{content}</ScrollView>
+          ) : (
+            content
+          )}
         </View>
       </KeyboardAvoidingView>
     </Modal>

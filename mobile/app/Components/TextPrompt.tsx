@@ -24,7 +24,14 @@ export function TextPrompt({ schema, value, onSave, onClose, ...field }: Props) 
   });
   return (
     <Dialog title={field.label} onClose={onClose}>
-      <TextField {...field} control={form.control} name="text" hidesLabel autoFocus onSubmitEditing={save} />
+      <TextField
+        {...field}
+        control={form.control}
+        name="text"
+        hidesLabel
+        autoFocus
+        onSubmitEditing={save}
+      />
       <Button label={t('common.save')} onPress={save} />
       <Button variant="text" label={t('common.cancel')} onPress={onClose} />
     </Dialog>

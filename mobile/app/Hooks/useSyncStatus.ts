@@ -15,7 +15,8 @@ export function useSyncStatus(): SyncStatus | null {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { refused, unsent, isStalled, rowsToFetch, storageProblem } = useReplicaState((state) => {
-    const count = (status: string) => state.outbox.filter((entry) => entry.state.status === status).length;
+    const count = (status: string) =>
+      state.outbox.filter((entry) => entry.state.status === status).length;
     return {
       refused: count('refused'),
       // An edit that is on its way is not worth a mention.
@@ -26,13 +27,20 @@ export function useSyncStatus(): SyncStatus | null {
     };
   });
 
-  if (refused > 0) return { text: t('sync.status.refused', { count: refused }), icon: 'warning', tone: 'warning' };
-  if (storageProblem) return { text: t(`sync.storage.${storageProblem}.title`), icon: 'warning', tone: 'warning' };
+  if (refused > 0)
+    return { text: t('sync.status.refused', { count: refused }), icon: 'warning', tone: 'warning' };
+  if (storageProblem)
+    return { text: t(`sync.storage.${storageProblem}.title`), icon: 'warning', tone: 'warning' };
   if (isStalled) {
     const reason = t(isOnline ? 'sync.status.stalled' : 'sync.status.offline');
     const text = unsent > 0 ? t('sync.status.unsent', { count: unsent }) : reason;
     return { text, icon: 'cloud-offline-outline', tone: 'muted' };
   }
-  if (rowsToFetch > 0) return { text: t('sync.status.fetching', { rows: rowsToFetch }), icon: 'cloud-download-outline', tone: 'muted' };
+  if (rowsToFetch > 0)
+    return {
+      text: t('sync.status.fetching', { rows: rowsToFetch }),
+      icon: 'cloud-download-outline',
+      tone: 'muted',
+    };
   return null;
 }

@@ -40,8 +40,8 @@ export function Providers({ children }: { children: ReactNode }) {
       <SafeAreaProvider>
         <I18nextProvider i18n={i18n}>
           <ThemeContext value={theme}>
-<QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
-<SlowCallSpinner />
+            <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+            <SlowCallSpinner />
             <DialogHost />
             <ToastHost />
           </ThemeContext>

@@ -1,4 +1,5 @@
 import { FADE_MS } from '@Constants/Theme';
+import { useOpenTappedReminder } from '@Hooks/useOpenTappedReminder';
 import { useProfileIfAny } from '@Hooks/useProfile';
 import FirstSyncScreen from '@Screens/FirstSync/FirstSyncScreen';
 import { appFrame } from '@Services/appFrame';
@@ -27,6 +28,7 @@ const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
 
 function Tabs() {
+  useOpenTappedReminder();
   useEffect(() => {
     const timer = setTimeout(() => {
       const routes = Object.values({ ...tabRoutes, ...stackRoutes });
@@ -72,7 +74,9 @@ function RootStack() {
       screenOptions={{ headerShown: false, animation: 'slide_from_right' }}
     >
       {!token && stackScreens(hasSeenIntro ? { ...signInRoutes, Intro } : signedOutRoutes)}
-      {token && !locale && <Stack.Screen name="FirstSync" component={FirstSyncScreen} options={FADE} />}
+      {token && !locale && (
+        <Stack.Screen name="FirstSync" component={FirstSyncScreen} options={FADE} />
+      )}
       {token && locale && (
         <Stack.Group navigationKey={token}>
           <Stack.Screen name="Tabs" component={Tabs} options={FADE} />
@@ -99,7 +103,8 @@ export function Routes() {
     <NavigationContainer
       ref={navigationRef}
       theme={theme}
-      linking={linking} onReady={appFrame.onFirstScreen}
+      linking={linking}
+      onReady={appFrame.onFirstScreen}
       documentTitle={{ formatter: () => t('common.appName') }}
     >
       <RootStack />

@@ -3,8 +3,14 @@ import { screenRoute, type ScreenRoutes } from './screenRoute';
 export type AccountParams = { NeedsAttention: undefined; DeleteAccount: undefined };
 
 export const accountRoutes: ScreenRoutes<AccountParams> = {
-  NeedsAttention: screenRoute('needs-attention', () => import('@Screens/NeedsAttention/NeedsAttentionScreen')),
-  DeleteAccount: screenRoute('delete-account', () => import('@Screens/DeleteAccount/DeleteAccountScreen')),
+  NeedsAttention: screenRoute(
+    'needs-attention',
+    () => import('@Screens/NeedsAttention/NeedsAttentionScreen'),
+  ),
+  DeleteAccount: screenRoute(
+    'delete-account',
+    () => import('@Screens/DeleteAccount/DeleteAccountScreen'),
+  ),
 };
 
 export const signedOutRoutes = {

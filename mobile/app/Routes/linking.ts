@@ -13,6 +13,9 @@ export const linking: LinkingOptions<ReactNavigation.RootParamList> = {
   config: {
     // A screen opened from a link still has the tabs to go back to.
     initialRouteName: 'Tabs',
-    screens: { Tabs: { screens: pathsOf(tabRoutes) }, ...pathsOf({ ...stackRoutes, ...signedOutRoutes }) },
+    screens: {
+      Tabs: { screens: pathsOf(tabRoutes) },
+      ...pathsOf({ ...stackRoutes, ...signedOutRoutes }),
+    },
   },
 };

@@ -9,7 +9,8 @@ import { type PremiumParams, premiumRoutes } from './premium';
 import { type ScheduleParams, scheduleRoutes } from './schedule';
 import type { TabParams } from './tabs';
 
-type StackParams = { Tabs: NavigatorScreenParams<TabParams> | undefined } & AccountParams & SignedOutParams &
+type StackParams = { Tabs: NavigatorScreenParams<TabParams> | undefined } & AccountParams &
+  SignedOutParams &
   BankParams &
   CalendarParams &
   CompaniesParams &

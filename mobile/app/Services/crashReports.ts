@@ -17,7 +17,17 @@ function withoutContent(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
       })),
     },
   }));
-  return { type, event_id, timestamp, level, platform, release, environment, debug_meta, exception: { values } };
+  return {
+    type,
+    event_id,
+    timestamp,
+    level,
+    platform,
+    release,
+    environment,
+    debug_meta,
+    exception: { values },
+  };
 }
 
 const DSN = process.env.EXPO_PUBLIC_SENTRY_DSN;

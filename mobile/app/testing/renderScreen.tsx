@@ -22,12 +22,17 @@ interface Options {
  * Draws a screen over a real replica that is offline. `navigations` collects each screen that it
  * tried to open, as `{name, params}`.
  */
-export async function renderScreen(Screen: ComponentType, { account = new MemoryAccount(Date.now()), params }: Options = {}) {
+export async function renderScreen(
+  Screen: ComponentType,
+  { account = new MemoryAccount(Date.now()), params }: Options = {},
+) {
   const replica = account && (await replicaOver(account));
   const { locale = 'en', region = 'US' } = account?.rows('profiles')[0] ?? {};
   const session = { token: 'token', userId: 'user', email: 'sample@example.com', serverUrl: '' };
   usePreferences.setState({ locale, region });
-  useSession.setState(replica ? { status: 'signedIn', session, replica } : { status: 'signedOut', session: null });
+  useSession.setState(
+    replica ? { status: 'signedIn', session, replica } : { status: 'signedOut', session: null },
+  );
 
   const navigations: unknown[] = [];
   render(

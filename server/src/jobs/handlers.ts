@@ -1,3 +1,4 @@
+import { finishDeletion } from '../account/deletion';
 import { mailResetCode } from '../auth/passwordReset';
 import { removeBankLink } from '../bank/removeLinks';
 import { syncBankLink } from '../bank/syncLink';
@@ -6,6 +7,7 @@ import { sendPush } from '../push/notify';
 import { deleteExpired } from './housekeeping';
 
 export const jobHandlers = {
+  finishDeletion,
   mailResetCode,
   sendPush,
   deleteExpired,

@@ -12,8 +12,14 @@ const OPTIONS = [
 
 const setOnDevice = (locale: Language) => void usePreferences.setState({ locale });
 
-export function LanguageTabs({ onChange = setOnDevice }: { onChange?: (locale: Language) => void }) {
+export function LanguageTabs({
+  onChange = setOnDevice,
+}: {
+  onChange?: (locale: Language) => void;
+}) {
   const { t } = useTranslation();
   const locale = usePreferences((state) => state.locale);
-  return <Segmented label={t('account.language')} options={OPTIONS} value={locale} onChange={onChange} />;
+  return (
+    <Segmented label={t('account.language')} options={OPTIONS} value={locale} onChange={onChange} />
+  );
 }

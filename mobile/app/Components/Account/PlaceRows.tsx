@@ -32,7 +32,13 @@ export function PlaceRows({ values, onChange }: Props) {
         />
       ))}
       {open && (
-        <OptionSearch title={t(`account.${open}`)} options={options} value={values[open]} onChange={(value) => onChange(open, value)} onClose={() => setOpen(null)} />
+        <OptionSearch
+          title={t(`account.${open}`)}
+          options={options}
+          value={values[open]}
+          onChange={(value) => onChange(open, value)}
+          onClose={() => setOpen(null)}
+        />
       )}
     </>
   );

@@ -6,14 +6,20 @@ import en from 'i18n-iso-countries/langs/en.json';
 import es from 'i18n-iso-countries/langs/es.json';
 
 // Hermes has no Intl.DisplayNames, so the names of regions are bundled.
-const REGION_NAMES: Record<Language, Record<string, string | string[]>> = { en: en.countries, es: es.countries };
+const REGION_NAMES: Record<Language, Record<string, string | string[]>> = {
+  en: en.countries,
+  es: es.countries,
+};
 const CURRENCIES: Record<string, string> = currencyByRegion;
 
 export const currencyOfRegion = (region: string): string => CURRENCIES[region] ?? 'USD';
 
 function currencyName(currency: string, language: Language): string {
   const style = { style: 'currency', currency, currencyDisplay: 'name' } as const;
-  const name = new Intl.NumberFormat(language, style).format(2).replace(/[\d.,]*\d/, '').trim();
+  const name = new Intl.NumberFormat(language, style)
+    .format(2)
+    .replace(/[\d.,]*\d/, '')
+    .trim();
   return name === currency ? currency : `${currency} · ${name}`;
 }
 

@@ -4,9 +4,18 @@ export const account = {
     next: 'Next',
     start: 'Get started',
     page: 'Page {{page}} of {{pages}}',
-    calendar: { title: 'A week that never clashes', text: 'Plan work, visits, study and your own time. If two things would overlap, you hear of it before you save.' },
-    company: { title: 'Work in, private life out', text: 'Accept, decline or move what your companies assign. All they see of the rest is “Busy”.' },
-    wallet: { title: 'See where the month went', text: 'Keep bills and spending together, and compare each month with the last. No ads, and only you see it.' },
+    calendar: {
+      title: 'A week that never clashes',
+      text: 'Plan work, visits, study and your own time. If two things would overlap, you hear of it before you save.',
+    },
+    company: {
+      title: 'Work in, private life out',
+      text: 'Accept, decline or move what your companies assign. All they see of the rest is “Busy”.',
+    },
+    wallet: {
+      title: 'See where the month went',
+      text: 'Keep bills and spending together, and compare each month with the last. No ads, and only you see it.',
+    },
   },
   language: 'Language',
   name: 'Your name',
@@ -19,7 +28,12 @@ export const account = {
   region: 'Region',
   timeZone: 'Time zone',
   currency: 'Currency',
-  signIn: { title: 'Sign in', heading: 'Welcome back', text: 'Your calendar and your money, on every device.', forgot: 'Forgot your password?' },
+  signIn: {
+    title: 'Sign in',
+    heading: 'Welcome back',
+    text: 'Your calendar and your money, on every device.',
+    forgot: 'Forgot your password?',
+  },
   signUp: {
     title: 'Create account',
     haveAccount: 'I already have an account',
@@ -52,12 +66,16 @@ export const account = {
     title: 'Delete account',
     heading: 'This cannot be undone',
     banks: 'Your banks are disconnected first.',
-    records: 'Your activities, transactions, bills and profile are erased from the server and from this device.',
-    companies: 'You leave your companies. Any where you are the only admin is closed, and its members are told.',
-    subscription: 'A store subscription does not end with the account. Cancel it in the store, or it will keep renewing.',
+    records:
+      'Your activities, transactions, bills and profile are erased from the server and from this device.',
+    companies:
+      'You leave your companies. Any where you are the only admin is closed, and its members are told.',
+    subscription:
+      'A store subscription does not end with the account. Cancel it in the store, or it will keep renewing.',
     typeToConfirm: 'Type {{word}} to confirm',
     submit: 'Delete my account',
     deleted: 'Your account was deleted.',
-    inProgress: 'Deletion is in progress. Your account is locked, and will be erased as soon as your banks are disconnected.',
+    inProgress:
+      'Deletion is in progress. Your account is locked, and will be erased as soon as your banks are disconnected.',
   },
 };

@@ -13,7 +13,8 @@ export const settings = {
   accountsHint: 'Linked banks and balances',
   sync: 'Sync',
   currencyQuestion: 'Change your currency to {{to}}?',
-  currencyMessage: 'Your manual entries and bills in {{from}} will be relabeled {{to}}. Amounts are not converted, and bank transactions keep their currency.',
+  currencyMessage:
+    'Your manual entries and bills in {{from}} will be relabeled {{to}}. Amounts are not converted, and bank transactions keep their currency.',
   currencyConfirm: 'Change currency',
   zoneDiffers: 'This device is in {{zone}}, but times are shown in another zone.',
   useDeviceZone: 'Use this device’s zone',

@@ -6,9 +6,18 @@ export const account: typeof en = {
     next: 'Siguiente',
     start: 'Empezar',
     page: 'Página {{page}} de {{pages}}',
-    calendar: { title: 'Una semana sin choques', text: 'Planifica trabajo, visitas, estudio y tu tiempo. Si dos cosas se solapan, lo sabrás antes de guardar.' },
-    company: { title: 'Tu vida privada sigue siendo tuya', text: 'Acepta, rechaza o mueve lo que te asignen tus empresas. De lo demás solo ven «Ocupado».' },
-    wallet: { title: 'Mira en qué se fue el mes', text: 'Lleva juntos facturas y gastos, y compara cada mes con el anterior. Sin anuncios, y solo tú lo ves.' },
+    calendar: {
+      title: 'Una semana sin choques',
+      text: 'Planifica trabajo, visitas, estudio y tu tiempo. Si dos cosas se solapan, lo sabrás antes de guardar.',
+    },
+    company: {
+      title: 'Tu vida privada sigue siendo tuya',
+      text: 'Acepta, rechaza o mueve lo que te asignen tus empresas. De lo demás solo ven «Ocupado».',
+    },
+    wallet: {
+      title: 'Mira en qué se fue el mes',
+      text: 'Lleva juntos facturas y gastos, y compara cada mes con el anterior. Sin anuncios, y solo tú lo ves.',
+    },
   },
   language: 'Idioma',
   name: 'Tu nombre',
@@ -21,7 +30,12 @@ export const account: typeof en = {
   region: 'Región',
   timeZone: 'Zona horaria',
   currency: 'Moneda',
-  signIn: { title: 'Iniciar sesión', heading: 'Hola de nuevo', text: 'Tu calendario y tu dinero, en todos tus dispositivos.', forgot: '¿Olvidaste tu contraseña?' },
+  signIn: {
+    title: 'Iniciar sesión',
+    heading: 'Hola de nuevo',
+    text: 'Tu calendario y tu dinero, en todos tus dispositivos.',
+    forgot: '¿Olvidaste tu contraseña?',
+  },
   signUp: {
     title: 'Crear cuenta',
     haveAccount: 'Ya tengo una cuenta',
@@ -29,7 +43,8 @@ export const account: typeof en = {
     birthDateHint: 'Debes tener 16 años o más. Las empresas se habilitan a los 18.',
     fromDevice: 'Tomados de este dispositivo. Toca uno para cambiarlo.',
     confirmTitle: '¿Naciste el {{date}}?',
-    confirmMessage: 'Entonces tienes {{age}} años. La fecha de nacimiento no se puede cambiar después.',
+    confirmMessage:
+      'Entonces tienes {{age}} años. La fecha de nacimiento no se puede cambiar después.',
     confirm: 'Sí, es correcta',
     correct: 'Corregirla',
   },
@@ -54,12 +69,16 @@ export const account: typeof en = {
     title: 'Eliminar cuenta',
     heading: 'Esto no se puede deshacer',
     banks: 'Primero se desconectan tus bancos.',
-    records: 'Tus actividades, movimientos, facturas y perfil se borran del servidor y de este dispositivo.',
-    companies: 'Sales de tus empresas. Las que solo administras tú se cierran y se avisa a sus miembros.',
-    subscription: 'La suscripción de la tienda no termina con la cuenta. Cancélala en la tienda o seguirá renovándose.',
+    records:
+      'Tus actividades, movimientos, facturas y perfil se borran del servidor y de este dispositivo.',
+    companies:
+      'Sales de tus empresas. Las que solo administras tú se cierran y se avisa a sus miembros.',
+    subscription:
+      'La suscripción de la tienda no termina con la cuenta. Cancélala en la tienda o seguirá renovándose.',
     typeToConfirm: 'Escribe {{word}} para confirmar',
     submit: 'Eliminar mi cuenta',
     deleted: 'Se eliminó tu cuenta.',
-    inProgress: 'La eliminación está en curso. Tu cuenta está bloqueada y se borrará en cuanto se desconecten tus bancos.',
+    inProgress:
+      'La eliminación está en curso. Tu cuenta está bloqueada y se borrará en cuanto se desconecten tus bancos.',
   },
 };

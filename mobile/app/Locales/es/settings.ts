@@ -15,7 +15,8 @@ export const settings: typeof en = {
   accountsHint: 'Bancos vinculados y saldos',
   sync: 'Sincronización',
   currencyQuestion: '¿Cambiar tu moneda a {{to}}?',
-  currencyMessage: 'Tus movimientos manuales y facturas en {{from}} pasarán a figurar en {{to}}. Los importes no se convierten y los movimientos bancarios conservan su moneda.',
+  currencyMessage:
+    'Tus movimientos manuales y facturas en {{from}} pasarán a figurar en {{to}}. Los importes no se convierten y los movimientos bancarios conservan su moneda.',
   currencyConfirm: 'Cambiar moneda',
   zoneDiffers: 'Este dispositivo está en {{zone}}, pero las horas se muestran en otra zona.',
   useDeviceZone: 'Usar la zona del dispositivo',

@@ -6,31 +6,44 @@ import { PALETTE, RADIUS, SIZE, SPACE } from '@Constants/Theme';
 import { useAppNavigation } from '@Hooks/useAppNavigation';
 import type { SheetControl } from '@Hooks/useSheet';
 import { themedStyles } from '@Hooks/useTheme';
+import { useRows } from '@Hooks/useRows';
+import { useToday } from '@Hooks/useNow';
+import { isAdmin } from '@planner/core/companies/membership';
+import type { Day } from '@planner/core/time/days';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-export function AddChooser({ sheet }: { sheet: SheetControl }) {
+interface Props {
+sheet: SheetControl;
+/** The day that the calendar is showing, where a new activity starts. */
+shownDay: Day | undefined;
+}
+
+export function AddChooser({ sheet, shownDay }: Props) {
   const { t } = useTranslation();
   return (
     <Sheet control={sheet} title={t('common.chooser.title')}>
-      <Choices closeSheet={sheet.close} />
+      <Choices sheet={sheet} shownDay={shownDay} />
     </Sheet>
   );
 }
 
-function Choices({ closeSheet }: { closeSheet: () => Promise<void> }) {
+function Choices({ sheet, shownDay }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { navigate } = useAppNavigation();
+  const today = useToday();
+  const mayAssign = useRows('memberships').rows.some(isAdmin);
+  const start = shownDay && shownDay !== today ? `${shownDay}T09:00` : undefined;
   const [blue, green, amber, pink, teal, violet] = PALETTE;
 
   const choices = [
-    { name: 'activity', icon: 'calendar', tint: blue, open: () => navigate('ActivityEditor') },
+    { name: 'activity', icon: 'calendar', tint: blue, open: () => navigate('ActivityEditor', { start }) },
     {
       name: 'visit',
       icon: 'location',
       tint: teal,
-      open: () => navigate('ActivityEditor', { kind: 'visit' }),
+      open: () => navigate('ActivityEditor', { start, kind: 'visit' }),
     },
     {
       name: 'expense',
@@ -50,12 +63,12 @@ function Choices({ closeSheet }: { closeSheet: () => Promise<void> }) {
 
   return (
     <View style={styles.grid}>
-      {choices.map(({ name, icon, tint, open }) => (
+      {choices.filter(({ name }) => name !== 'assignment' || mayAssign).map(({ name, icon, tint, open }) => (
         <Tappable
           key={name}
           label={t(`common.chooser.${name}.title`)}
           accessibilityHint={t(`common.chooser.${name}.hint`)}
-          onPress={() => closeSheet().then(open)}
+          onPress={() => sheet.close().then(open)}
           style={styles.card}
         >
           <IconTile icon={icon} tint={tint} round />

@@ -44,7 +44,13 @@ function Crashed({ resetErrorBoundary }: FallbackProps) {
 }
 
 /** Wraps each screen, so that a crash or a bad link stays within it and offers a way back. */
-export function screenLayout({ route, children }: { route: { params?: object }; children: ReactElement }) {
+export function screenLayout({
+  route,
+  children,
+}: {
+  route: { params?: object };
+  children: ReactElement;
+}) {
   if (!linkParamsSchema.safeParse(route.params).success) return <DeadEnd reason="badLink" />;
   return (
     <ErrorBoundary FallbackComponent={Crashed} onError={reportCrash}>

@@ -14,7 +14,11 @@ export function SyncPill({ bottom }: { bottom: number }) {
   const status = useSyncStatus();
   if (!status) return null;
   return (
-    <Tappable label={status.text} onPress={() => navigation.navigate('NeedsAttention')} style={[styles.target, { bottom }]}>
+    <Tappable
+      label={status.text}
+      onPress={() => navigation.navigate('NeedsAttention')}
+      style={[styles.target, { bottom }]}
+    >
       <View style={styles.pill}>
         <Icon name={status.icon} size="small" tone={status.tone} />
         <AppText variant="caption" tone={status.tone} numberOfLines={2} style={styles.text}>
@@ -26,7 +30,13 @@ export function SyncPill({ bottom }: { bottom: number }) {
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  target: { position: 'absolute', right: SPACE.xs, maxWidth: '41%', minHeight: SIZE.touch, justifyContent: 'center' },
+  target: {
+    position: 'absolute',
+    right: SPACE.xs,
+    maxWidth: '41%',
+    minHeight: SIZE.touch,
+    justifyContent: 'center',
+  },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -11,7 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { TAB_ICONS, type TabName } from '../tabs';
+import { TAB_ICONS, type TabName, type TabParams } from '../tabs';
 import { AddChooser } from './AddChooser';
 import { SyncPill } from './SyncPill';
 
@@ -25,6 +25,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { colors } = useTheme();
   const styles = useStyles();
   const chooser = useSheet();
+  const current = state.routes[state.index];
+  const calendarParams: TabParams['Calendar'] = current?.name === 'Calendar' ? current.params : undefined;
 
   useEffect(() => offerAddShortcut(t('common.add'), chooser.open), [t, chooser.open]);
 
@@ -76,7 +78,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         <Icon name="add" size="large" color={colors.onFill} />
       </Tappable>
       <SyncPill bottom={insets.bottom + SIZE.tabBar} />
-      <AddChooser sheet={chooser} />
+      <AddChooser sheet={chooser} shownDay={calendarParams?.date} />
     </View>
   );
 }

@@ -28,10 +28,28 @@ export default function ResetPasswordScreen() {
 
   if (sentTo) return <NewPassword email={sentTo} onStartOver={() => setSentTo(null)} />;
   return (
-    <Screen title={t('account.reset.title')} footer={<Button label={t('account.reset.send')} isBusy={request.formState.isSubmitting} onPress={sendCode} />}>
+    <Screen
+      title={t('account.reset.title')}
+      footer={
+        <Button
+          label={t('account.reset.send')}
+          isBusy={request.formState.isSubmitting}
+          onPress={sendCode}
+        />
+      }
+    >
       <AppText tone="muted">{t('account.reset.intro')}</AppText>
-      <EmailField control={request.control} name="email" enterKeyHint="send" onSubmitEditing={sendCode} />
-      <Button variant="text" label={t('account.signIn.title')} onPress={() => navigation.popTo('SignIn')} />
+      <EmailField
+        control={request.control}
+        name="email"
+        enterKeyHint="send"
+        onSubmitEditing={sendCode}
+      />
+      <Button
+        variant="text"
+        label={t('account.signIn.title')}
+        onPress={() => navigation.popTo('SignIn')}
+      />
     </Screen>
   );
 }
@@ -45,10 +63,33 @@ function NewPassword({ email, onStartOver }: { email: string; onStartOver: () =>
   });
 
   return (
-    <Screen title={t('account.reset.title')} footer={<Button label={t('account.reset.finish')} isBusy={form.formState.isSubmitting} onPress={finish} />}>
+    <Screen
+      title={t('account.reset.title')}
+      footer={
+        <Button
+          label={t('account.reset.finish')}
+          isBusy={form.formState.isSubmitting}
+          onPress={finish}
+        />
+      }
+    >
       <Banner icon="mail" message={t('account.reset.sent', { email })} />
-      <TextField control={form.control} name="code" label={t('account.reset.code')} icon="keypad-outline" inputMode="numeric" autoComplete="one-time-code" />
-      <PasswordField control={form.control} name="password" label={t('account.newPassword')} autoComplete="new-password" hint={t('account.reset.endsSessions')} onSubmitEditing={finish} />
+      <TextField
+        control={form.control}
+        name="code"
+        label={t('account.reset.code')}
+        icon="keypad-outline"
+        inputMode="numeric"
+        autoComplete="one-time-code"
+      />
+      <PasswordField
+        control={form.control}
+        name="password"
+        label={t('account.newPassword')}
+        autoComplete="new-password"
+        hint={t('account.reset.endsSessions')}
+        onSubmitEditing={finish}
+      />
       <Button variant="text" label={t('account.reset.again')} onPress={onStartOver} />
     </Screen>
   );

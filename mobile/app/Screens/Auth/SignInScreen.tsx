@@ -40,14 +40,43 @@ export default function SignInScreen() {
         </AppText>
       </Stack>
       {endedBy && (
-        <Banner message={endedBy.code === 'deletionInProgress' ? t('account.deletion.inProgress') : errorMessage(endedBy)} />
+        <Banner
+          message={
+            endedBy.code === 'deletionInProgress'
+              ? t('account.deletion.inProgress')
+              : errorMessage(endedBy)
+          }
+        />
       )}
-      <EmailField control={form.control} name="email" onSubmitEditing={() => form.setFocus('password')} />
-      <PasswordField control={form.control} name="password" autoComplete="current-password" enterKeyHint="go" onSubmitEditing={signIn} />
+      <EmailField
+        control={form.control}
+        name="email"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <PasswordField
+        control={form.control}
+        name="password"
+        autoComplete="current-password"
+        enterKeyHint="go"
+        onSubmitEditing={signIn}
+      />
       <Stack>
-        <Button label={t('account.signIn.title')} isBusy={form.formState.isSubmitting} onPress={signIn} />
-        <Button variant="outlined" label={t('account.signUp.title')} onPress={() => navigation.navigate('SignUp')} />
-        <Button variant="text" compact label={t('account.signIn.forgot')} onPress={() => navigation.navigate('ResetPassword')} />
+        <Button
+          label={t('account.signIn.title')}
+          isBusy={form.formState.isSubmitting}
+          onPress={signIn}
+        />
+        <Button
+          variant="outlined"
+          label={t('account.signUp.title')}
+          onPress={() => navigation.navigate('SignUp')}
+        />
+        <Button
+          variant="text"
+          compact
+          label={t('account.signIn.forgot')}
+          onPress={() => navigation.navigate('ResetPassword')}
+        />
       </Stack>
       <Stack style={styles.deviceSettings}>
         <ServerRow />

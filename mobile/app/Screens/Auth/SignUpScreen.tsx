@@ -28,20 +28,56 @@ export default function SignUpScreen() {
   }
 
   return (
-    <Screen title={t('account.signUp.title')} footer={<Button label={t('account.signUp.title')} isBusy={form.formState.isSubmitting} onPress={signUp} />}>
+    <Screen
+      title={t('account.signUp.title')}
+      footer={
+        <Button
+          label={t('account.signUp.title')}
+          isBusy={form.formState.isSubmitting}
+          onPress={signUp}
+        />
+      }
+    >
       <LanguageTabs />
       <ServerRow />
-      <TextField control={control} name="displayName" label={t('account.name')} icon="person-outline" autoComplete="name" autoCapitalize="words" enterKeyHint="next" onSubmitEditing={() => form.setFocus('email')} />
-      <EmailField control={control} name="email" onSubmitEditing={() => form.setFocus('password')} />
-      <PasswordField control={control} name="password" autoComplete="new-password" hint={t('account.passwordHint')} />
-      <DateField control={control} name="birthDate" label={t('account.signUp.birthDate')} hint={t('account.signUp.birthDateHint')} />
+      <TextField
+        control={control}
+        name="displayName"
+        label={t('account.name')}
+        icon="person-outline"
+        autoComplete="name"
+        autoCapitalize="words"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('email')}
+      />
+      <EmailField
+        control={control}
+        name="email"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <PasswordField
+        control={control}
+        name="password"
+        autoComplete="new-password"
+        hint={t('account.passwordHint')}
+      />
+      <DateField
+        control={control}
+        name="birthDate"
+        label={t('account.signUp.birthDate')}
+        hint={t('account.signUp.birthDateHint')}
+      />
       <Stack>
         <AppText variant="small" tone="muted">
           {t('account.signUp.fromDevice')}
         </AppText>
         <PlaceRows values={{ region, timeZone, currency }} onChange={setPlace} />
       </Stack>
-      <Button variant="text" label={t('account.signUp.haveAccount')} onPress={() => navigation.popTo('SignIn')} />
+      <Button
+        variant="text"
+        label={t('account.signUp.haveAccount')}
+        onPress={() => navigation.popTo('SignIn')}
+      />
     </Screen>
   );
 }

@@ -30,7 +30,17 @@ export default function DeleteAccountScreen() {
   });
 
   return (
-    <Screen title={t('account.deletion.title')} footer={<Button isDestructive label={t('account.deletion.submit')} isBusy={form.formState.isSubmitting} onPress={deleteAccount} />}>
+    <Screen
+      title={t('account.deletion.title')}
+      footer={
+        <Button
+          isDestructive
+          label={t('account.deletion.submit')}
+          isBusy={form.formState.isSubmitting}
+          onPress={deleteAccount}
+        />
+      }
+    >
       <Section title={t('account.deletion.heading')}>
         {CONSEQUENCES.map(({ name, icon }) => (
           <Inline key={name} gap="md">
@@ -42,7 +52,13 @@ export default function DeleteAccountScreen() {
         ))}
       </Section>
       <Banner tone="warning" message={t('account.deletion.subscription')} />
-      <TextField control={form.control} name="confirmation" label={t('account.deletion.typeToConfirm', { word: DELETION_WORD })} autoCapitalize="characters" autoCorrect={false} />
+      <TextField
+        control={form.control}
+        name="confirmation"
+        label={t('account.deletion.typeToConfirm', { word: DELETION_WORD })}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
     </Screen>
   );
 }

@@ -13,8 +13,15 @@ export default function FirstSyncScreen() {
   const fault = useReplicaState((state) => state.syncFault);
   const signOut = useSignOut();
   return (
-    <Screen title={t('common.appName')} footer={fault && <Button variant="text" label={t('settings.signOut')} onPress={signOut} />}>
-      {fault ? <ErrorState error={fault} onRetry={syncNow} /> : <Loading message={t('sync.firstSync')} />}
+    <Screen
+      title={t('common.appName')}
+      footer={fault && <Button variant="text" label={t('settings.signOut')} onPress={signOut} />}
+    >
+      {fault ? (
+        <ErrorState error={fault} onRetry={syncNow} />
+      ) : (
+        <Loading message={t('sync.firstSync')} />
+      )}
     </Screen>
   );
 }

@@ -34,21 +34,41 @@ export default function IntroScreen() {
     <Screen
       title={t('common.appName')}
       scrolls={false}
-      right={!isLast && <Button variant="text" compact label={t('account.intro.skip')} onPress={() => leave('SignUp')} />}
+      right={
+        !isLast && (
+          <Button
+            variant="text"
+            compact
+            label={t('account.intro.skip')}
+            onPress={() => leave('SignUp')}
+          />
+        )
+      }
       top={<LanguageTabs />}
       footer={
         <>
-          <Inline role="img" aria-label={t('account.intro.page', { page: page + 1, pages: PAGES.length })} gap="xs" style={styles.dots}>
+          <Inline
+            role="img"
+            aria-label={t('account.intro.page', { page: page + 1, pages: PAGES.length })}
+            gap="xs"
+            style={styles.dots}
+          >
             {PAGES.map((name, index) => (
               <View key={name} style={[styles.dot, index === page && styles.currentDot]} />
             ))}
           </Inline>
           <Button
             label={t(isLast ? 'account.intro.start' : 'account.intro.next')}
-            onPress={() => (isLast ? leave('SignUp') : pager.current?.scrollTo({ x: (page + 1) * width }))}
+            onPress={() =>
+              isLast ? leave('SignUp') : pager.current?.scrollTo({ x: (page + 1) * width })
+            }
             style={styles.pill}
           />
-          <Button variant="text" label={t('account.signUp.haveAccount')} onPress={() => leave('SignIn')} />
+          <Button
+            variant="text"
+            label={t('account.signUp.haveAccount')}
+            onPress={() => leave('SignIn')}
+          />
         </>
       }
     >
@@ -62,29 +82,47 @@ export default function IntroScreen() {
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         onScroll={({ nativeEvent }) => setPage(Math.round(nativeEvent.contentOffset.x / width))}
       >
-        {width > 0 && PAGES.map((name) => (
-          <ScrollView key={name} style={{ width }} contentContainerStyle={styles.page}>
-            <View style={[styles.halo, { width: halo, height: halo }]}>
-              <Drawing name={name} size={halo * 0.58} />
-            </View>
-            <AppText role="heading" variant="title" centered>
-              {t(`account.intro.${name}.title`)}
-            </AppText>
-            <AppText tone="muted" centered>
-              {t(`account.intro.${name}.text`)}
-            </AppText>
-          </ScrollView>
-        ))}
+        {width > 0 &&
+          PAGES.map((name) => (
+            <ScrollView key={name} style={{ width }} contentContainerStyle={styles.page}>
+              <View style={[styles.halo, { width: halo, height: halo }]}>
+                <Drawing name={name} size={halo * 0.58} />
+              </View>
+              <AppText role="heading" variant="title" centered>
+                {t(`account.intro.${name}.title`)}
+              </AppText>
+              <AppText tone="muted" centered>
+                {t(`account.intro.${name}.text`)}
+              </AppText>
+            </ScrollView>
+          ))}
       </ScrollView>
     </Screen>
   );
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  page: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.md, paddingHorizontal: SPACE.xl },
-  halo: { alignItems: 'center', justifyContent: 'center', marginBottom: SPACE.sm, borderRadius: RADIUS.round, backgroundColor: colors.surface },
+  page: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.md,
+    paddingHorizontal: SPACE.xl,
+  },
+  halo: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: SPACE.sm,
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.surface,
+  },
   dots: { alignSelf: 'center', marginBottom: SPACE.sm },
-  dot: { width: SIZE.dot, height: SIZE.dot, borderRadius: RADIUS.round, backgroundColor: colors.outline },
+  dot: {
+    width: SIZE.dot,
+    height: SIZE.dot,
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.outline,
+  },
   currentDot: { width: SPACE.xl, backgroundColor: colors.primary },
   pill: { alignSelf: 'center', minWidth: '55%', borderRadius: RADIUS.round },
 }));

@@ -26,7 +26,9 @@ export default function NeedsAttentionScreen() {
         keyExtractor={({ key }) => key}
         contentContainerStyle={listStyles.content}
         ListHeaderComponent={<SyncNotices />}
-        ListEmptyComponent={<EmptyState drawing="done" title={t('sync.empty.title')} hint={t('sync.empty.hint')} />}
+        ListEmptyComponent={
+          <EmptyState drawing="done" title={t('sync.empty.title')} hint={t('sync.empty.hint')} />
+        }
         renderItem={({ item }) => (
           <Stack>
             {item === refused[0] && (
@@ -51,7 +53,11 @@ function SyncNotices() {
   return (
     <Stack>
       {storageProblem && (
-        <Banner tone="warning" title={t(`sync.storage.${storageProblem}.title`)} message={t(`sync.storage.${storageProblem}.message`)} />
+        <Banner
+          tone="warning"
+          title={t(`sync.storage.${storageProblem}.title`)}
+          message={t(`sync.storage.${storageProblem}.message`)}
+        />
       )}
       {syncFault && (
         <Banner
@@ -61,7 +67,9 @@ function SyncNotices() {
           action={{ label: t('sync.syncNow'), onPress: sync.run, isBusy: sync.isBusy }}
         />
       )}
-      {rowsToFetch > 0 && <Banner icon="cloud-download" message={t('sync.status.fetching', { rows: rowsToFetch })} />}
+      {rowsToFetch > 0 && (
+        <Banner icon="cloud-download" message={t('sync.status.fetching', { rows: rowsToFetch })} />
+      )}
     </Stack>
   );
 }

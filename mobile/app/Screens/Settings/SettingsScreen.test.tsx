@@ -3,7 +3,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { renderScreen } from '../../testing/renderScreen';
 import SettingsScreen from './SettingsScreen';
 
-const press = (name: RegExp | string, role = 'button') => fireEvent.press(screen.getByRole(role, { name }));
+const press = (name: RegExp | string, role = 'button') =>
+  fireEvent.press(screen.getByRole(role, { name }));
 
 test('a new currency is saved only after its confirmation', async () => {
   const { replica } = await renderScreen(SettingsScreen);

@@ -9,6 +9,11 @@ export default function StartFailedScreen({ resetErrorBoundary }: FallbackProps)
   const { t } = useTranslation();
   useEffect(() => appFrame.onFirstScreen(), []);
   return (
-    <EmptyState drawing="problem" title={t('sync.startFailed.title')} hint={t('sync.startFailed.hint')} action={{ label: t('common.retry'), onPress: resetErrorBoundary }} />
+    <EmptyState
+      drawing="problem"
+      title={t('sync.startFailed.title')}
+      hint={t('sync.startFailed.hint')}
+      action={{ label: t('common.retry'), onPress: resetErrorBoundary }}
+    />
   );
 }

@@ -18,7 +18,13 @@ export function ServerRow() {
   if (!CAN_CHOOSE_SERVER) return null;
   return (
     <>
-      <Row icon="server-outline" title={t('account.server.title')} subtitle={serverUrl || t('account.server.unset')} hasAlert={!serverUrl} onPress={() => setIsEditing(true)} />
+      <Row
+        icon="server-outline"
+        title={t('account.server.title')}
+        subtitle={serverUrl || t('account.server.unset')}
+        hasAlert={!serverUrl}
+        onPress={() => setIsEditing(true)}
+      />
       {isEditing && (
         <TextPrompt
           label={t('account.server.address')}

@@ -4,16 +4,30 @@ import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-type Props<Values extends FieldValues, Output> = Omit<Parameters<typeof TextField<Values, Output>>[0], 'label'>;
+type Props<Values extends FieldValues, Output> = Omit<
+  Parameters<typeof TextField<Values, Output>>[0],
+  'label'
+>;
 
 export function EmailField<Values extends FieldValues, Output>(props: Props<Values, Output>) {
   const { t } = useTranslation();
   return (
-    <TextField label={t('account.email')} icon="mail-outline" inputMode="email" autoComplete="email" autoCapitalize="none" autoCorrect={false} enterKeyHint="next" {...props} />
+    <TextField
+      label={t('account.email')}
+      icon="mail-outline"
+      inputMode="email"
+      autoComplete="email"
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="next"
+      {...props}
+    />
   );
 }
 
-export function PasswordField<Values extends FieldValues, Output>(props: Props<Values, Output> & { label?: string }) {
+export function PasswordField<Values extends FieldValues, Output>(
+  props: Props<Values, Output> & { label?: string },
+) {
   const { t } = useTranslation();
   const [isShown, setIsShown] = useState(false);
   return (
@@ -24,7 +38,12 @@ export function PasswordField<Values extends FieldValues, Output>(props: Props<V
       autoCapitalize="none"
       autoCorrect={false}
       right={
-        <IconButton icon={isShown ? 'eye-off-outline' : 'eye-outline'} tone="muted" label={t(isShown ? 'account.hidePassword' : 'account.showPassword')} onPress={() => setIsShown(!isShown)} />
+        <IconButton
+          icon={isShown ? 'eye-off-outline' : 'eye-outline'}
+          tone="muted"
+          label={t(isShown ? 'account.hidePassword' : 'account.showPassword')}
+          onPress={() => setIsShown(!isShown)}
+        />
       }
       {...props}
     />

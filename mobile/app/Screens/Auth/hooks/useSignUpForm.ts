@@ -45,7 +45,9 @@ export function useSignUpForm() {
       confirmedBirthDate.current === birthDate ||
       (await confirm({
         title: t('account.signUp.confirmTitle', { date: format.day(birthDate, 'long') }),
-        message: t('account.signUp.confirmMessage', { age: ageOn(dayAt(Date.now(), timeZone), birthDate) }),
+        message: t('account.signUp.confirmMessage', {
+          age: ageOn(dayAt(Date.now(), timeZone), birthDate),
+        }),
         confirmLabel: t('account.signUp.confirm'),
         cancelLabel: t('account.signUp.correct'),
       }));

@@ -19,13 +19,22 @@ export function EntryCard({ entry }: { entry: OutboxEntry }) {
   const { colors } = useTheme();
   const summary = useEntrySummary(entry);
   if (entry.state.status !== 'refused') return <ListCard {...summary} isQueued />;
-  return <ListCard {...summary} tint={colors.warning} footer={<Remedies entry={entry} refusal={entry.state.refusal} />} />;
+  return (
+    <ListCard
+      {...summary}
+      tint={colors.warning}
+      footer={<Remedies entry={entry} refusal={entry.state.refusal} />}
+    />
+  );
 }
 
 function Remedies({ entry, refusal }: { entry: OutboxEntry; refusal: RefusalData }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const count = useReplicaState(({ outbox }) => outbox.filter(({ state }) => state.status === 'waiting' && state.forKey === entry.key).length);
+  const count = useReplicaState(
+    ({ outbox }) =>
+      outbox.filter(({ state }) => state.status === 'waiting' && state.forKey === entry.key).length,
+  );
   const isConflict = refusal.code === 'changedElsewhere';
 
   const resend = useAction(async () => {
@@ -51,8 +60,21 @@ function Remedies({ entry, refusal }: { entry: OutboxEntry; refusal: RefusalData
         </AppText>
       )}
       <Inline wrap>
-        <Button compact variant="outlined" tint={colors.text} label={t(isConflict ? 'sync.keepMine' : 'common.retry')} onPress={resend.run} />
-        <Button compact variant="outlined" tint={colors.text} icon="trash-outline" label={t('sync.discard')} onPress={discard.run} />
+        <Button
+          compact
+          variant="outlined"
+          tint={colors.text}
+          label={t(isConflict ? 'sync.keepMine' : 'common.retry')}
+          onPress={resend.run}
+        />
+        <Button
+          compact
+          variant="outlined"
+          tint={colors.text}
+          icon="trash-outline"
+          label={t('sync.discard')}
+          onPress={discard.run}
+        />
       </Inline>
     </Stack>
   );

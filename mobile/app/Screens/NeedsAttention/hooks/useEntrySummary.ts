@@ -17,13 +17,16 @@ const SUBJECT_ICONS = {
   other: 'document',
 } satisfies Record<string, IconName>;
 
-const isKnownSubject = (subject: string): subject is keyof typeof SUBJECT_ICONS => subject in SUBJECT_ICONS;
+const isKnownSubject = (subject: string): subject is keyof typeof SUBJECT_ICONS =>
+  subject in SUBJECT_ICONS;
 
 const NAME_FIELDS = ['title', 'name', 'note', 'address'];
 
 function nameOf(row: Row): string | undefined {
   const fields: Record<string, unknown> = row;
-  return NAME_FIELDS.map((field) => fields[field]).find((text): text is string => typeof text === 'string' && text !== '');
+  return NAME_FIELDS.map((field) => fields[field]).find(
+    (text): text is string => typeof text === 'string' && text !== '',
+  );
 }
 
 /** What an edit in the outbox is about, in the user's words. */
@@ -32,7 +35,9 @@ export function useEntrySummary({ key, edit, changes }: OutboxEntry) {
   // A deletion holds no row, but the cache does until the server has agreed to it.
   const { data: storedRow } = useQuery({
     queryKey: ['outboxEntry', key],
-    queryFn: async () => (changes[0] && (await readBook().get(changes[0].table, changes[0].id, changes[0].bucket))) ?? null,
+    queryFn: async () =>
+      (changes[0] && (await readBook().get(changes[0].table, changes[0].id, changes[0].bucket))) ??
+      null,
   });
   const rows = [...changes.map(({ row }) => row), storedRow].filter((row) => !!row);
 

@@ -26,7 +26,10 @@ export function PreferenceRows() {
         <Banner
           icon="airplane"
           message={t('settings.zoneDiffers', { zone: PLACE_SETTINGS.timeZone.nameOf(deviceZone) })}
-          action={{ label: t('settings.useDeviceZone'), onPress: () => update({ timeZone: deviceZone }) }}
+          action={{
+            label: t('settings.useDeviceZone'),
+            onPress: () => update({ timeZone: deviceZone }),
+          }}
         />
       )}
     </>

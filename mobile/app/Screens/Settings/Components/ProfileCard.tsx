@@ -17,9 +17,23 @@ export function ProfileCard() {
   const [isEditing, setIsEditing] = useState(false);
   return (
     <>
-      <ListCard icon="person" title={displayName} subtitle={email} topRight={<Icon name="create-outline" tone="muted" />} label={`${t('account.name')}, ${displayName}`} onPress={() => setIsEditing(true)} />
+      <ListCard
+        icon="person"
+        title={displayName}
+        subtitle={email}
+        topRight={<Icon name="create-outline" tone="muted" />}
+        label={`${t('account.name')}, ${displayName}`}
+        onPress={() => setIsEditing(true)}
+      />
       {isEditing && (
-        <TextPrompt label={t('account.name')} autoComplete="name" schema={profileFieldsSchema.shape.displayName} value={displayName} onSave={(name) => update({ displayName: name })} onClose={() => setIsEditing(false)} />
+        <TextPrompt
+          label={t('account.name')}
+          autoComplete="name"
+          schema={profileFieldsSchema.shape.displayName}
+          value={displayName}
+          onSave={(name) => update({ displayName: name })}
+          onClose={() => setIsEditing(false)}
+        />
       )}
     </>
   );
