@@ -10,7 +10,8 @@ import { expect, signIn, test } from './testing/fixtures';
 import { expectAccessible, screenshot } from './testing/inspect';
 import { DATA_DIR, SERVER_URL } from './testing/server';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
 const newEmail = () => `${randomUUID()}@example.com`;
 
 async function fillSignUp(page: Page, email: string, birthDate: string) {
@@ -45,7 +46,10 @@ test('a new user goes through the introduction and signs up', async ({ page }) =
   await screenshot(page, 'birth-date');
   await button(page, 'Yes, that is right').click();
 
-  await expect(page.getByRole('tab', { name: 'Calendar' })).toHaveAttribute('aria-selected', 'true');
+  await expect(page.getByRole('tab', { name: 'Calendar' })).toHaveAttribute(
+    'aria-selected',
+    'true',
+  );
   const session = await apiClient(SERVER_URL).auth.signIn({ email, password: PASSWORD });
   expect(await apiUser(SERVER_URL, session).rows('profiles')).toMatchObject([
     { birthDate: '1990-05-17', region: 'MX', currency: 'MXN', timeZone: 'America/New_York' },
@@ -92,11 +96,22 @@ test('a link opened while signed out is followed after signing in', async ({ pag
 function mailedCode(email: string) {
   const folder = join(DATA_DIR, 'mail');
   const mails = existsSync(folder) ? readdirSync(folder) : [];
-  const mail = mails.map((name) => readFileSync(join(folder, name), 'utf8')).find((text) => text.includes(email));
-  return /(?<![\w-])\d{4} ?\d{4}(?![\w-])/.exec(mail?.split(/\r?\n\r?\n/).slice(1).join('\n') ?? '')?.[0];
+  const mail = mails
+    .map((name) => readFileSync(join(folder, name), 'utf8'))
+    .find((text) => text.includes(email));
+  return /(?<![\w-])\d{4} ?\d{4}(?![\w-])/.exec(
+    mail
+      ?.split(/\r?\n\r?\n/)
+      .slice(1)
+      .join('\n') ?? '',
+  )?.[0];
 }
 
-test('a password reset signs in here, and signs the other device out', async ({ page, user, openDevice }) => {
+test('a password reset signs in here, and signs the other device out', async ({
+  page,
+  user,
+  openDevice,
+}) => {
   const other = await openDevice(user);
   await page.goto('/sign-in');
   await button(page, 'Forgot your password?').click();
@@ -127,7 +142,10 @@ test('a slow call shows a spinner, and times out after 15 seconds', async ({ pag
   await expect(page.getByLabel('Email')).toHaveValue(user.email);
 });
 
-test('deleting the account needs the word, and leaves nothing on the device', async ({ app, user }) => {
+test('deleting the account needs the word, and leaves nothing on the device', async ({
+  app,
+  user,
+}) => {
   await app.getByRole('tab', { name: 'Settings' }).click();
   await button(app, 'Delete account').click();
   await button(app, 'Delete my account').click();

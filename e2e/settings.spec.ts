@@ -3,7 +3,8 @@ import type { Page } from '@playwright/test';
 import { expect, goOffline, goOnline, switchTheme, test } from './testing/fixtures';
 import { expectAccessible, screenshot } from './testing/inspect';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
 const tab = (page: Page, name: string) => page.getByRole('tab', { name });
 
 async function rename(page: Page, name: string) {
@@ -11,7 +12,7 @@ async function rename(page: Page, name: string) {
   await button(page, /^Your name/).click();
   await page.getByRole('textbox', { name: 'Your name' }).fill(name);
   await button(page, 'Save').click();
-  await expect(button(page, `Your name, ${name}`)).toBeVisible();
+  await expect(button(page, new RegExp(`^Your name, ${name},`))).toBeVisible();
 }
 
 test('the language and theme apply at once, and outlast a reload', async ({ app, user }) => {
@@ -33,14 +34,16 @@ test('the language and theme apply at once, and outlast a reload', async ({ app,
   await screenshot(app, 'settings-es-light');
 });
 
-test('the chooser closes on Escape, and offers no assignment without a company', async ({ app }) => {
+test('the chooser closes on Escape, and offers no assignment without a company', async ({
+  app,
+}) => {
   await button(app, 'Add').click();
-  await expect(button(app, 'Bill')).toBeInViewport({ ratio: 1 });
-  await expect(button(app, 'Assignment')).toBeHidden();
+  await expect(button(app, /^Bill,/)).toBeInViewport({ ratio: 1 });
+  await expect(button(app, /^Assignment,/)).toBeHidden();
   await expectAccessible(app);
   await screenshot(app, 'chooser');
   await app.keyboard.press('Escape');
-  await expect(button(app, 'Bill')).toBeHidden();
+  await expect(button(app, /^Bill,/)).toBeHidden();
 });
 
 test('Back, Forward and links work, and a bad link offers a way back', async ({ app }) => {
@@ -76,7 +79,10 @@ test('offline, an edit survives a reload and signing out warns about it', async 
   await expect(button(app, 'Sign in')).toBeVisible();
 });
 
-for (const [choice, keptName] of [['Keep mine', 'Mine'], ['Discard', 'Theirs']] as const) {
+for (const [choice, keptName] of [
+  ['Keep mine', 'Mine'],
+  ['Discard', 'Theirs'],
+] as const) {
   test(`a conflicting edit waits in Needs attention: ${choice}`, async ({ app, user }) => {
     await goOffline(app);
     await rename(app, 'Mine');
@@ -88,7 +94,8 @@ for (const [choice, keptName] of [['Keep mine', 'Mine'], ['Discard', 'Theirs']] 
     await expectAccessible(app);
     await screenshot(app, 'needs-attention');
     await button(app, choice).click();
-    if (choice === 'Discard') await app.getByRole('dialog').getByRole('button', { name: choice }).click();
+    if (choice === 'Discard')
+      await app.getByRole('dialog').getByRole('button', { name: choice }).click();
 
     await expect(app.getByText('Nothing needs attention')).toBeVisible();
     expect(await user.rows('profiles')).toMatchObject([{ displayName: keptName }]);

@@ -20,7 +20,7 @@ interface Props {
   /** Lies outside the pressable part, so it may hold buttons. */
   footer?: ReactNode;
   onPress?: () => unknown;
-  /** What a screen reader says. The title and subtitle by default. */
+  /** Replaces the card's own words for a screen reader, so it must include all of them. */
   label?: string;
   isDashed?: boolean;
   isQueued?: boolean;
@@ -69,11 +69,7 @@ export function ListCard({
   return (
     <Card tint={tint} style={[styles.card, isDashed && [styles.dashed, { borderColor: tint }]]}>
       {onPress ? (
-        <Tappable
-          label={label ?? [title, subtitle].filter(Boolean).join(', ')}
-          onPress={onPress}
-          style={styles.head}
-        >
+        <Tappable label={title} aria-label={label} onPress={onPress} style={styles.head}>
           {head}
         </Tappable>
       ) : (

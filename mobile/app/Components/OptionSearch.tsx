@@ -1,6 +1,7 @@
 import { textMatcher } from '@planner/core/text/userText';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -8,7 +9,6 @@ import { Dialog } from './Dialog';
 import { Checkbox } from './Form/Checkbox';
 import { SearchField } from './SearchField';
 import type { Option } from './Segmented';
-import { FlatList, StyleSheet } from 'react-native';
 
 const LIST_HEIGHT = 400;
 

@@ -1,23 +1,23 @@
 import { FADE_MS } from '@Constants/Theme';
 import { useOpenTappedReminder } from '@Hooks/useOpenTappedReminder';
 import { useProfileIfAny } from '@Hooks/useProfile';
-import FirstSyncScreen from '@Screens/FirstSync/FirstSyncScreen';
-import { appFrame } from '@Services/appFrame';
-import { usePreferences } from '@Stores/preferences';
-import { useSession } from '@Stores/session';
-import { signedOutRoutes } from './account';
-import type { ScreenRoute } from './screenRoute';
 import { useTheme } from '@Hooks/useTheme';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import FirstSyncScreen from '@Screens/FirstSync/FirstSyncScreen';
+import { appFrame } from '@Services/appFrame';
 import { navigationRef } from '@Services/navigationRef';
+import { usePreferences } from '@Stores/preferences';
+import { useSession } from '@Stores/session';
 import { useEffect, useLayoutEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { signedOutRoutes } from './account';
 import { screenLayout } from './Components/ScreenBoundary';
 import { TabBar } from './Components/TabBar';
 import { linking } from './linking';
+import type { ScreenRoute } from './screenRoute';
 import { stackRoutes } from './stack';
 import { tabRoutes } from './tabs';
 

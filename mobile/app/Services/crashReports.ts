@@ -30,7 +30,7 @@ function withoutContent(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
   };
 }
 
-const DSN = process.env.EXPO_PUBLIC_SENTRY_DSN;
+const DSN = String(process.env.EXPO_PUBLIC_SENTRY_DSN ?? '');
 
 export function startCrashReports(): void {
   if (!DSN) return;

@@ -4,19 +4,19 @@ import { Sheet } from '@Components/Sheet';
 import { Tappable } from '@Components/Tappable';
 import { PALETTE, RADIUS, SIZE, SPACE } from '@Constants/Theme';
 import { useAppNavigation } from '@Hooks/useAppNavigation';
+import { useToday } from '@Hooks/useNow';
+import { useRows } from '@Hooks/useRows';
 import type { SheetControl } from '@Hooks/useSheet';
 import { themedStyles } from '@Hooks/useTheme';
-import { useRows } from '@Hooks/useRows';
-import { useToday } from '@Hooks/useNow';
 import { isAdmin } from '@planner/core/companies/membership';
 import type { Day } from '@planner/core/time/days';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 interface Props {
-sheet: SheetControl;
-/** The day that the calendar is showing, where a new activity starts. */
-shownDay: Day | undefined;
+  sheet: SheetControl;
+  /** The day that the calendar is showing, where a new activity starts. */
+  shownDay: Day | undefined;
 }
 
 export function AddChooser({ sheet, shownDay }: Props) {
@@ -38,7 +38,12 @@ function Choices({ sheet, shownDay }: Props) {
   const [blue, green, amber, pink, teal, violet] = PALETTE;
 
   const choices = [
-    { name: 'activity', icon: 'calendar', tint: blue, open: () => navigate('ActivityEditor', { start }) },
+    {
+      name: 'activity',
+      icon: 'calendar',
+      tint: blue,
+      open: () => navigate('ActivityEditor', { start }),
+    },
     {
       name: 'visit',
       icon: 'location',
@@ -63,21 +68,22 @@ function Choices({ sheet, shownDay }: Props) {
 
   return (
     <View style={styles.grid}>
-      {choices.filter(({ name }) => name !== 'assignment' || mayAssign).map(({ name, icon, tint, open }) => (
-        <Tappable
-          key={name}
-          label={t(`common.chooser.${name}.title`)}
-          accessibilityHint={t(`common.chooser.${name}.hint`)}
-          onPress={() => sheet.close().then(open)}
-          style={styles.card}
-        >
-          <IconTile icon={icon} tint={tint} round />
-          <AppText variant="strong">{t(`common.chooser.${name}.title`)}</AppText>
-          <AppText variant="small" tone="muted">
-            {t(`common.chooser.${name}.hint`)}
-          </AppText>
-        </Tappable>
-      ))}
+      {choices
+        .filter(({ name }) => name !== 'assignment' || mayAssign)
+        .map(({ name, icon, tint, open }) => (
+          <Tappable
+            key={name}
+            label={`${t(`common.chooser.${name}.title`)}, ${t(`common.chooser.${name}.hint`)}`}
+            onPress={() => sheet.close().then(open)}
+            style={styles.card}
+          >
+            <IconTile icon={icon} tint={tint} round />
+            <AppText variant="strong">{t(`common.chooser.${name}.title`)}</AppText>
+            <AppText variant="small" tone="muted">
+              {t(`common.chooser.${name}.hint`)}
+            </AppText>
+          </Tappable>
+        ))}
     </View>
   );
 }

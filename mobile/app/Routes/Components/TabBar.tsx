@@ -26,7 +26,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   const chooser = useSheet();
   const current = state.routes[state.index];
-  const calendarParams: TabParams['Calendar'] = current?.name === 'Calendar' ? current.params : undefined;
+  const calendarParams: TabParams['Calendar'] =
+    current?.name === 'Calendar' ? current.params : undefined;
 
   useEffect(() => offerAddShortcut(t('common.add'), chooser.open), [t, chooser.open]);
 

@@ -22,7 +22,7 @@ export function ProfileCard() {
         title={displayName}
         subtitle={email}
         topRight={<Icon name="create-outline" tone="muted" />}
-        label={`${t('account.name')}, ${displayName}`}
+        label={`${t('account.name')}, ${displayName}, ${email}`}
         onPress={() => setIsEditing(true)}
       />
       {isEditing && (
