@@ -3,12 +3,13 @@ import { dayAt } from '@planner/core/time/zones';
 
 import { signUpAt } from '../../server/src/testing/apiUser';
 import type { Demo, DemoStep } from './demo';
+import { fillSchedule } from './schedule';
 
 export const DEMO_LOGIN = { email: 'demo@example.com', password: 'demo password' };
 
 /** In order: assignments need the free time that the schedule leaves, and the bank needs premium. */
 const steps: DemoStep[] = [
-  // schedule
+  fillSchedule,
   // money
   // bank
   // companies
