@@ -57,12 +57,16 @@ export const postedRows = (known: readonly BankRow[], arrived: readonly BankRow[
       posted.amountCents * 10 <= pending.amountCents * 13,
   );
 
-/** After a re-link: a row whose date, amount or wording the bank changed in the meantime. */
+/** After a re-link: a row of which the bank changed one of date, amount and wording meanwhile. */
 export const revisedRows = (known: readonly BankRow[], arrived: readonly BankRow[]) =>
   nearestAtMerchant(
     known,
     arrived,
     (before, after) =>
       (before.bank.isPending || !after.bank.isPending) &&
-      (before.date === after.date || before.amountCents === after.amountCents),
+      [
+        before.date !== after.date,
+        before.amountCents !== after.amountCents,
+        before.bank.description !== after.bank.description,
+      ].filter(Boolean).length <= 1,
   );
