@@ -11,3 +11,15 @@ precacheAndRoute(PRECACHE_MANIFEST);
 registerRoute(
   new NavigationRoute(createHandlerBoundToURL('/index.html'), { denylist: SERVER_PAGES }),
 );
+
+async function openReminder(notification) {
+  notification.close();
+  const [openTab] = await self.clients.matchAll({ type: 'window' });
+  const tab = openTab ?? (await self.clients.openWindow('/'));
+  tab?.postMessage(notification.data);
+  await openTab?.focus();
+}
+
+self.addEventListener('notificationclick', (event) =>
+  event.waitUntil(openReminder(event.notification)),
+);

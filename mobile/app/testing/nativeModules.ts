@@ -22,10 +22,7 @@ jest.mock(
 );
 jest.mock('react-native-share', () => ({ open: jest.fn(async () => ({ success: true })) }));
 
-jest.mock('expo-crypto', () => {
-  const { randomBytes, randomUUID } = require('node:crypto');
-  return { randomUUID, getRandomBytes: (count: number) => new Uint8Array(randomBytes(count)) };
-});
+jest.mock('expo-crypto', () => ({ getRandomValues: require('node:crypto').randomFillSync }));
 
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-US', regionCode: 'US' }],

@@ -9,7 +9,7 @@ import { z } from 'zod';
 import { bucketOfShelf, groupByShelf, NO_ROWS, type Shelf } from './shelves';
 import { parseStored } from './storedJson';
 
-const CACHE_FORMAT = 1;
+export const CACHE_FORMAT = 1;
 const INDEX_KEY = 'index';
 
 const indexSchema = z.object({
