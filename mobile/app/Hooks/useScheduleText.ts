@@ -80,6 +80,7 @@ export function useScheduleText() {
     return {
       clock,
       date,
+      dateAndClock,
       hours,
       when,
       length,

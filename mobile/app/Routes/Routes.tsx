@@ -1,4 +1,5 @@
 import { FADE_MS } from '@Constants/Theme';
+import { useAnnounceNotifications } from '@Hooks/useNotifications';
 import { useOpenTappedReminder } from '@Hooks/useOpenTappedReminder';
 import { useProfileIfAny } from '@Hooks/useProfile';
 import { useTheme } from '@Hooks/useTheme';
@@ -29,6 +30,7 @@ const Tab = createBottomTabNavigator();
 
 function Tabs() {
   useOpenTappedReminder();
+  useAnnounceNotifications();
   useEffect(() => {
     const timer = setTimeout(() => {
       const routes = Object.values({ ...tabRoutes, ...stackRoutes });

@@ -16,12 +16,14 @@ import { useIsQueued } from '@Hooks/useOccurrences';
 import { useScheduleText } from '@Hooks/useScheduleText';
 import { useStoredOccurrence } from '@Hooks/useStoredOccurrence';
 import { useToggleDone } from '@Hooks/useToggleDone';
+import { isAssignment } from '@planner/core/companies/assignment';
 import { holdsItsSlot } from '@planner/core/schedule/activity';
 import { type Occurrence, occurrenceOn } from '@planner/core/schedule/occurrences';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { AssignmentPanel } from './Components/AssignmentPanel';
 import { DuplicateDialog } from './Components/DuplicateDialog';
 import { Facts } from './Components/Facts';
 import { OverlapWarning } from './Components/OverlapWarning';
@@ -126,7 +128,11 @@ function Detail({ occurrence }: { occurrence: Occurrence }) {
         </Inline>
         {isQueued && <QueuedMark />}
       </Stack>
-      {!assignment && <OverlapWarning occurrence={occurrence} />}
+      {isAssignment(activity) ? (
+        <AssignmentPanel activity={activity} />
+      ) : (
+        <OverlapWarning occurrence={occurrence} />
+      )}
       <Facts occurrence={occurrence} tint={tint} />
       {isDuplicating && (
         <DuplicateDialog

@@ -1,0 +1,8 @@
+import { Refusal } from '@planner/core/refusals/refusal';
+
+/** Makes a form show any refusal beside one field. A toast would be hidden behind a dialog. */
+export const besideField =
+  (field: string) =>
+  (fault: unknown): never => {
+    throw fault instanceof Refusal ? new Refusal(fault.code, { ...fault.params, field }) : fault;
+  };

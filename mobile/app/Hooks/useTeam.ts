@@ -1,0 +1,61 @@
+import type { TimeWindow } from '@planner/core/time/zones';
+import { api } from '@Stores/api';
+import {
+  type ActionInput,
+  type CompanyAction,
+  isUnanswered,
+  sendCompanyAction,
+} from '@Stores/companyActions';
+import { syncNow } from '@Stores/edits';
+import { queryOptions, skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
+
+const TEAM = 'team';
+/** A member's private changes, and another admin's actions, come with no notification. */
+const REFRESH_MS = 30_000;
+
+const teamQuery = <Input, Reply>(
+  name: string,
+  input: Input | undefined,
+  read: (input: Input) => Promise<Reply>,
+) =>
+  queryOptions({
+    queryKey: [TEAM, name, input],
+    queryFn: input ? () => read(input) : skipToken,
+    refetchInterval: REFRESH_MS,
+  });
+
+export const useMembers = (companyId: string) =>
+  useQuery(teamQuery('members', { companyId }, api.companies.members));
+
+export const useTeamAssignments = (companyId: string) =>
+  useQuery(teamQuery('assignments', { companyId }, api.companies.assignments));
+
+export const useTeamAssignment = (id: string | undefined) =>
+  useQuery(teamQuery('assignment', id ? { id } : undefined, api.companies.assignment));
+
+export const useTeamSchedule = (input?: TimeWindow & { companyId: string; memberId?: string }) =>
+  useQuery(teamQuery('schedule', input, api.companies.teamSchedule));
+
+/** Reads the user's own rows again, and whatever an admin's screens have open. */
+export function useTeamRefresh() {
+  const queryClient = useQueryClient();
+  return useCallback(
+    () => Promise.all([syncNow(), queryClient.invalidateQueries({ queryKey: [TEAM] })]),
+    [queryClient],
+  );
+}
+
+/** Sends a company action, and settles once the screens show its result. */
+export function useCompanyAction() {
+  const refresh = useTeamRefresh();
+  return async <Name extends CompanyAction>(name: Name, input: ActionInput<Name>) => {
+    const reply = await sendCompanyAction(name, input).catch(async (fault: unknown) => {
+      // A refusal usually means that the screen was out of date.
+      if (!isUnanswered(fault)) await refresh();
+      throw fault;
+    });
+    await refresh();
+    return reply;
+  };
+}

@@ -1,0 +1,63 @@
+import { Loaded } from '@Components/Companies/Loaded';
+import { EmptyState } from '@Components/EmptyState';
+import { Screen } from '@Components/Screen';
+import { useParams } from '@Hooks/useAppNavigation';
+import { useNow } from '@Hooks/useNow';
+import { useProfile } from '@Hooks/useProfile';
+import { useRows } from '@Hooks/useRows';
+import { useTeamAssignment } from '@Hooks/useTeam';
+import { isAdmin } from '@planner/core/companies/membership';
+import { slotOfWindow, windowOfSlot } from '@planner/core/schedule/timing';
+import { addDays } from '@planner/core/time/days';
+import { dayAt } from '@planner/core/time/zones';
+import { useTranslation } from 'react-i18next';
+
+import { AssignmentForm } from './Components/AssignmentForm';
+
+const BLANK = { kind: 'visit', address: null, lat: null, lng: null, notes: '' } as const;
+const USUAL = { start: '09:00', durationMin: 60 };
+
+export default function AssignmentEditorScreen() {
+  const { t } = useTranslation();
+  const { id, copyOf, companyId, memberId = '', start } = useParams<'AssignmentEditor'>();
+  const { timeZone } = useProfile();
+  const tomorrow = addDays(dayAt(useNow(), timeZone), 1);
+  const companies = useRows('memberships').rows.filter(isAdmin);
+  const source = useTeamAssignment(id ?? copyOf);
+  const title = t(`companies.editor.${id ? 'edit' : copyOf ? 'copy' : 'new'}`);
+
+  if (source.data) {
+    const { assignment, memberName } = source.data;
+    const slot = slotOfWindow(windowOfSlot(assignment.slot), timeZone);
+    const values = { ...assignment, companyId: source.data.companyId, slot };
+    const edited = id ? { id, version: assignment.version, memberName } : undefined;
+    return <AssignmentForm title={title} values={values} edited={edited} companies={[]} />;
+  }
+
+  const company = companies.find((link) => link.companyId === companyId) ?? companies[0];
+  if (id ?? copyOf) {
+    return (
+      <Screen title={title}>
+        <Loaded query={source}>{() => null}</Loaded>
+      </Screen>
+    );
+  }
+  if (!company) {
+    return (
+      <Screen title={title}>
+        <EmptyState
+          drawing="company"
+          title={t('companies.editor.noCompany')}
+          hint={t('companies.editor.noCompanyHint')}
+        />
+      </Screen>
+    );
+  }
+  const slot = {
+    start: start ?? `${tomorrow}T${USUAL.start}`,
+    timeZone,
+    durationMin: USUAL.durationMin,
+  };
+  const values = { ...BLANK, companyId: company.companyId, memberId, slot };
+  return <AssignmentForm title={title} values={values} companies={companyId ? [] : companies} />;
+}
