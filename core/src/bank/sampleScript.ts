@@ -29,6 +29,8 @@ const answerSchema = z.enum([
 ]);
 export type SampleAnswer = z.infer<typeof answerSchema>;
 
+export const sampleDescriptionSchema = userText(200);
+
 const rowShape = { account: sampleAccountSchema, id: idSchema };
 
 /** One thing that a sample bank does. A step's ids stay the same through a re-link. */
@@ -39,7 +41,7 @@ export const sampleStepSchema = z.discriminatedUnion('do', [
     date: daySchema,
     /** Money out is negative. */
     amountCents: z.int().min(-MAX_AMOUNT_CENTS).max(MAX_AMOUNT_CENTS),
-    description: userText(200),
+    description: sampleDescriptionSchema,
     isPending: z.boolean().optional(),
     pendingId: idSchema.optional(),
     hint: idSchema.optional(),

@@ -13,6 +13,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
+import { PaymentMatch } from '../Bank/PaymentMatch';
 import { Button } from '../Button';
 import { ListCard } from '../ListCard';
 import { categoryLook } from './categoryLook';
@@ -77,6 +78,11 @@ export function BillCard({ instance, bill, today }: Props) {
       : []),
   ].join(' · ');
 
+  const { status, transactionId, transactionDate } = instance;
+  const debit =
+    status === 'match_pending' && transactionId && transactionDate
+      ? { id: transactionId, date: transactionDate }
+      : null;
   const isPaid = instance.status === 'paid';
   const actionLabel = t(isPaid ? 'bills.pay.undo' : 'bills.pay.action');
   return (
@@ -96,13 +102,17 @@ export function BillCard({ instance, bill, today }: Props) {
         footer={
           <>
             <Badge {...standing} />
-            <Button
-              compact
-              variant={isPaid ? 'text' : 'outlined'}
-              label={actionLabel}
-              aria-label={`${actionLabel}: ${name}`}
-              onPress={isPaid ? markUnpaid.run : () => setIsPaying(true)}
-            />
+            {debit ? (
+              <PaymentMatch instance={instance} debit={debit} />
+            ) : (
+              <Button
+                compact
+                variant={isPaid ? 'text' : 'outlined'}
+                label={actionLabel}
+                aria-label={`${actionLabel}: ${name}`}
+                onPress={isPaid ? markUnpaid.run : () => setIsPaying(true)}
+              />
+            )}
           </>
         }
       />

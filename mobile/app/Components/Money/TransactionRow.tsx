@@ -13,6 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../AppText';
+import { BANK_MARK_ICONS, bankMarksOf } from '../Bank/bankMarks';
 import { IconTile } from '../IconTile';
 import { QueuedMark } from '../QueuedMark';
 import { Tappable } from '../Tappable';
@@ -43,12 +44,20 @@ export const TransactionRow = memo(function TransactionRow({
   const amount = format.moneyChange(type === 'income' ? cents : -cents);
   const ownTitle = transactionTitle(transaction);
   const title = ownTitle || categoryName(categories.get(categoryId ?? ''), language);
-  const path = categoryPath(categoryId, categories, language);
+  const path = categoryId
+    ? categoryPath(categoryId, categories, language)
+    : t('bank.review.lists.unfiled');
   const isRefund = type === 'income' && postingOf(transaction, categories).kind === 'expense';
+  const marks = bankMarksOf(transaction);
+  // A transfer or a merged bank row counts under no category of its own.
+  const showsCategory = path !== title && (!bank || counted !== 0);
   const details = [
     showsDate && format.day(date, 'dayAndMonth'),
-    path !== title && path,
+    showsCategory && path,
     isRefund && t('money.list.refund'),
+    ...(bank && marks.length === 0 ? (['imported'] as const) : marks).map((mark) =>
+      t(`bank.marks.${mark}`),
+    ),
   ].filter(Boolean);
 
   function open() {
@@ -60,7 +69,10 @@ export const TransactionRow = memo(function TransactionRow({
   const label = [title, amount, ...details, isQueued && t('common.notSentYet')];
   return (
     <Tappable label={label.filter(Boolean).join(', ')} onPress={open} style={styles.row}>
-      <IconTile {...categoryLook(categoryId, categories)} />
+      <IconTile
+        {...categoryLook(categoryId, categories)}
+        {...(bank?.isTransfer && { icon: BANK_MARK_ICONS.transfer })}
+      />
       <View style={styles.text}>
         <AppText numberOfLines={2}>{title}</AppText>
         {details.length > 0 && (

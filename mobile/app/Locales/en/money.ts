@@ -17,8 +17,6 @@ export const money = {
     report: 'Report',
     accounts: 'Bank accounts',
     accountsHint: 'Balances and imported transactions',
-    review: 'Review imports',
-    reviewHint: 'Categories to choose and matches to check',
   },
   empty: {
     title: 'Nothing in {{month}} yet',

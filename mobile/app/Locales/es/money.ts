@@ -19,8 +19,6 @@ export const money: typeof en = {
     report: 'Informe',
     accounts: 'Cuentas bancarias',
     accountsHint: 'Saldos y movimientos importados',
-    review: 'Revisar lo importado',
-    reviewHint: 'Categorías por elegir y coincidencias por comprobar',
   },
   empty: {
     title: 'Aún no hay nada en {{month}}',

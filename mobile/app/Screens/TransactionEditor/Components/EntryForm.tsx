@@ -1,3 +1,4 @@
+import { EntryMerge } from '@Components/Bank/MergedCard';
 import { Button } from '@Components/Button';
 import { Checkbox } from '@Components/Form/Checkbox';
 import { DateField, SelectField, TextField } from '@Components/Form/fields';
@@ -53,6 +54,7 @@ export function EntryForm({ draft }: { draft: EntryDraft }) {
       }
       footer={<Button label={t('common.save')} tint={tint} onPress={save} />}
     >
+      {stored && <EntryMerge entry={stored} />}
       <Segmented
         label={t('money.editor.type')}
         tint={tint}

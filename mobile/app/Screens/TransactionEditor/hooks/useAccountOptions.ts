@@ -1,3 +1,4 @@
+import { accountTitle } from '@Components/Bank/accountLook';
 import { useRows } from '@Hooks/useRows';
 import { useTranslation } from 'react-i18next';
 
@@ -11,6 +12,6 @@ export function useAccountOptions(currency: string, chosenId: string | null) {
   );
   return [
     { value: null, label: t('money.editor.noAccount') },
-    ...accounts.map(({ id, name, mask }) => ({ value: id, label: `${name} ••${mask}` })),
+    ...accounts.map((account) => ({ value: account.id, label: accountTitle(account) })),
   ];
 }

@@ -1,0 +1,23 @@
+import { useAppNavigation } from '@Hooks/useAppNavigation';
+import { useReviewLists } from '@Hooks/useBankRows';
+import { useTranslation } from 'react-i18next';
+
+import { Row } from '../Row';
+
+/** Opens the review list, and says how much waits in it. */
+export function ReviewRow() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { lists, loading } = useReviewLists();
+  const count = lists.unfiled.length + lists.merged.length;
+  const idle = t(loading ? 'common.loading' : 'bank.review.upToDate');
+  return (
+    <Row
+      icon="checkmark-done-outline"
+      title={t('bank.review.title')}
+      subtitle={count > 0 ? t('bank.review.waiting', { count }) : idle}
+      hasAlert={count > 0}
+      onPress={() => navigation.navigate('BankReview')}
+    />
+  );
+}

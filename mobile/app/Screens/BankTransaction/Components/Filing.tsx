@@ -1,0 +1,71 @@
+import { Banner } from '@Components/Banner';
+import { Button } from '@Components/Button';
+import { CategoryBox } from '@Components/Money/CategoryBox';
+import { Segmented } from '@Components/Segmented';
+import { Stack } from '@Components/Stack';
+import { showError, showToast } from '@Components/toast';
+import { useAction } from '@Hooks/useAction';
+import { useCategoryIndex } from '@Hooks/useLedger';
+import type { BankRow } from '@planner/core/bank/bankRow';
+import { locatorOf } from '@planner/core/bank/rowEdits';
+import type { CategoryKind } from '@planner/core/money/category';
+import { payeeName } from '@planner/core/money/payee';
+import { postingOf } from '@planner/core/money/posting';
+import { commitEdit } from '@Stores/edits';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { correct } from '../correct';
+
+/** The row's category. A choice saves at once, is learned, and can be applied to past rows. */
+export function Filing({ row }: { row: BankRow }) {
+  const { t } = useTranslation();
+  const filedAs = postingOf(row, useCategoryIndex()).kind;
+  const [pickedKind, setPickedKind] = useState<CategoryKind>();
+  const [offersPast, setOffersPast] = useState(false);
+  const kind = pickedKind ?? filedAs;
+
+  function choose(categoryId: string) {
+    if (!categoryId) return;
+    correct(row, { categoryId }).then(() => setOffersPast(row.bank.merchant !== ''), showError);
+  }
+  const applyToPast = useAction(async () => {
+    const { length: count } = await commitEdit({
+      action: 'bankRow.refileMerchant',
+      ...locatorOf(row),
+    });
+    setOffersPast(false);
+    showToast(count > 0 ? t('bank.row.applied', { count }) : t('bank.row.noneToApply'));
+  });
+
+  return (
+    <Stack>
+      {row.type === 'income' && (
+        <Segmented
+          label={t('bank.row.kind')}
+          options={[
+            { value: 'income', label: t('bank.row.income') },
+            { value: 'expense', label: t('money.list.refund') },
+          ]}
+          value={kind}
+          onChange={setPickedKind}
+        />
+      )}
+      <CategoryBox
+        kind={kind}
+        value={(kind === filedAs && row.categoryId) || ''}
+        onChange={choose}
+      />
+      {offersPast && (
+        <Banner icon="bulb" message={t('bank.row.learned', { merchant: payeeName(row) })}>
+          <Button
+            compact
+            label={t('bank.row.applyToPast')}
+            isBusy={applyToPast.isBusy}
+            onPress={applyToPast.run}
+          />
+        </Banner>
+      )}
+    </Stack>
+  );
+}
