@@ -3,6 +3,7 @@ import { dayAt } from '@planner/core/time/zones';
 
 import { signUpAt } from '../../server/src/testing/apiUser';
 import type { Demo, DemoStep } from './demo';
+import { fillMoney } from './money';
 import { fillSchedule } from './schedule';
 
 export const DEMO_LOGIN = { email: 'demo@example.com', password: 'demo password' };
@@ -10,7 +11,7 @@ export const DEMO_LOGIN = { email: 'demo@example.com', password: 'demo password'
 /** In order: assignments need the free time that the schedule leaves, and the bank needs premium. */
 const steps: DemoStep[] = [
   fillSchedule,
-  // money
+  fillMoney,
   // bank
   // companies
 ];

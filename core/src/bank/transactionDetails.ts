@@ -4,7 +4,7 @@ import { idSchema } from '../sync/defineTable';
 import { daySchema } from '../time/days';
 
 /** Another transaction. Its date says which month to read it from. */
-const rowRefSchema = z.object({ id: idSchema, date: daySchema });
+export const rowRefSchema = z.object({ id: idSchema, date: daySchema });
 export type RowRef = z.infer<typeof rowRefSchema>;
 
 export const bankDetailsSchema = z.object({

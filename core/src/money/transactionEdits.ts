@@ -1,7 +1,10 @@
 import { z } from 'zod';
 
 import { currencySchema } from '../account/profile';
+import { followRef } from '../bank/bankRow';
+import { canMerge, writePair } from '../bank/pairs';
 import { reconcile } from '../bank/reconcile';
+import { rowRefSchema } from '../bank/transactionDetails';
 import { Refusal } from '../refusals/refusal';
 import type { Book } from '../sync/book';
 import { defineEdit } from '../sync/defineEdit';
@@ -71,19 +74,33 @@ const restoreTransaction = defineEdit(
     currency: currencySchema,
     billInstanceId: idSchema.nullable(),
     keptApart: z.boolean(),
+    /** The bank row that the user had merged it with. The rules find any other pair again. */
+    mergedByHand: rowRefSchema.nullable(),
   },
-  async ({ id, fields, currency, billInstanceId, keptApart }, book) => {
+  async ({ id, fields, currency, billInstanceId, keptApart, mergedByHand }, book) => {
     await checkFields(book, fields);
     const entry = { ...manualEntry(id, currency, fields), billInstanceId, keptApart };
-    await reconcile(book, [book.insert('transactions', entry)]);
+    book.insert('transactions', entry);
+    const row = mergedByHand && (await followRef(book, mergedByHand));
+    const isFree = row && row.mergedWith?.state !== 'fixed' && canMerge(entry, row);
+    await reconcile(book, isFree ? [entry, row, ...writePair(book, entry, row, 'fixed')] : [entry]);
   },
 );
 
 /** The edit that undoes the deletion of this entry. */
 export function restoreEditOf(entry: Transaction): EditOf<'transaction.restore'> {
-  const { id, currency, billInstanceId, keptApart } = entry;
+  const { id, currency, billInstanceId, keptApart, mergedWith } = entry;
+  const mergedByHand = mergedWith?.state === 'fixed' ? mergedWith : null;
   const fields = transactionFieldsOf(entry);
-  return { action: 'transaction.restore', id, fields, currency, billInstanceId, keptApart };
+  return {
+    action: 'transaction.restore',
+    id,
+    fields,
+    currency,
+    billInstanceId,
+    keptApart,
+    mergedByHand,
+  };
 }
 
 export const transactionEdits = [

@@ -1,5 +1,4 @@
 import { RADIUS, SPACE } from '@Constants/Theme';
-import { useMoneyFormat } from '@Hooks/useMoneyFormat';
 import { themedStyles } from '@Hooks/useTheme';
 import type { CategoryKind } from '@planner/core/money/category';
 import type { Comparison } from '@planner/core/money/comparison';
@@ -28,9 +27,18 @@ interface Props {
 }
 
 /** One line of the comparison: both amounts, the change, and its main reason. */
-export function ComparisonCard({ summary, kind, line, name, icon, tint, fullCents, reason, onPress }: Props) {
+export function ComparisonCard({
+  summary,
+  kind,
+  line,
+  name,
+  icon,
+  tint,
+  fullCents,
+  reason,
+  onPress,
+}: Props) {
   const styles = useStyles();
-  const format = useMoneyFormat(summary.currency);
   const news = useChangeNews(line, kind, summary.currency);
   const content = (
     <>
@@ -56,22 +64,19 @@ export function ComparisonCard({ summary, kind, line, name, icon, tint, fullCent
   );
   if (!onPress) return <View style={styles.card}>{content}</View>;
 
-  const label = [
-    name,
-    news.percent,
-    news.words,
-    `${format.month(summary.month, 'month')} ${format.money(line.currentCents)}`,
-    `${format.month(summary.previousMonth, 'month')} ${format.money(line.previousCents)}`,
-    reason,
-  ];
   return (
-    <Tappable label={label.filter(Boolean).join(', ')} onPress={onPress} style={styles.card}>
+    <Tappable label={name} aria-label={undefined} onPress={onPress} style={styles.card}>
       {content}
     </Tappable>
   );
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  card: { gap: SPACE.sm, padding: SPACE.sm, borderRadius: RADIUS.card, backgroundColor: colors.surface },
+  card: {
+    gap: SPACE.sm,
+    padding: SPACE.sm,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.surface,
+  },
   heading: { flexGrow: 1, flexBasis: '45%' },
 }));

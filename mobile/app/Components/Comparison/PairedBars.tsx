@@ -22,44 +22,44 @@ export function PairedBars({ summary, line, fullCents, tint }: Props) {
   const { colors } = useTheme();
   const bars = [
     { month: summary.month, cents: line.currentCents, color: tint, tone: 'normal' },
-    { month: summary.previousMonth, cents: line.previousCents, color: colors.outline, tone: 'muted' },
+    {
+      month: summary.previousMonth,
+      cents: line.previousCents,
+      color: colors.outline,
+      tone: 'muted',
+    },
   ] as const;
 
-  // Three columns, so that both bars have one length whatever the width of their amounts.
   return (
-    <View style={styles.columns}>
-      <View>
-        {bars.map(({ month, tone }) => (
-          <AppText key={month} variant="small" tone={tone}>
+    <View>
+      {bars.map(({ month, cents, color, tone }) => (
+        <View key={month} style={styles.row}>
+          <AppText variant="small" tone={tone} style={styles.month}>
             {capitalize(format.month(month, 'shortMonth'))}
           </AppText>
-        ))}
-      </View>
-      <View style={styles.bars}>
-        {bars.map(({ month, cents, color }) => (
-          <View
-            key={month}
-            style={[
-              styles.bar,
-              cents > 0 && { width: `${(100 * cents) / fullCents}%`, backgroundColor: color },
-            ]}
-          />
-        ))}
-      </View>
-      <View style={styles.amounts}>
-        {bars.map(({ month, cents, tone }) => (
-          <AppText key={month} variant="small" tone={tone} tabular>
+          <View style={styles.track}>
+            {cents > 0 && (
+              <View
+                style={[
+                  styles.bar,
+                  { width: `${(100 * cents) / fullCents}%`, backgroundColor: color },
+                ]}
+              />
+            )}
+          </View>
+          <AppText variant="small" tone={tone} tabular style={styles.amount}>
             {format.money(cents)}
           </AppText>
-        ))}
-      </View>
+        </View>
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', gap: SPACE.sm },
-  bars: { flex: 1, justifyContent: 'space-around' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  month: { minWidth: SIZE.tile },
+  track: { flex: 1 },
   bar: { height: SIZE.dot, minWidth: SPACE.xs, borderRadius: RADIUS.round },
-  amounts: { minWidth: '25%', alignItems: 'flex-end' },
+  amount: { minWidth: '25%', textAlign: 'right' },
 });

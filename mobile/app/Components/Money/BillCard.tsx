@@ -91,7 +91,6 @@ export function BillCard({ instance, bill, today }: Props) {
         {...(bill ? categoryLook(bill.categoryId, categories) : { icon: 'receipt' })}
         title={name}
         subtitle={subtitle}
-        label={[name, amount, subtitle, standing.label].join(', ')}
         topRight={
           <AppText variant="strong" tabular>
             {amount}

@@ -66,9 +66,8 @@ export const TransactionRow = memo(function TransactionRow({
     else navigation.navigate('TransactionEditor', { transactionId: id, month });
   }
 
-  const label = [title, amount, ...details, isQueued && t('common.notSentYet')];
   return (
-    <Tappable label={label.filter(Boolean).join(', ')} onPress={open} style={styles.row}>
+    <Tappable label={title} aria-label={undefined} onPress={open} style={styles.row}>
       <IconTile
         {...categoryLook(categoryId, categories)}
         {...(bank?.isTransfer && { icon: BANK_MARK_ICONS.transfer })}

@@ -76,7 +76,8 @@ function Side({ summary, kind }: { summary: MonthSummary; kind: CategoryKind }) 
   const { amount, news, before } = useFigureText(summary, summary[side], kind);
   return (
     <Tappable
-      label={[title, amount, news.percent, news.words, ...before].join(', ')}
+      label={title}
+      aria-label={undefined}
       onPress={() => navigation.navigate('Comparison', { month: summary.month, kind })}
       style={styles.side}
     >
