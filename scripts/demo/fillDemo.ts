@@ -2,6 +2,7 @@ import type { Language } from '@planner/core/account/language';
 import { dayAt } from '@planner/core/time/zones';
 
 import { signUpAt } from '../../server/src/testing/apiUser';
+import { fillCompanies } from './companies';
 import type { Demo, DemoStep } from './demo';
 import { fillMoney } from './money';
 import { fillSchedule } from './schedule';
@@ -13,7 +14,7 @@ const steps: DemoStep[] = [
   fillSchedule,
   fillMoney,
   // bank
-  // companies
+  fillCompanies,
 ];
 
 interface Options {
