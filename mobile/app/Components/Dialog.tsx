@@ -1,4 +1,5 @@
 import { RADIUS, SIZE, SPACE } from '@Constants/Theme';
+import { useCloseOnNavigation } from '@Hooks/useCloseOnNavigation';
 import { themedStyles } from '@Hooks/useTheme';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
@@ -16,6 +17,7 @@ interface Props {
 /** A centred dialog, shown for as long as it is mounted. It needs a button that closes it. */
 export function Dialog({ title, onClose, scrolls = true, children }: Props) {
   const styles = useStyles();
+  useCloseOnNavigation(onClose);
   const content = (
     <View style={styles.content}>
       <AppText role="heading" variant="section" centered>

@@ -4,6 +4,7 @@ import BottomSheet, {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import type { SheetControl } from '@Hooks/useSheet';
+import { useCloseOnNavigation } from '@Hooks/useCloseOnNavigation';
 import { themedStyles } from '@Hooks/useTheme';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -33,6 +34,7 @@ function OpenSheet({ control, title, children }: Props) {
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheet>(null);
   const { phase, close, onClosed } = control;
+  useCloseOnNavigation(onClosed);
 
   useEffect(() => {
     if (phase !== 'closing') return;

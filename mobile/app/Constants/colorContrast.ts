@@ -38,7 +38,14 @@ export const readableOn: (color: string, ground: string) => string = remembered(
 
 const wash = remembered((color, mode) => {
   const key = mode === 'dark' ? 'dark' : 'light';
-  return colord(THEMES[key].colors.background).mix(color, WASH_SHARE[key]).toHex();
+  const { background, dangerText, accentText, successText } = THEMES[key].colors;
+  // A very light or very dark colour gets a fainter trace, to keep coloured text readable on it.
+  for (let share = WASH_SHARE[key]; share > 0; share -= 0.01) {
+    const ground = colord(background).mix(color, share).toHex();
+    const isReadable = (ink: string) => colord(ink).contrast(ground) >= MIN_CONTRAST + 0.1;
+    if ([dangerText, accentText, successText].every(isReadable)) return ground;
+  }
+  return background;
 });
 
 /** An opaque card ground with a trace of `color`. The theme's text stays readable on it. */

@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@planner/core/time/days';
 import { eq } from 'drizzle-orm';
 
 import { users } from '../auth/tables';
+import { removeAllBankLinks } from '../bank/removeLinks';
 import { leaveAllCompanies } from '../companies/leaving';
 import { faultSummary } from '../http/faults';
 import { type JobHandler, scheduleJob } from '../jobs/jobs';
@@ -9,6 +10,7 @@ import type { Services } from '../services';
 
 /** Every step is safe to repeat. The user's records, sessions and jobs go with their row. */
 export const finishDeletion: JobHandler = async (services, userId) => {
+  await removeAllBankLinks(services, userId);
   await leaveAllCompanies(services, userId);
   await services.db.statement((tx) => tx.delete(users).where(eq(users.id, userId)));
 };

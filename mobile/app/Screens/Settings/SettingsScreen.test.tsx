@@ -1,16 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { press, type } from '../../testing/press';
 import { renderScreen } from '../../testing/renderScreen';
 import SettingsScreen from './SettingsScreen';
-
-const press = (name: RegExp | string, role = 'button') =>
-  fireEvent.press(screen.getByRole(role, { name }));
 
 test('a new currency is saved only after its confirmation', async () => {
   const { replica } = await renderScreen(SettingsScreen);
   const pickEuro = async () => {
     press(/^Currency/);
-    fireEvent.changeText(screen.getByLabelText('Search'), 'euro');
+    type('Search', 'euro');
     press(/^EUR/, 'radio');
     await screen.findByText('Change your currency to EUR?');
   };
@@ -29,7 +27,7 @@ test('a new currency is saved only after its confirmation', async () => {
 test('signing out says how many edits would be lost', async () => {
   await renderScreen(SettingsScreen);
   press(/^Your name/);
-  fireEvent.changeText(screen.getByLabelText('Your name'), 'Sample name');
+  type('Your name', 'Sample name');
   press('Save');
   await screen.findByText('Sample name');
 

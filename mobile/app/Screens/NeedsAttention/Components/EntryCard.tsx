@@ -8,12 +8,30 @@ import { useReplicaState } from '@Hooks/useReplica';
 import { useTheme } from '@Hooks/useTheme';
 import { currentLanguage } from '@Locales/i18n';
 import { type RefusalData, refusalMessage } from '@planner/core/refusals/refusal';
+import type { Edit } from '@planner/core/sync/edits';
+import { useAppNavigation } from '@Hooks/useAppNavigation';
 import { confirm } from '@Stores/dialogs';
 import { discardEdit, forceEdit, retryEdit } from '@Stores/edits';
 import type { OutboxEntry } from '@Stores/replica/outboxEntry';
 import { useTranslation } from 'react-i18next';
 
 import { useEntrySummary } from '../hooks/useEntrySummary';
+
+type Editor = 'ActivityEditor' | 'TransactionEditor' | 'BillEditor' | 'Categories';
+
+/** Where a refused edit can be fixed, unless the row that it changes is gone. */
+const EDITORS: Partial<Record<Edit['action'], Editor>> = {
+  'activity.create': 'ActivityEditor',
+  'activity.update': 'ActivityEditor',
+  'activity.updateOccurrence': 'ActivityEditor',
+  'transaction.create': 'TransactionEditor',
+  'transaction.update': 'TransactionEditor',
+  'transaction.restore': 'TransactionEditor',
+  'bill.create': 'BillEditor',
+  'bill.update': 'BillEditor',
+  'category.create': 'Categories',
+  'category.update': 'Categories',
+};
 
 export function EntryCard({ entry }: { entry: OutboxEntry }) {
   const { colors } = useTheme();
@@ -35,6 +53,8 @@ function Remedies({ entry, refusal }: { entry: OutboxEntry; refusal: RefusalData
     ({ outbox }) =>
       outbox.filter(({ state }) => state.status === 'waiting' && state.forKey === entry.key).length,
   );
+  const navigation = useAppNavigation();
+  const editor = refusal.code === 'notFound' && 'changes' in entry.edit ? undefined : EDITORS[entry.edit.action];
   const isConflict = refusal.code === 'changedElsewhere';
 
   const resend = useAction(async () => {
@@ -60,6 +80,7 @@ function Remedies({ entry, refusal }: { entry: OutboxEntry; refusal: RefusalData
         </AppText>
       )}
       <Inline wrap>
+{editor && <Button compact tint={colors.warning} icon="create-outline" label={t('sync.fix')} onPress={() => navigation.navigate(editor, { fixKey: entry.key })} />}
         <Button
           compact
           variant="outlined"
