@@ -3,8 +3,8 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import type { SheetControl } from '@Hooks/useSheet';
 import { useCloseOnNavigation } from '@Hooks/useCloseOnNavigation';
+import type { SheetControl } from '@Hooks/useSheet';
 import { themedStyles } from '@Hooks/useTheme';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';

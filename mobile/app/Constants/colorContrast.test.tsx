@@ -4,9 +4,12 @@ import { readableOn, textOn, washOf } from './colorContrast';
 import { THEMES } from './Theme';
 
 const STEPS = [0, 51, 102, 153, 204, 255];
-const ANY_COLOR = STEPS.flatMap((r) => STEPS.flatMap((g) => STEPS.map((b) => colord({ r, g, b }).toHex())));
+const ANY_COLOR = STEPS.flatMap((r) =>
+  STEPS.flatMap((g) => STEPS.map((b) => colord({ r, g, b }).toHex())),
+);
 
-const unreadable = (pairs: string[][]) => pairs.filter(([ink, ground]) => colord(ink).contrast(ground) < 4.5);
+const unreadable = (pairs: string[][]) =>
+  pairs.filter(([ink, ground]) => colord(ink).contrast(ground) < 4.5);
 
 test('text on any fill is readable', () => {
   expect(unreadable(ANY_COLOR.map((fill) => [textOn(fill), fill]))).toEqual([]);
@@ -23,7 +26,9 @@ describe.each(Object.values(THEMES))('the $mode theme', (theme) => {
   });
 
   test('any colour has a readable shade', () => {
-    const pairs = grounds.flatMap((ground) => ANY_COLOR.map((color) => [readableOn(color, ground), ground]));
+    const pairs = grounds.flatMap((ground) =>
+      ANY_COLOR.map((color) => [readableOn(color, ground), ground]),
+    );
     expect(unreadable(pairs)).toEqual([]);
   });
 });

@@ -9,7 +9,10 @@ import { press } from '../testing/press';
 import { renderScreen } from '../testing/renderScreen';
 import { screenLayout } from './Components/ScreenBoundary';
 
-jest.mock('expo-quick-actions', () => ({ setItems: jest.fn(), addListener: jest.fn(() => ({ remove() {} })) }));
+jest.mock('expo-quick-actions', () => ({
+  setItems: jest.fn(),
+  addListener: jest.fn(() => ({ remove() {} })),
+}));
 
 test('the app goes from the introduction to the tabs, and the shortcut opens "+"', async () => {
   render(<App />);

@@ -28,7 +28,10 @@ test('a report has the kind of error and its stack, and nothing that the user en
   reportCrash(drawBill());
   reportCrash({ Dentist: '123.45' });
 
-  const sent = () => fetchMock.mock.calls.filter(([url]) => String(url).includes('/envelope/')).map(([, request]) => String(request?.body));
+  const sent = () =>
+    fetchMock.mock.calls
+      .filter(([url]) => String(url).includes('/envelope/'))
+      .map(([, request]) => String(request?.body));
   await waitFor(() => expect(sent()).toHaveLength(2));
   expect(sent().join()).toMatch(/"type":"RangeError".*"function":"drawBill"/);
   expect(sent().join()).not.toMatch(/Dentist|123\.45|"breadcrumbs"|"user"|"request"/);

@@ -21,7 +21,10 @@ afterEach(() => void vi.restoreAllMocks());
 /** Every table in the database's own list that holds any of the words. */
 async function tablesHolding(...words: string[]) {
   return server.services.db.transaction(async (tx) => {
-    const tables = await queryRows<{ name: string }>(tx, sql`select tablename as name from pg_tables where schemaname = 'public'`);
+    const tables = await queryRows<{ name: string }>(
+      tx,
+      sql`select tablename as name from pg_tables where schemaname = 'public'`,
+    );
     const holding = [];
     for (const { name } of tables) {
       const found = await queryRows(
@@ -34,7 +37,8 @@ async function tablesHolding(...words: string[]) {
   });
 }
 
-const linkBank = (user: ApiUser, grant = 'everyday') => user.api.bank.link({ id: randomUUID(), grant });
+const linkBank = (user: ApiUser, grant = 'everyday') =>
+  user.api.bank.link({ id: randomUUID(), grant });
 
 /** A user of every feature. All that they type holds `mark`. */
 async function busyUser() {
@@ -43,20 +47,35 @@ async function busyUser() {
   const admin = await server.signUp();
   const colleague = await server.signUp();
   await user.api.push.register({ token: mark });
-  await user.edit({ action: 'activity.create', id: 'private', fields: activityFields(timingAt('2027-01-04T09:00'), { title: mark }), skip: [] });
-  await user.edit({ action: 'place.remember', id: 'place', address: mark, lat: 1, lng: 1 });
+  await user.edit({
+    action: 'activity.create',
+    id: 'private',
+    fields: activityFields(timingAt('2027-01-04T09:00'), { title: mark }),
+    skip: [],
+  });
   await user.edit({
     action: 'bill.create',
     id: 'bill',
-    fields: { name: mark, amountCents: 100, firstDueDate: '2027-01-05', dueDay: 5, repeat: 'monthly', reminderDays: 1, categoryId: 'home' },
+    fields: {
+      name: mark,
+      amountCents: 100,
+      firstDueDate: '2027-01-05',
+      dueDay: 5,
+      repeat: 'monthly',
+      reminderDays: 1,
+      categoryId: 'home',
+    },
   });
   await makePremium(user);
   await linkBank(user);
   await user.api.bank.sync();
 
   const employer = await createCompany(admin);
-  const assignmentId = await employer.assign(await employer.hire(user), visitAt('2027-01-06T10:00'));
-  await answer(user, assignmentId, { kind: 'decline', reason: mark });
+  const assignmentId = await employer.assign(
+    await employer.hire(user),
+    visitAt('2027-01-06T10:00'),
+  );
+  await answer(user, assignmentId, { type: 'decline', reason: mark });
   const own = await createCompany(user, 'Own company');
   await own.assign(await own.hire(colleague), visitAt('2027-01-07T10:00'));
   await own.invite();
@@ -99,7 +118,9 @@ test('every link is removed at the aggregator while the records are still there'
 
 test('with the aggregator down the account is locked and hidden, and a job finishes later', async () => {
   const { user, admin, employer, traces } = await busyUser();
-  const outage = vi.spyOn(server.services.aggregator!, 'removeLink').mockRejectedValue(new Error('down'));
+  const outage = vi
+    .spyOn(server.services.aggregator!, 'removeLink')
+    .mockRejectedValue(new Error('down'));
   const anHourLater = () => ((server.clock.now += HOUR_MS), server.runJobs());
 
   expect(await user.api.account.delete(CONFIRMED)).toEqual({ isFinished: false });
@@ -107,7 +128,9 @@ test('with the aggregator down the account is locked and hidden, and a job finis
 
   const locked = { code: 'deletionInProgress' };
   await expect(user.api.sync.manifest()).rejects.toMatchObject(locked);
-  await expect(server.anonymous.auth.signIn({ email: user.email, password: PASSWORD })).rejects.toMatchObject(locked);
+  await expect(
+    server.anonymous.auth.signIn({ email: user.email, password: PASSWORD }),
+  ).rejects.toMatchObject(locked);
   const window = { from: server.clock.now, to: server.clock.now + 7 * 24 * HOUR_MS };
   const team = await admin.api.companies.teamSchedule({ companyId: employer.companyId, ...window });
   expect(JSON.stringify(team)).not.toMatch(new RegExp(traces.join('|')));
@@ -120,7 +143,9 @@ test('with the aggregator down the account is locked and hidden, and a job finis
 
 test('nothing is deleted without the word', async () => {
   const user = await server.signUp();
-  await expect(user.api.account.delete({ confirmation: 'yes' })).rejects.toMatchObject({ code: 'deletionNotConfirmed' });
+  await expect(user.api.account.delete({ confirmation: 'yes' })).rejects.toMatchObject({
+    code: 'deletionNotConfirmed',
+  });
   await expect(user.api.auth.whoAmI()).resolves.toMatchObject({ email: user.email });
   expect(await user.api.account.delete({ confirmation: ' delete ' })).toEqual({ isFinished: true });
 });

@@ -10,7 +10,8 @@ import { SelectBox } from './SelectBox';
 
 /** Turns the platform's picker to `instant`, and gives the options that it was opened with. */
 function pick(field: RegExp, instant: string) {
-  const open = Platform.OS === 'android' && jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation();
+  const open =
+    Platform.OS === 'android' && jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation();
   press(field);
   const options = open ? open.mock.lastCall![0] : screen.UNSAFE_getByType(DateTimePicker).props;
   act(() => options.onValueChange({}, new Date(instant)));
@@ -21,18 +22,24 @@ function pick(field: RegExp, instant: string) {
 test.each([
   ['date', '2027-03-14', /Mar 14, 2027/, '2027-12-31T12:00:00Z', '2027-12-31'],
   ['time', '02:30', /2:30\sAM/, '2000-01-01T23:45:00Z', '23:45'],
-] as const)('a %s is wall-clock text, whatever the zone of the phone', async (mode, value, shown, turned, read) => {
-  const onChange = jest.fn();
-  await renderScreen(() => <DateTimeBox label="Start" {...{ mode, value, onChange }} />);
-  const options = pick(shown, turned);
-  expect(options.timeZoneName).toBe('UTC');
-  expect(options.value.toISOString()).toContain(value);
-  expect(onChange.mock.calls).toEqual([[read]]);
-});
+] as const)(
+  'a %s is wall-clock text, whatever the zone of the phone',
+  async (mode, value, shown, turned, read) => {
+    const onChange = jest.fn();
+    await renderScreen(() => <DateTimeBox label="Start" {...{ mode, value, onChange }} />);
+    const options = pick(shown, turned);
+    expect(options.timeZoneName).toBe('UTC');
+    expect(options.value.toISOString()).toContain(value);
+    expect(onChange.mock.calls).toEqual([[read]]);
+  },
+);
 
 test('a select gives back its own values, null included', async () => {
   const onChange = jest.fn();
-  const options = [{ value: null, label: 'None' }, { value: 15, label: '15 min' }];
+  const options = [
+    { value: null, label: 'None' },
+    { value: 15, label: '15 min' },
+  ];
   await renderScreen(() => <SelectBox label="Reminder" value={15} {...{ options, onChange }} />);
   if (Platform.OS === 'ios') press('Reminder, 15 min');
   act(() => screen.UNSAFE_getByType(Picker).props.onValueChange(0, 0));

@@ -28,7 +28,9 @@ test('sign-in asks for a server, then calls the one that was typed', async () =>
   await screen.findByText('https://127.0.0.1:3000');
   press('Sign in');
   await screen.findByText('Needs a connection');
-  expect(fetchMock.mock.calls[0][0]).toMatchObject({ url: 'https://127.0.0.1:3000/api/auth/sign-in' });
+  expect(fetchMock.mock.calls[0][0]).toMatchObject({
+    url: 'https://127.0.0.1:3000/api/auth/sign-in',
+  });
 });
 
 test('sign-up starts from the device, and shows each error beside its field', async () => {
@@ -46,7 +48,9 @@ test('sign-up starts from the device, and shows each error beside its field', as
 
 test('a reset asks for the code once it has been sent', async () => {
   useSession.setState({ serverUrl: 'http://127.0.0.1:3000' });
-  fetchMock.mockResolvedValue(new Response('{}', { headers: { 'content-type': 'application/json' } }));
+  fetchMock.mockResolvedValue(
+    new Response('{}', { headers: { 'content-type': 'application/json' } }),
+  );
   await renderScreen(ResetPasswordScreen, { account: null });
   type('Email', 'Sample@example.com');
   press('Send the code');

@@ -7,7 +7,12 @@ import { renderScreen } from '../../testing/renderScreen';
 import NeedsAttentionScreen from './NeedsAttentionScreen';
 
 const addDentist = () =>
-  commitEdit({ action: 'activity.create', id: 'dentist', fields: activityFields(timingAt('2027-03-01T10:00'), { title: 'Dentist' }), skip: [] });
+  commitEdit({
+    action: 'activity.create',
+    id: 'dentist',
+    fields: activityFields(timingAt('2027-03-01T10:00'), { title: 'Dentist' }),
+    skip: [],
+  });
 
 test('an unsent edit is listed by name, and a refused one opens its editor', async () => {
   const { replica, navigations } = await renderScreen(NeedsAttentionScreen);
@@ -26,7 +31,10 @@ test('an unsent edit is listed by name, and a refused one opens its editor', asy
   expect(navigations).toMatchObject([{ name: 'ActivityEditor', params: { fixKey: entry.key } }]);
 });
 
-test.each([['full', 'Storage is full'], ['damaged', 'Saved data was damaged']] as const)('a %s cache is reported', async (storageProblem, title) => {
+test.each([
+  ['full', 'Storage is full'],
+  ['damaged', 'Saved data was damaged'],
+] as const)('a %s cache is reported', async (storageProblem, title) => {
   const { replica } = await renderScreen(NeedsAttentionScreen);
   act(() => replica.state.setState({ storageProblem }));
   expect(screen.getByText(title)).toBeOnTheScreen();

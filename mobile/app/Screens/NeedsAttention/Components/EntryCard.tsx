@@ -4,12 +4,12 @@ import { ListCard } from '@Components/ListCard';
 import { Inline, Stack } from '@Components/Stack';
 import { showToast } from '@Components/toast';
 import { useAction } from '@Hooks/useAction';
+import { useAppNavigation } from '@Hooks/useAppNavigation';
 import { useReplicaState } from '@Hooks/useReplica';
 import { useTheme } from '@Hooks/useTheme';
 import { currentLanguage } from '@Locales/i18n';
 import { type RefusalData, refusalMessage } from '@planner/core/refusals/refusal';
 import type { Edit } from '@planner/core/sync/edits';
-import { useAppNavigation } from '@Hooks/useAppNavigation';
 import { confirm } from '@Stores/dialogs';
 import { discardEdit, forceEdit, retryEdit } from '@Stores/edits';
 import type { OutboxEntry } from '@Stores/replica/outboxEntry';
@@ -54,7 +54,8 @@ function Remedies({ entry, refusal }: { entry: OutboxEntry; refusal: RefusalData
       outbox.filter(({ state }) => state.status === 'waiting' && state.forKey === entry.key).length,
   );
   const navigation = useAppNavigation();
-  const editor = refusal.code === 'notFound' && 'changes' in entry.edit ? undefined : EDITORS[entry.edit.action];
+  const editor =
+    refusal.code === 'notFound' && 'changes' in entry.edit ? undefined : EDITORS[entry.edit.action];
   const isConflict = refusal.code === 'changedElsewhere';
 
   const resend = useAction(async () => {
@@ -80,7 +81,15 @@ function Remedies({ entry, refusal }: { entry: OutboxEntry; refusal: RefusalData
         </AppText>
       )}
       <Inline wrap>
-{editor && <Button compact tint={colors.warning} icon="create-outline" label={t('sync.fix')} onPress={() => navigation.navigate(editor, { fixKey: entry.key })} />}
+        {editor && (
+          <Button
+            compact
+            tint={colors.warning}
+            icon="create-outline"
+            label={t('sync.fix')}
+            onPress={() => navigation.navigate(editor, { fixKey: entry.key })}
+          />
+        )}
         <Button
           compact
           variant="outlined"
