@@ -1,7 +1,6 @@
 import { useMoneyFormat } from '@Hooks/useMoneyFormat';
 import type { Reason } from '@planner/core/money/mainReason';
 import type { MonthSummary } from '@planner/core/money/monthSummary';
-import { dayInMonth } from '@planner/core/time/days';
 import { useTranslation } from 'react-i18next';
 
 export function useReasonText({ previousMonth, currency }: MonthSummary) {
@@ -12,7 +11,7 @@ export function useReasonText({ previousMonth, currency }: MonthSummary) {
   return (reason: Reason): string => {
     switch (reason.cause) {
       case 'timing': {
-        const day = format.day(dayInMonth(previousMonth, reason.throughDay), 'dayAndMonth');
+        const day = reason.throughDay;
         return t('money.reason.timing', { amount: money(reason.laterCents), month, day });
       }
       case 'refunds':
@@ -23,13 +22,21 @@ export function useReasonText({ previousMonth, currency }: MonthSummary) {
         const { name, currentCents, previousCents, currentCount, previousCount } = reason.payee;
         const [current, previous] = [money(currentCents), money(previousCents)];
         if (previousCount === 0) return t('money.reason.payeeNew', { name, amount: current });
-        if (currentCount === 0) return t('money.reason.payeeGone', { name, amount: previous });
+        if (currentCount === 0)
+          return t('money.reason.payeeGone', { name, month, amount: previous });
         return t('money.reason.payee', { name, previous, current });
       }
       case 'frequency':
-        return t('money.reason.frequency', { count: reason.currentCount, previous: reason.previousCount, month });
+        return t('money.reason.frequency', {
+          count: reason.currentCount,
+          previous: reason.previousCount,
+          month,
+        });
       case 'size':
-        return t('money.reason.size', { previous: money(reason.previousCents), current: money(reason.currentCents) });
+        return t('money.reason.size', {
+          previous: money(reason.previousCents),
+          current: money(reason.currentCents),
+        });
     }
   };
 }

@@ -15,6 +15,7 @@ import { AppText } from '../AppText';
 import { Badge } from '../Badge';
 import { PaymentMatch } from '../Bank/PaymentMatch';
 import { Button } from '../Button';
+import { IconTile } from '../IconTile';
 import { ListCard } from '../ListCard';
 import { categoryLook } from './categoryLook';
 import { MarkPaidDialog } from './MarkPaidDialog';
@@ -68,27 +69,23 @@ export function BillCard({ instance, bill, today }: Props) {
   const standing = standingOf(instance, today, t);
   const amount = format.money(instance.amountCents);
   const isThisYear = instance.dueDate.startsWith(today.slice(0, 4));
-  const subtitle = [
-    format.day(instance.dueDate, isThisYear ? 'dayAndMonth' : 'medium'),
-    ...(bill
-      ? [
-          t(`bills.repeat.${bill.repeat}`),
-          t('bills.reminder.short', { when: reminderText(bill.reminderDays, t).toLowerCase() }),
-        ]
-      : []),
-  ].join(' · ');
+  const due = format.day(instance.dueDate, isThisYear ? 'dayAndMonth' : 'medium');
+  const isPaid = instance.status === 'paid';
+  const terms = bill ? `${due} · ${t(`bills.repeat.${bill.repeat}`)}` : due;
+  const reminder = bill && !isPaid && reminderText(bill.reminderDays, t).toLowerCase();
+  const subtitle = reminder ? `${terms}\n${t('bills.reminder.short', { when: reminder })}` : terms;
+  const look = bill ? categoryLook(bill.categoryId, categories) : ({ icon: 'receipt' } as const);
 
   const { status, transactionId, transactionDate } = instance;
   const debit =
     status === 'match_pending' && transactionId && transactionDate
       ? { id: transactionId, date: transactionDate }
       : null;
-  const isPaid = instance.status === 'paid';
   const actionLabel = t(isPaid ? 'bills.pay.undo' : 'bills.pay.action');
   return (
     <>
       <ListCard
-        {...(bill ? categoryLook(bill.categoryId, categories) : { icon: 'receipt' })}
+        {...(isPaid ? { icon: <IconTile {...look} /> } : look)}
         title={name}
         subtitle={subtitle}
         topRight={

@@ -26,7 +26,7 @@ export const money = {
   change: {
     expense: { up: '{{amount}} more spent', down: '{{amount}} less spent' },
     income: { up: '{{amount}} more earned', down: '{{amount}} less earned' },
-    net: { up: '{{amount}} more kept', down: '{{amount}} less kept' },
+    net: { up: '{{amount}} better', down: '{{amount}} worse' },
   },
   comparison: {
     title: 'What changed',
@@ -60,11 +60,11 @@ export const money = {
     fell: ', while {{name}} fell {{amount}}',
   },
   reason: {
-    timing: '{{amount}} of {{month}} came after {{day}}',
+    timing: 'In {{month}}, {{amount}} came after day {{day}}',
     refundsNow: '{{amount}} came back in refunds',
     refundsBefore: '{{month}} had {{amount}} in refunds',
     payeeNew: 'New: {{name}}, {{amount}}',
-    payeeGone: 'Nothing this time: {{name}}, was {{amount}}',
+    payeeGone: 'Only in {{month}}: {{name}}, {{amount}}',
     payee: '{{name}}: {{previous}} → {{current}}',
     frequency_one: '1 entry, against {{previous}} in {{month}}',
     frequency_other: '{{count}} entries, against {{previous}} in {{month}}',
@@ -82,7 +82,7 @@ export const money = {
     newPayee: 'New this month',
     addNotes: 'Put the shop or payer in an entry’s note to see which ones changed.',
     elsewhere: 'Everything else',
-    later: '{{amount}} of {{month}} came after {{day}}, so it may still be to come.',
+    later: 'In {{month}}, {{amount}} came after day {{day}}, so there may be more to come.',
   },
   running: {
     title: 'Day by day',
@@ -104,7 +104,7 @@ export const money = {
   },
   list: {
     title: 'Entries',
-    search: 'Search notes, categories or amounts',
+    search: 'Search text or an amount',
     count_one: '1 entry',
     count_other: '{{count}} entries',
     none: 'No entries',

@@ -28,7 +28,7 @@ export const money: typeof en = {
   change: {
     expense: { up: 'Gastaste {{amount}} más', down: 'Gastaste {{amount}} menos' },
     income: { up: 'Recibiste {{amount}} más', down: 'Recibiste {{amount}} menos' },
-    net: { up: 'Te quedan {{amount}} más', down: 'Te quedan {{amount}} menos' },
+    net: { up: 'Mejoró {{amount}}', down: 'Empeoró {{amount}}' },
   },
   comparison: {
     title: 'Qué cambió',
@@ -62,11 +62,11 @@ export const money: typeof en = {
     fell: ', con una bajada de {{amount}} en {{name}}',
   },
   reason: {
-    timing: '{{amount}} de {{month}} fueron después del {{day}}',
+    timing: 'En {{month}} hubo {{amount}} después del día {{day}}',
     refundsNow: 'Te reembolsaron {{amount}}',
     refundsBefore: 'En {{month}} te reembolsaron {{amount}}',
     payeeNew: 'Nuevo: {{name}}, {{amount}}',
-    payeeGone: 'Esta vez nada: {{name}}, antes {{amount}}',
+    payeeGone: 'Solo en {{month}}: {{name}}, {{amount}}',
     payee: '{{name}}: {{previous}} → {{current}}',
     frequency_one: '1 movimiento, frente a {{previous}} en {{month}}',
     frequency_other: '{{count}} movimientos, frente a {{previous}} en {{month}}',
@@ -85,8 +85,7 @@ export const money: typeof en = {
     addNotes:
       'Escribe el comercio o el pagador en la nota de cada movimiento para ver cuáles cambiaron.',
     elsewhere: 'Todo lo demás',
-    later:
-      '{{amount}} de {{month}} fueron después del {{day}}, así que quizá aún estén por llegar.',
+    later: 'En {{month}} hubo {{amount}} después del día {{day}}, así que aún puede llegar más.',
   },
   running: {
     title: 'Día a día',
@@ -108,7 +107,7 @@ export const money: typeof en = {
   },
   list: {
     title: 'Movimientos',
-    search: 'Busca notas, categorías o importes',
+    search: 'Busca texto o un importe',
     count_one: '1 movimiento',
     count_other: '{{count}} movimientos',
     none: 'Sin movimientos',

@@ -4,6 +4,7 @@ import { ComparisonLines } from '@Components/Comparison/ComparisonLines';
 import { RunningChart } from '@Components/Comparison/RunningChart';
 import { paramsOfScope, useScopeParam } from '@Components/Comparison/scopeParams';
 import { useOnBasis } from '@Components/Comparison/useOnBasis';
+import { Deferred } from '@Components/Deferred';
 import { Loading } from '@Components/Loading';
 import { TransactionList } from '@Components/Money/TransactionList';
 import { useEntryGroup } from '@Components/Money/useEntryGroup';
@@ -55,26 +56,28 @@ export default function ComparisonScreen() {
         line={figure}
         fullCents={Math.max(figure.currentCents, figure.previousCents)}
       />
-      {lines.length > 0 && (
-        <Section
-          title={t(
-            scope.categoryId === undefined
-              ? 'money.comparison.categories'
-              : 'money.comparison.subcategories',
-          )}
-        >
-          <ComparisonLines
-            {...compared}
-            scope={scope}
-            onOpen={(inner) =>
-              navigation.push('Comparison', { month, basis, ...paramsOfScope(inner) })
-            }
-          />
-        </Section>
-      )}
-      <WhyItChanged entries={entries} summary={summary} kind={scope.kind} />
-      <TrendChart month={month} scope={scope} tint={look.tint} />
-      <RunningChart ledger={whole} scope={scope} tint={look.tint} />
+      <Deferred>
+        {lines.length > 0 && (
+          <Section
+            title={t(
+              scope.categoryId === undefined
+                ? 'money.comparison.categories'
+                : 'money.comparison.subcategories',
+            )}
+          >
+            <ComparisonLines
+              {...compared}
+              scope={scope}
+              onOpen={(inner) =>
+                navigation.push('Comparison', { month, basis, ...paramsOfScope(inner) })
+              }
+            />
+          </Section>
+        )}
+        <WhyItChanged entries={entries} summary={summary} kind={scope.kind} />
+        <TrendChart month={month} scope={scope} tint={look.tint} />
+        <RunningChart ledger={whole} scope={scope} tint={look.tint} />
+      </Deferred>
     </Stack>
   );
 

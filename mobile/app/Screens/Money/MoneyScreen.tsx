@@ -1,4 +1,5 @@
 import { RunningChart } from '@Components/Comparison/RunningChart';
+import { Deferred } from '@Components/Deferred';
 import { EmptyState } from '@Components/EmptyState';
 import { Loading } from '@Components/Loading';
 import { MonthSwitcher } from '@Components/MonthSwitcher';
@@ -55,13 +56,15 @@ export default function MoneyScreen() {
             />
           )}
           <Shortcuts month={month} />
-          <DueBills month={month} />
-          {hasEntries && <WhatChanged ledger={ledger} />}
-          {summary.expenses.categories.length > 0 && (
-            <RunningChart ledger={ledger} scope={SPENDING} tint={colors.primary} />
-          )}
-          <OtherCurrencies totals={summary.otherCurrencies} />
-          <BankLinks />
+          <Deferred>
+            <DueBills month={month} />
+            {hasEntries && <WhatChanged ledger={ledger} />}
+            {summary.expenses.categories.length > 0 && (
+              <RunningChart ledger={ledger} scope={SPENDING} tint={colors.primary} />
+            )}
+            <OtherCurrencies totals={summary.otherCurrencies} />
+            <BankLinks />
+          </Deferred>
         </>
       )}
     </Screen>

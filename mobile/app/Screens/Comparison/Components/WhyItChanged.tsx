@@ -6,7 +6,6 @@ import type { CategoryKind } from '@planner/core/money/category';
 import type { EntriesByMonth } from '@planner/core/money/entries';
 import { explainChange } from '@planner/core/money/explainChange';
 import type { MonthSummary } from '@planner/core/money/monthSummary';
-import { dayInMonth } from '@planner/core/time/days';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -68,7 +67,7 @@ export function WhyItChanged({ entries, summary, kind }: Props) {
           message={t('money.why.later', {
             amount: money(why.laterCents),
             month: format.month(previousMonth, 'month'),
-            day: format.day(dayInMonth(previousMonth, throughDay), 'dayAndMonth'),
+            day: throughDay,
           })}
         />
       )}

@@ -13,8 +13,10 @@ import type { CategoryKind } from '@planner/core/money/category';
 import type { MonthFigure, MonthSummary } from '@planner/core/money/monthSummary';
 import { dayInMonth } from '@planner/core/time/days';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
-const MIN_SIDE_WIDTH = 140;
+const MIN_SIDE_WIDTH = 160;
+const DIGIT_WIDTH = 13;
 
 function useFigureText(summary: MonthSummary, figure: MonthFigure, subject: Subject) {
   const { t } = useTranslation();
@@ -74,12 +76,16 @@ function Side({ summary, kind }: { summary: MonthSummary; kind: CategoryKind }) 
   const side = kind === 'income' ? 'income' : 'expenses';
   const title = t(`money.${side}`);
   const { amount, news, before } = useFigureText(summary, summary[side], kind);
+  // The two sides stack before an amount would have to break across lines.
+  const { fontScale } = useWindowDimensions();
+  const flexBasis =
+    fontScale * Math.max(MIN_SIDE_WIDTH, amount.length * DIGIT_WIDTH + 2 * SPACE.sm);
   return (
     <Tappable
       label={title}
       aria-label={undefined}
       onPress={() => navigation.navigate('Comparison', { month: summary.month, kind })}
-      style={styles.side}
+      style={[styles.side, { flexBasis }]}
     >
       <Inline wrap spread gap="xs">
         <AppText variant="small" tone="muted">
@@ -107,7 +113,6 @@ const useStyles = themedStyles(({ colors }) => ({
   side: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: MIN_SIDE_WIDTH,
     gap: SPACE.xxs,
     padding: SPACE.sm,
     borderRadius: RADIUS.card,

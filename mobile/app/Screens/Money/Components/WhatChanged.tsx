@@ -2,6 +2,7 @@ import { type Basis, BasisSwitch } from '@Components/Comparison/BasisSwitch';
 import { ComparisonLines } from '@Components/Comparison/ComparisonLines';
 import { paramsOfScope } from '@Components/Comparison/scopeParams';
 import { useOnBasis } from '@Components/Comparison/useOnBasis';
+import { Deferred } from '@Components/Deferred';
 import { KindSwitch } from '@Components/Money/KindSwitch';
 import { Section } from '@Components/Section';
 import { useAppNavigation } from '@Hooks/useAppNavigation';
@@ -31,13 +32,15 @@ export function WhatChanged({ ledger }: { ledger: MonthLedger }) {
       {throughDay !== null && (
         <BasisSwitch previousMonth={previousMonth} value={basis} onChange={setBasis} />
       )}
-      <ComparisonLines
-        {...compared}
-        scope={scope}
-        onOpen={(inner) =>
-          navigation.navigate('Comparison', { month, basis, ...paramsOfScope(inner) })
-        }
-      />
+      <Deferred>
+        <ComparisonLines
+          {...compared}
+          scope={scope}
+          onOpen={(inner) =>
+            navigation.navigate('Comparison', { month, basis, ...paramsOfScope(inner) })
+          }
+        />
+      </Deferred>
     </Section>
   );
 }
