@@ -1,10 +1,12 @@
 import type { Day } from '@planner/core/time/days';
 
-import type { ScreenRoutes } from './screenRoute';
+import { screenRoute, type ScreenRoutes } from './screenRoute';
 
 export type CalendarParams = {
-  Stats: undefined;
+  Stats: { date?: Day } | undefined;
   DayRoute: { date: Day };
 };
 
-export const calendarRoutes: ScreenRoutes<CalendarParams> = {};
+export const calendarRoutes: ScreenRoutes<CalendarParams> = {
+  Stats: screenRoute('stats', () => import('@Screens/Stats/StatsScreen')),
+};
