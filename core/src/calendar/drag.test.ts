@@ -1,6 +1,8 @@
 import { expect, test } from 'vitest';
 
-import { draggedSpan, freeSlotAt } from './drag';
+import { draggedSpan, freeSlotAt, gripAt } from './drag';
+import { placeInLanes } from './lanes';
+import { segmentsByDay } from './segments';
 import { NEW_YORK, SANTIAGO, spanAt } from './testing/spans';
 
 const MEETING = spanAt('2027-03-13T09:05', 50);
@@ -37,4 +39,14 @@ test('a tap starts at its half hour, or where the block above it ends', () => {
   expect(freeSlotAt(625, [{ endMin: 540 }, { endMin: 700 }])).toBe(600);
   expect(freeSlotAt(625, [{ endMin: 615 }])).toBe(615);
   expect([freeSlotAt(-4, []), freeSlotAt(1450, [])]).toEqual([0, 1410]);
+});
+
+test('a hold takes the block in its lane, by the end only at its lower edge', () => {
+  const night = spanAt('2027-01-04T22:00', 480);
+  const late = spanAt('2027-01-04T22:30', 60);
+  const placed = placeInLanes(segmentsByDay([night, late], ['2027-01-04'], NEW_YORK).flat(), 26);
+  expect(gripAt(placed, { across: 0.7, minute: 1360 })).toEqual({ item: late, grip: 'body' });
+  expect(gripAt(placed, { across: 0.7, minute: 1400 })).toEqual({ item: late, grip: 'end' });
+  expect(gripAt(placed, { across: 0.2, minute: 1435 })).toEqual({ item: night, grip: 'body' });
+  expect(gripAt(placed, { across: 0.7, minute: 1435 })).toBeNull();
 });

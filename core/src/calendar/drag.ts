@@ -1,16 +1,34 @@
 import { MINUTE_MS } from '../time/days';
 import { zoneClock } from '../time/zoneClock';
+import type { PlacedSegment } from './lanes';
 import { DAY_MINUTES, type Span } from './segments';
 
-export const SNAP_MIN = 15;
+const SNAP_MIN = 15;
 const SNAP_MS = SNAP_MIN * MINUTE_MS;
-const SLOT_MIN = 30;
+const END_GRIP_MIN = 15;
+export const SLOT_MIN = 30;
+/** Where a new activity starts when only its day is given. */
+export const USUAL_START_MIN = 9 * 60;
 
 /** How far a block was pulled across the grid's columns and down its wall clock. */
 export interface Drag {
   grip: 'body' | 'end';
   days: number;
   minutes: number;
+}
+
+/** What a hold takes. `across` runs from 0 at the column's left edge to 1 at its right. */
+export function gripAt<T>(
+  placed: readonly PlacedSegment<T>[],
+  { across, minute }: { across: number; minute: number },
+): { item: T; grip: Drag['grip'] } | null {
+  const held = placed.find(
+    ({ startMin, endMin, lane, lanes }) =>
+      startMin <= minute && minute < endMin && Math.floor(across * lanes) === lane,
+  );
+  if (!held) return null;
+  const endGrip = held.endsLater ? 0 : Math.min(END_GRIP_MIN, (held.endMin - held.startMin) / 3);
+  return { item: held.item, grip: minute >= held.endMin - endGrip ? 'end' : 'body' };
 }
 
 function shift(instant: number, { days, minutes }: Drag, timeZone: string): number {

@@ -15,7 +15,11 @@ import {
   weekdayOf,
 } from '../time/days';
 
-export type PeriodUnit = 'day' | 'week' | 'month' | 'year';
+export const CALENDAR_VIEWS = ['day', 'week', 'month'] as const;
+export const PERIOD_UNITS = [...CALENDAR_VIEWS, 'year'] as const;
+
+export type CalendarView = (typeof CALENDAR_VIEWS)[number];
+export type PeriodUnit = (typeof PERIOD_UNITS)[number];
 
 /** The days from `first` to `last`, both included. */
 export interface Period {

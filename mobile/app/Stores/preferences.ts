@@ -1,5 +1,6 @@
 import type { ThemeMode } from '@Constants/Theme';
 import type { Language } from '@planner/core/account/language';
+import type { CalendarView } from '@planner/core/calendar/periods';
 import { deviceLocale } from '@Services/deviceLocale';
 import { preferenceStorage } from '@Services/preferenceStorage';
 import { create } from 'zustand';
@@ -11,6 +12,7 @@ interface Preferences {
   locale: Language;
   region: string;
   hasSeenIntro: boolean;
+  calendarView: CalendarView;
 }
 
 /** What this device remembers whoever is signed in. */
@@ -18,7 +20,7 @@ export const usePreferences = create<Preferences>()(
   persist(
     (): Preferences => {
       const { locale, region } = deviceLocale();
-      return { themeMode: 'dark', locale, region, hasSeenIntro: false };
+      return { themeMode: 'dark', locale, region, hasSeenIntro: false, calendarView: 'day' };
     },
     { name: 'device', version: 1, storage: createJSONStorage(() => preferenceStorage) },
   ),

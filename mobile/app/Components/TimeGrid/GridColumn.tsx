@@ -1,7 +1,7 @@
 import { Tappable } from '@Components/Tappable';
 import { SIZE } from '@Constants/Theme';
 import { themedStyles } from '@Hooks/useTheme';
-import { freeSlotAt } from '@planner/core/calendar/drag';
+import { freeSlotAt, USUAL_START_MIN } from '@planner/core/calendar/drag';
 import { placeInLanes } from '@planner/core/calendar/lanes';
 import type { Segment } from '@planner/core/calendar/segments';
 import { useRef } from 'react';
@@ -9,9 +9,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { type BlockLook, GridBlock } from './GridBlock';
 import { type GridMetrics, SHORTEST_BLOCK_MIN } from './metrics';
-
-/** Where a keyboard or screen reader, which has no point to give, starts a new block. */
-const USUAL_START_MIN = 9 * 60;
 
 interface Props<T> {
   segments: readonly Segment<T>[];
@@ -42,6 +39,7 @@ export function GridColumn<T>({
   function pressFree() {
     const y = pressedAt.current;
     pressedAt.current = undefined;
+    // A keyboard or a screen reader has no point to give.
     onPressFree(y ? freeSlotAt(y / metrics.minuteHeight, segments) : USUAL_START_MIN);
   }
 

@@ -1,1 +1,31 @@
-export const calendar = {};
+export const calendar = {
+  view: 'View',
+  units: { day: 'Day', week: 'Week', month: 'Month', year: 'Year' },
+  previous: {
+    day: 'Previous day',
+    week: 'Previous week',
+    month: 'Previous month',
+    year: 'Previous year',
+  },
+  next: { day: 'Next day', week: 'Next week', month: 'Next month', year: 'Next year' },
+  near: {
+    week: { last: 'Last week', this: 'This week', next: 'Next week' },
+    month: { last: 'Last month', this: 'This month', next: 'Next month' },
+    year: { last: 'Last year', this: 'This year', next: 'Next year' },
+  },
+  goToToday: 'Go to today, {{day}}',
+  counts: '{{planned}} planned, {{done}} done',
+  activities_one: '{{count}} activity',
+  activities_other: '{{count}} activities',
+  addOn: 'Add an activity on {{day}}',
+  newActivity: 'New activity',
+  filter: 'Filter',
+  all: 'All',
+  empty: 'No activities yet — tap + to add.',
+  nothingPasses: 'Nothing here matches the filter. Choose All to see everything.',
+  arriving: 'Loading these dates…',
+  taken: 'Taken',
+  clashes: 'Clashes with another activity',
+  hasClash: 'Has a clash',
+  clashHint: 'Some of this day’s activities overlap. Open one to move it or to answer the company.',
+};

@@ -1,0 +1,83 @@
+import { AppText } from '@Components/AppText';
+import { Banner } from '@Components/Banner';
+import { IconButton } from '@Components/IconButton';
+import { OccurrenceCard } from '@Components/OccurrenceCard';
+import { listStyles } from '@Components/Screen';
+import { Inline, Stack } from '@Components/Stack';
+import { useAppNavigation } from '@Hooks/useAppNavigation';
+import { useFormat } from '@Hooks/useFormat';
+import { USUAL_START_MIN } from '@planner/core/calendar/drag';
+import { occurrenceKey } from '@planner/core/schedule/occurrences';
+import { monthOf } from '@planner/core/time/days';
+import { wallTimeOn } from '@planner/core/time/wallClock';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+
+import type { CalendarDays } from '../hooks/useCalendarDays';
+import type { CalendarPlace } from '../hooks/useCalendarPlace';
+import { DateGrid } from './DateGrid';
+import { SwipeArea } from './SwipeArea';
+
+const CARDS_IN_SIGHT = 3;
+
+interface Props {
+  place: CalendarPlace;
+  calendar: CalendarDays;
+  onStep: (count: number) => void;
+  /** What stands in for the cards of a day that has none. */
+  notice: ReactElement;
+}
+
+/** The month's dates over the chosen day's agenda. */
+export function MonthView({ place: { date, today, goTo }, calendar, onStep, notice }: Props) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const { days, typeOf, isQueued, clashing } = calendar;
+  const agenda = days.find(({ day }) => day === date)?.occurrences ?? [];
+
+  return (
+    <FlatList
+      data={agenda}
+      keyExtractor={occurrenceKey}
+      initialNumToRender={CARDS_IN_SIGHT}
+      contentContainerStyle={listStyles.content}
+      ListHeaderComponent={
+        <Stack gap="xs">
+          <SwipeArea onStep={onStep}>
+            <DateGrid
+              calendar={calendar}
+              today={today}
+              selected={date}
+              month={monthOf(date)}
+              onPress={(day) => goTo(day === date ? { view: 'day' } : { date: day })}
+            />
+          </SwipeArea>
+          <Inline spread>
+            <AppText role="heading" variant="section" style={styles.title}>
+              {format.relativeDay(date, today)}
+            </AppText>
+            <IconButton
+              icon="add-circle-outline"
+              tone="accent"
+              label={t('calendar.addOn', { day: format.day(date, 'full') })}
+              onPress={() =>
+                navigation.navigate('ActivityEditor', { start: wallTimeOn(date, USUAL_START_MIN) })
+              }
+            />
+          </Inline>
+          {agenda.some((occurrence) => clashing.has(occurrence)) && (
+            <Banner tone="warning" message={t('calendar.clashHint')} />
+          )}
+        </Stack>
+      }
+      ListEmptyComponent={notice}
+      renderItem={({ item }) => (
+        <OccurrenceCard occurrence={item} type={typeOf(item.activity)} isQueued={isQueued(item)} />
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ title: { flexShrink: 1 } });
