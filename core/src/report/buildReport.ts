@@ -24,7 +24,8 @@ function totalsOf(summary: MonthSummary, writer: ReportWriter): ReportTotal[] {
 }
 
 function noticeOf({ throughDay, expenses, previousMonth }: MonthSummary, writer: ReportWriter) {
-  if (throughDay === null || !expenses.sameDays) return null;
+  // A null percent means that nothing was spent in those days of either month.
+  if (throughDay === null || !expenses.sameDays || expenses.sameDays.percent === null) return null;
   return writer.words.sameDays(
     throughDay,
     writer.money(expenses.sameDays.currentCents),

@@ -98,6 +98,7 @@ export function otherCurrenciesTable(
         currency,
         writer.money(income.currentCents, currency),
         writer.money(expenses.currentCents, currency),
+        writer.money(income.currentCents - expenses.currentCents, currency),
       ]),
     );
   if (rows.length === 0) return null;
@@ -105,9 +106,10 @@ export function otherCurrenciesTable(
     title: words.otherCurrencies,
     caption: words.notConverted,
     columns: [
-      textColumn(words.currency, 40),
-      figureColumn(words.income, 30),
-      figureColumn(words.expenses, 30),
+      textColumn(words.currency, 25),
+      figureColumn(words.income, 25),
+      figureColumn(words.expenses, 25),
+      figureColumn(words.net, 25),
     ],
     rows,
   };

@@ -119,7 +119,7 @@ test('another currency is totalled apart', async () => {
   const report = await reportOf(account, '2027-02');
 
   expect(report.totals[1].amount).toBe('$10.00');
-  expect(rowsOf(report, 'Other currencies')).toEqual([['EUR', '€0.00', '€70.00']]);
+  expect(rowsOf(report, 'Other currencies')).toEqual([['EUR', '€0.00', '€70.00', '−€70.00']]);
 });
 
 test('an empty month says that it is empty', async () => {

@@ -3,9 +3,7 @@ import { Loading } from '@Components/Loading';
 import { MonthSwitcher } from '@Components/MonthSwitcher';
 import { listStyles, Screen } from '@Components/Screen';
 import { Inline } from '@Components/Stack';
-import { useAppNavigation, useParams } from '@Hooks/useAppNavigation';
-import { useToday } from '@Hooks/useNow';
-import { monthOf } from '@planner/core/time/days';
+import { useShownMonth } from '@Hooks/useShownMonth';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
@@ -17,20 +15,16 @@ import { useReport } from './hooks/useReport';
 
 export default function ReportScreen() {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const today = useToday();
-  const { month = monthOf(today) } = useParams<'Report'>();
+  const [month, setMonth] = useShownMonth();
   const [hasEntries, setHasEntries] = useState(true);
-  const report = useReport(month, today);
+  const report = useReport(month);
   const build = report ? (hasEntries ? report.withEntries : () => report.brief) : undefined;
 
   return (
     <Screen
       title={t('report.title')}
       scrolls={false}
-      top={
-        <MonthSwitcher value={month} onChange={(next) => navigation.setParams({ month: next })} />
-      }
+      top={<MonthSwitcher value={month} onChange={setMonth} />}
       footer={
         <>
           <Checkbox label={t('report.withEntries')} value={hasEntries} onChange={setHasEntries} />

@@ -66,14 +66,14 @@ export const VENUES: TermsByCategory = {
 export const HINTS: TermsByCategory = {
   groceries: `market mkt food farm orchard fruit meat seafood wine vineyard winery beer cheese dairy
     mercado horno super hiper frutas carnes`,
-  dining: `bar kitchen deli chicken thai tea juice lounge eats dinner rest patisserie cocina comida pollo`,
-  transport: 'auto motors garage gas oil petro rail railway ferry shuttle taller talleres',
-  home: 'home garden nursery tool appliance glass door lock electrical lighting decor blinds hogar renta plant bolts',
-  utilities: 'energy water wireless mobility cable communications energia luz agua fibra',
-  health: 'health wellness rx yoga doctor vision rehab salud laboratorio',
+  dining: `bar kitchen deli chicken thai tea juice lounge eats rest patisserie cocina comida pollo`,
+  transport: 'auto motors garage gas petro rail railway ferry shuttle taller talleres',
+  home: 'garden nursery tool appliance electrical lighting decor blinds hogar renta plant bolts',
+  utilities: 'energy energia luz agua fibra',
+  health: 'health wellness rx yoga doctor rehab salud laboratorio',
   shopping: `shop store outlet sport craft party photo music leather wear surplus beauty pet art frame
-    candle shirt jewel furs     tienda moda deportes almacenes`,
-  entertainment: 'games gaming bowl lanes stadium arena gallery',
+    candle shirt jewel furs tienda moda deportes almacenes`,
+  entertainment: 'games gaming bowl lanes stadium arena',
   travel: 'tours flight',
   education: 'education learning training course educacion formacion curso',
 };

@@ -22,11 +22,13 @@ export function PlanCard({ plan, percentSaved, isChosen, onChoose }: Props) {
   const styles = useStyles();
   const wording = usePlanWording();
   const saving = percentSaved > 0 && t('premium.saving', { percent: percentSaved });
+  const perMonth =
+    PLAN_MONTHS[plan.id] > 1 && t('premium.comesTo', { price: wording.monthlyPrice(plan) });
   return (
     <Tappable
       role="radio"
       aria-checked={isChosen}
-      label={[wording.name(plan), wording.price(plan), saving].filter(Boolean).join(', ')}
+      label={[wording.name(plan), saving, wording.price(plan), perMonth].filter(Boolean).join(', ')}
       onPress={onChoose}
       style={[styles.card, isChosen && styles.chosen]}
     >
@@ -40,9 +42,9 @@ export function PlanCard({ plan, percentSaved, isChosen, onChoose }: Props) {
           {saving && <Badge label={saving} tone="success" />}
         </Inline>
         <AppText tabular>{wording.price(plan)}</AppText>
-        {PLAN_MONTHS[plan.id] > 1 && (
+        {perMonth && (
           <AppText variant="small" tone="muted" tabular>
-            {t('premium.comesTo', { price: wording.monthlyPrice(plan) })}
+            {perMonth}
           </AppText>
         )}
       </Stack>

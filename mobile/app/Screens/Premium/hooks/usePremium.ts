@@ -36,7 +36,6 @@ export function usePremium() {
     queryKey: ['billing', userId, premiumUntil],
     queryFn: async () => ({ plans: await billing.getPlans(), ...(await billing.entitlement()) }),
     placeholderData: keepPreviousData,
-    networkMode: 'always',
   });
 
   const task = useAction(async (work: () => Promise<BillingNews | null>) => {

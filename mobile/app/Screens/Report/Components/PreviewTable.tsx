@@ -3,20 +3,22 @@ import { Card } from '@Components/Card';
 import { Inline, Stack } from '@Components/Stack';
 import { RADIUS, SIZE, SPACE } from '@Constants/Theme';
 import { themedStyles } from '@Hooks/useTheme';
-import type { ReportRow, ReportTable } from '@planner/core/report/report';
+import type { ReportColumn, ReportRow, ReportTable } from '@planner/core/report/report';
 import { View } from 'react-native';
 
 import { TEXT_TONES } from '../textTones';
 
+const VARIANTS = { line: 'body', part: 'small', total: 'strong' } as const;
+
 /** A phone is too narrow for columns: a row's first and last cells, and the rest under them. */
-function PreviewRow({ row: { level, cells } }: { row: ReportRow }) {
+function PreviewRow({ row: { level, cells }, columns }: { row: ReportRow; columns: ReportColumn[] }) {
   const styles = useStyles();
-  const [first, ...others] = cells.filter(({ text }) => text !== '');
+  const [first, ...others] = cells.map((cell, index) => ({ ...cell, column: columns[index] })).filter(({ text }) => text !== '');
   const last = others.pop();
   const bar = cells.find((cell) => cell.bar !== undefined)?.bar;
-  const variant = level === 'total' ? 'strong' : 'body';
+  const variant = VARIANTS[level];
   return (
-    <Stack gap="xxs" accessible style={level === 'total' && styles.total}>
+    <Stack gap="xxs" accessible style={level !== 'line' && styles[level]}>
       <Inline>
         <AppText variant={variant} style={styles.name}>
           {first?.text}
@@ -25,13 +27,13 @@ function PreviewRow({ row: { level, cells } }: { row: ReportRow }) {
           {last?.text}
         </AppText>
       </Inline>
-      <Inline wrap>
+      <Inline wrap style={styles.details}>
         {bar !== undefined && (
           <View style={styles.name}>
             <View style={[styles.bar, { width: `${bar * 100}%` }]} />
           </View>
         )}
-        {others.map(({ text, tone = 'plain' }, index) => (
+        {others.map(({ text, column, tone = 'plain' }, index) => (
           <AppText
             key={index}
             variant="caption"
@@ -39,7 +41,7 @@ function PreviewRow({ row: { level, cells } }: { row: ReportRow }) {
             tabular
             style={bar !== undefined && styles.share}
           >
-            {text}
+            {column?.align === 'right' && bar === undefined ? `${column.label} ${text}` : text}
           </AppText>
         ))}
       </Inline>
@@ -47,7 +49,7 @@ function PreviewRow({ row: { level, cells } }: { row: ReportRow }) {
   );
 }
 
-export function PreviewTable({ table: { title, caption, rows } }: { table: ReportTable }) {
+export function PreviewTable({ table: { title, caption, columns, rows } }: { table: ReportTable }) {
   return (
     <Card>
       <AppText variant="strong" role="heading">
@@ -59,7 +61,7 @@ export function PreviewTable({ table: { title, caption, rows } }: { table: Repor
         </AppText>
       )}
       {rows.map((row, index) => (
-        <PreviewRow key={index} row={row} />
+        <PreviewRow key={index} row={row} columns={columns} />
       ))}
     </Card>
   );
@@ -67,6 +69,8 @@ export function PreviewTable({ table: { title, caption, rows } }: { table: Repor
 
 const useStyles = themedStyles(({ colors }) => ({
   name: { flex: 1 },
+  details: { rowGap: 0 },
+  part: { paddingLeft: SPACE.md },
   share: { minWidth: SIZE.touch, textAlign: 'right' },
   total: { paddingTop: SPACE.sm, borderTopWidth: SIZE.line, borderColor: colors.border },
   bar: {

@@ -1,27 +1,24 @@
+import { useLedger } from '@Hooks/useLedger';
 import { useProfile } from '@Hooks/useProfile';
 import { useRows } from '@Hooks/useRows';
 import { billsDueIn } from '@planner/core/money/billSchedule';
 import { summarizeMonth } from '@planner/core/money/summarizeMonth';
 import { buildReport } from '@planner/core/report/buildReport';
-import { addMonths, type Day, type Month } from '@planner/core/time/days';
+import type { Month } from '@planner/core/time/days';
 import { useMemo } from 'react';
 
 /** From this device's rows, unsent edits included. Null until the month has arrived. */
-export function useReport(month: Month, today: Day) {
+export function useReport(month: Month) {
   const profile = useProfile();
-  const { rows: categories } = useRows('categories');
+  const { ledger, loading } = useLedger(month);
   const { rows: bills } = useRows('bills');
   const instances = useRows('billInstances', { from: month, to: month });
-  const { rows: transactions, loading } = useRows('transactions', {
-    from: addMonths(month, -1),
-    to: month,
-  });
 
   return useMemo(() => {
     if (loading || instances.loading) return null;
-    const { currency } = profile;
+    const { month, today, categories, transactions } = ledger;
     const statement = {
-      summary: summarizeMonth({ month, today, currency, categories, transactions }),
+      summary: summarizeMonth(ledger),
       categories: [...categories],
       bills: billsDueIn({ bills, instances: instances.rows }, month, today),
     };
@@ -30,5 +27,5 @@ export function useReport(month: Month, today: Day) {
       /** Built only when it is exported, since a month may hold thousands of entries. */
       withEntries: () => buildReport(statement, { profile, today }, transactions),
     };
-  }, [month, today, profile, categories, bills, instances, transactions, loading]);
+  }, [ledger, loading, profile, bills, instances]);
 }
