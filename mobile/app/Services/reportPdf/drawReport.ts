@@ -1,6 +1,7 @@
 import { INK, PAGE_MARGIN, TONE_INK, TYPE_SIZE } from '@planner/core/report/paper';
 import type { Report, ReportTotal } from '@planner/core/report/report';
-import { PDFDocument } from 'pdf-lib';
+// The CommonJS build: under Metro, the other one loads a tslib entry that throws.
+import { PDFDocument } from 'pdf-lib/cjs';
 
 import { drawTable } from './drawTable';
 import { PageFlow } from './pageFlow';

@@ -1,5 +1,5 @@
 import { PAGE_MARGIN, type Paper } from '@planner/core/report/paper';
-import { LineCapStyle, type PDFDocument, type PDFPage } from 'pdf-lib';
+import { LineCapStyle, type PDFDocument, type PDFPage } from 'pdf-lib/cjs';
 
 import { colorOf, type TextStyle, type Typesetter } from './typesetter';
 

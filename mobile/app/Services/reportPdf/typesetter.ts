@@ -16,7 +16,7 @@ import {
   setTextRenderingMode,
   StandardFonts,
   TextRenderingMode,
-} from 'pdf-lib';
+} from 'pdf-lib/cjs';
 
 import { wrapText } from './wrapText';
 
