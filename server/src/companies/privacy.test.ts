@@ -8,7 +8,7 @@ import { expect, test } from 'vitest';
 import type { LocalPush } from '../push/localPush';
 import { type ApiUser, PASSWORD, signUpForm } from '../testing/apiUser';
 import { MARKER, plantPrivateLife, PRIVATE_DAY, PRIVATE_START } from './testing/privateLife';
-import { answer, keyed, slotAt, visitAt } from './testing/sampleCompany';
+import { answer, slotAt, visitAt } from './testing/sampleCompany';
 import { teamServer } from './testing/teamServer';
 
 const { server, newTeam } = teamServer({ env: { REQUESTS_PER_MINUTE: '100000' } });
