@@ -1,4 +1,4 @@
-import { textOn } from '@Constants/colorContrast';
+import { iconOn } from '@Constants/colorContrast';
 import { RADIUS, SIZE } from '@Constants/Theme';
 import { useTheme } from '@Hooks/useTheme';
 import { StyleSheet, View } from 'react-native';
@@ -17,7 +17,7 @@ export function IconTile({ icon, tint, large, round }: Props) {
   const backgroundColor = tint ?? colors.primary;
   return (
     <View style={[styles.tile, large && styles.large, round && styles.round, { backgroundColor }]}>
-      <Icon name={icon} size={large ? 'huge' : 'medium'} color={textOn(backgroundColor)} />
+      <Icon name={icon} size={large ? 'huge' : 'medium'} color={iconOn(backgroundColor)} />
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import { SIZE, SPACE } from '@Constants/Theme';
+import { useFocusedFieldInView } from '@Hooks/useFocusedFieldInView';
 import { themedStyles } from '@Hooks/useTheme';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
@@ -26,7 +27,7 @@ interface Props {
   footer?: ReactNode;
   /** Pass false when the body is a list or a grid. The body then has no padding. */
   scrolls?: boolean;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: Ref<ScrollView | null>;
   /** Uses all of a wide window. */
   wide?: boolean;
   children?: ReactNode;
@@ -50,6 +51,7 @@ export function Screen({
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const scrollProps = useFocusedFieldInView(scrollRef);
   const column = !wide && styles.readable;
   const back = !isTab && navigation.canGoBack() && (
     <IconButton icon="chevron-back" label={t('common.back')} onPress={navigation.goBack} />
@@ -80,7 +82,8 @@ export function Screen({
         </View>
         {scrolls ? (
           <ScrollView
-            ref={scrollRef}
+            {...scrollProps}
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[listStyles.content, styles.sections, column]}
           >

@@ -1,5 +1,5 @@
 import { textOn } from '@Constants/colorContrast';
-import { RADIUS, SIZE, SPACE } from '@Constants/Theme';
+import { FADE_MS, RADIUS, SIZE, SPACE } from '@Constants/Theme';
 import { themedStyles, useTheme } from '@Hooks/useTheme';
 import { errorMessage } from '@Locales/errorMessage';
 import { AccessibilityInfo, View } from 'react-native';
@@ -8,6 +8,7 @@ import FlashMessage, {
   type MessageComponentProps,
   showMessage,
 } from 'react-native-flash-message';
+import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
@@ -45,7 +46,8 @@ function Toast(props: MessageComponentProps) {
   };
 
   return (
-    <View
+    <Animated.View
+      entering={FadeInUp.duration(FADE_MS)}
       role="alert"
       style={[styles.toast, { backgroundColor, marginTop: useSafeAreaInsets().top + SPACE.xs }]}
     >
@@ -62,13 +64,14 @@ function Toast(props: MessageComponentProps) {
           </AppText>
         </Tappable>
       )}
-    </View>
+    </Animated.View>
   );
 }
 
+// The library's own fade-out ends by clearing whichever toast is showing by then.
 export const ToastHost = () => (
   <View style={useStyles().host}>
-    <FlashMessage position="top" hideOnPress={false} MessageComponent={Toast} />
+    <FlashMessage position="top" animated={false} hideOnPress={false} MessageComponent={Toast} />
   </View>
 );
 

@@ -7,6 +7,7 @@ import { type Theme, THEMES } from './Theme';
 extend([a11y, mix]);
 
 const MIN_CONTRAST = 4.5;
+const MIN_ICON_CONTRAST = 2.4;
 const INKS = { light: '#FFFFFF', dark: '#000000' };
 const WASH_SHARE = { dark: 0.16, light: 0.12 };
 
@@ -24,6 +25,11 @@ function remembered(compute: (first: string, second: string) => string) {
 /** White or black, whichever is readable on that fill. */
 export const textOn: (fill: string) => string = remembered((fill) =>
   colord(INKS.light).contrast(fill) >= MIN_CONTRAST ? INKS.light : INKS.dark,
+);
+
+/** Like `textOn` for a decorative icon, which stays white on all but the lightest fills. */
+export const iconOn: (fill: string) => string = remembered((fill) =>
+  colord(INKS.light).contrast(fill) >= MIN_ICON_CONTRAST ? INKS.light : INKS.dark,
 );
 
 /** The nearest shade of `color` that is readable as text on `ground`. */

@@ -13,10 +13,11 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { SlowCallSpinner } from './Components/SlowCallSpinner';
 
 // A failed read says so at once and offers "Try again", rather than waiting for a connection.
+// What was read is kept until the session ends.
 const queryClient = new QueryClient({
   defaultOptions: {
-    queries: { retry: false, networkMode: 'always' },
-    mutations: { networkMode: 'always' },
+    queries: { retry: false, networkMode: 'always', gcTime: Infinity },
+    mutations: { networkMode: 'always', gcTime: Infinity },
   },
 });
 

@@ -66,6 +66,12 @@ async function busyUser() {
       categoryId: 'home',
     },
   });
+  await user.edit({
+    action: 'place.set',
+    id: 'place',
+    address: mark,
+    coordinates: { lat: 1, lng: 1 },
+  });
   await makePremium(user);
   await linkBank(user);
   await user.api.bank.sync();

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { press, type } from '../../testing/press';
 import { renderScreen } from '../../testing/renderScreen';
@@ -33,7 +33,7 @@ test('signing out says how many edits would be lost', async () => {
 
   press('Sign out');
   expect(await screen.findByText(/1 change has not reached the server/)).toBeOnTheScreen();
-  press('Cancel');
+  await act(async () => press('Cancel'));
 });
 
 test('a row opens its screen', async () => {

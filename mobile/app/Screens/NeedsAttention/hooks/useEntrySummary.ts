@@ -1,6 +1,7 @@
 import type { IconName } from '@Components/Icon';
 import { useFormat } from '@Hooks/useFormat';
 import { i18n } from '@Locales/i18n';
+import { formatMoney } from '@planner/core/money/format';
 import type { Row } from '@planner/core/sync/tables';
 import { readBook } from '@Stores/edits';
 import type { OutboxEntry } from '@Stores/replica/outboxEntry';
@@ -29,6 +30,16 @@ function nameOf(row: Row): string | undefined {
   );
 }
 
+function factsOf(row: Row, format: ReturnType<typeof useFormat>): string[] {
+  const facts = [];
+  if ('timing' in row) facts.push(format.day(row.timing.start.slice(0, 10)));
+  if ('date' in row) facts.push(format.day(row.date));
+  if ('amountCents' in row && 'currency' in row) {
+    facts.push(formatMoney(row.amountCents, row.currency, format.localeTag));
+  }
+  return facts;
+}
+
 /** What an edit in the outbox is about, in the user's words. */
 export function useEntrySummary({ key, edit, changes }: OutboxEntry) {
   const format = useFormat();
@@ -45,12 +56,15 @@ export function useEntrySummary({ key, edit, changes }: OutboxEntry) {
   const subject = isKnownSubject(prefix) ? prefix : 'other';
   const subjectName = i18n.t(`sync.subjects.${subject}`);
   const name = rows.map(nameOf).find(Boolean);
-  const date = rows.flatMap((row) => ('date' in row ? [format.day(row.date)] : []))[0];
   const verbName = i18n.t(`sync.verbs.${verb === 'create' || verb === 'delete' ? verb : 'change'}`);
+  const details =
+    edit.action === 'profile.update'
+      ? Object.values(edit.changes).map((change) => change?.to)
+      : rows.slice(0, 1).flatMap((row) => factsOf(row, format));
 
   return {
     icon: SUBJECT_ICONS[subject],
     title: name ?? subjectName,
-    subtitle: [name && subjectName, verbName, date].filter(Boolean).join(' · '),
+    subtitle: [name && subjectName, verbName, ...details].filter(Boolean).join(' · '),
   };
 }
