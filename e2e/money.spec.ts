@@ -146,6 +146,24 @@ test('a category in use is deleted by moving its entries', async ({ user, openDe
   await expect(button(page, /^Trains/)).toContainText('$20.00');
 });
 
+test('an entry refused at replay reopens as it was typed', async ({ app, user }) => {
+  await goOffline(app);
+  await addExpense(app, '12,5', 'Travel');
+  await expect(app.getByText('Expense saved')).toBeVisible();
+  await user.edit({ action: 'category.delete', id: 'travel', replacementId: null });
+  await goOnline(app);
+
+  await app.getByRole('button', { name: /1 needs attention/ }).click({ timeout: 60_000 });
+  await button(app, /^Fix/).click();
+  await expect(app.getByLabel('Amount')).toHaveValue('12.50');
+  await app.getByRole('combobox', { name: 'Category' }).selectOption({ label: 'Transport' });
+  await button(app, 'Save').click();
+  await expect(app.getByText('Nothing needs attention')).toBeVisible();
+  await expect
+    .poll(() => user.rows('transactions'))
+    .toMatchObject([{ amountCents: 1250, categoryId: 'transport' }]);
+});
+
 for (const timeZone of ['Pacific/Pago_Pago', 'Pacific/Kiritimati']) {
   test.describe(timeZone, () => {
     test.use({ timeZone });

@@ -18,8 +18,9 @@ const MAX_CATEGORIES = 300;
 
 /** Money out needs an expense category. Money in may take one too, as a refund. */
 export async function checkCategoryFor(book: Book, type: CategoryKind, id: string): Promise<void> {
-  const { kind } = await book.require('categories', id);
-  if (type === 'expense' && kind !== 'expense') {
+  const category = await book.get('categories', id);
+  if (!category) throw new Refusal('notFound', { field: 'categoryId' });
+  if (type === 'expense' && category.kind !== 'expense') {
     throw new Refusal('categoryNotForExpenses', { field: 'categoryId' });
   }
 }

@@ -26,7 +26,7 @@ interface Props {
   rowsAtFirst?: number;
 }
 
-export function TransactionList({ groups, showsDates, header, empty, rowsAtFirst = 14 }: Props) {
+export function TransactionList({ groups, showsDates, header, empty, rowsAtFirst = 8 }: Props) {
   const categories = useCategoryIndex();
   const queuedIds = useQueuedIds();
   return (
