@@ -11,9 +11,17 @@ import { TEXT_TONES } from '../textTones';
 const VARIANTS = { line: 'body', part: 'small', total: 'strong' } as const;
 
 /** A phone is too narrow for columns: a row's first and last cells, and the rest under them. */
-function PreviewRow({ row: { level, cells }, columns }: { row: ReportRow; columns: ReportColumn[] }) {
+function PreviewRow({
+  row: { level, cells },
+  columns,
+}: {
+  row: ReportRow;
+  columns: ReportColumn[];
+}) {
   const styles = useStyles();
-  const [first, ...others] = cells.map((cell, index) => ({ ...cell, column: columns[index] })).filter(({ text }) => text !== '');
+  const [first, ...others] = cells
+    .map((cell, index) => ({ ...cell, column: columns[index] }))
+    .filter(({ text }) => text !== '');
   const last = others.pop();
   const bar = cells.find((cell) => cell.bar !== undefined)?.bar;
   const variant = VARIANTS[level];
@@ -27,7 +35,7 @@ function PreviewRow({ row: { level, cells }, columns }: { row: ReportRow; column
           {last?.text}
         </AppText>
       </Inline>
-      <Inline wrap style={styles.details}>
+      <Inline wrap gap="xxs">
         {bar !== undefined && (
           <View style={styles.name}>
             <View style={[styles.bar, { width: `${bar * 100}%` }]} />
@@ -39,7 +47,7 @@ function PreviewRow({ row: { level, cells }, columns }: { row: ReportRow; column
             variant="caption"
             tone={TEXT_TONES[tone] ?? 'muted'}
             tabular
-            style={bar !== undefined && styles.share}
+            style={bar === undefined ? styles.detail : styles.share}
           >
             {column?.align === 'right' && bar === undefined ? `${column.label} ${text}` : text}
           </AppText>
@@ -69,7 +77,7 @@ export function PreviewTable({ table: { title, caption, columns, rows } }: { tab
 
 const useStyles = themedStyles(({ colors }) => ({
   name: { flex: 1 },
-  details: { rowGap: 0 },
+  detail: { marginRight: SPACE.sm },
   part: { paddingLeft: SPACE.md },
   share: { minWidth: SIZE.touch, textAlign: 'right' },
   total: { paddingTop: SPACE.sm, borderTopWidth: SIZE.line, borderColor: colors.border },
