@@ -5,13 +5,13 @@ import { join } from 'node:path';
 import { addDays, addMonthsToDay } from '@planner/core/time/days';
 import type { Page } from '@playwright/test';
 
+import { makePremium } from '../server/src/billing/testing/makePremium';
 import { apiClient, apiUser, PASSWORD } from '../server/src/testing/apiUser';
+import { button } from './testing/controls';
 import { expect, signIn, test } from './testing/fixtures';
 import { expectAccessible, screenshot } from './testing/inspect';
 import { DATA_DIR, SERVER_URL } from './testing/server';
 
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 const newEmail = () => `${randomUUID()}@example.com`;
 
 async function fillSignUp(page: Page, email: string, birthDate: string) {
@@ -160,4 +160,18 @@ test('deleting the account needs the word, and leaves nothing on the device', as
   await expect(user.api.auth.whoAmI()).rejects.toMatchObject({ status: 401 });
   const stored = JSON.stringify(await app.context().storageState({ indexedDB: true }));
   expect(stored).not.toMatch(new RegExp(`Sample user|${user.email}`));
+});
+
+test('with the aggregator down, the app says that deletion is in progress', async ({
+  app,
+  user,
+}) => {
+  await makePremium(user);
+  await user.api.bank.link({ id: randomUUID(), grant: 'empty' });
+  await user.api.bank.scriptSample({ bank: 'empty', steps: [{ do: 'failNextRemoval' }] });
+  await app.goto('/delete-account');
+  await app.getByLabel('Type DELETE to confirm').fill('DELETE');
+  await button(app, 'Delete my account').click();
+  await expect(app.getByText(/^Deletion is in progress/)).toBeVisible();
+  await expect(button(app, 'Sign in')).toBeVisible();
 });

@@ -1,11 +1,10 @@
+import { activityFields, timingAt } from '@planner/core/schedule/testing/rows';
+import { addDays } from '@planner/core/time/days';
 import type { Page } from '@playwright/test';
 
+import { button, tab } from './testing/controls';
 import { expect, goOffline, goOnline, switchTheme, test } from './testing/fixtures';
 import { expectAccessible, screenshot } from './testing/inspect';
-
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
-const tab = (page: Page, name: string) => page.getByRole('tab', { name });
 
 async function rename(page: Page, name: string) {
   await tab(page, 'Settings').click();
@@ -101,3 +100,104 @@ for (const [choice, keptName] of [
     expect(await user.rows('profiles')).toMatchObject([{ displayName: keptName }]);
   });
 }
+
+test('an activity refused at replay is fixed in its editor', async ({ app, user, today }) => {
+  const start = `${addDays(today, 3)}T10:00`;
+  await goOffline(app);
+  await app.goto(`/activity-editor?start=${start}`);
+  await app.getByRole('textbox', { name: 'Title' }).fill('Dentist');
+  await button(app, 'Save').click();
+  await expect(button(app, '1 change unsent')).toBeVisible();
+  const fields = activityFields(timingAt(start), { title: 'Meeting' });
+  await user.edit({ action: 'activity.create', id: 'meeting', fields, skip: [] });
+  await goOnline(app);
+
+  await button(app, '1 needs attention').click();
+  await expect(app.getByText(/overlaps.*Meeting/i)).toBeVisible();
+  await screenshot(app, 'needs-attention-clash');
+  await button(app, 'Fix').click();
+  await app.locator('input[type=time]').first().fill('15:00');
+  await button(app, 'Save').click();
+  await expect(app.getByText('Nothing needs attention')).toBeVisible();
+  expect(await user.rows('activities')).toHaveLength(2);
+});
+
+test('a damaged cache is reported and fetched again, and the outbox is kept', async ({
+  app,
+  user,
+}) => {
+  await goOffline(app);
+  await rename(app, 'Kept name');
+  await app.evaluate(async (name) => {
+    const opening = indexedDB.open(name);
+    await new Promise((resolve) => (opening.onsuccess = resolve));
+    const writing = opening.result.transaction('entries', 'readwrite');
+    const walk = writing.objectStore('entries').openCursor();
+    walk.onsuccess = () => {
+      walk.result?.update('{damaged');
+      walk.result?.continue();
+    };
+    await new Promise((resolve) => (writing.oncomplete = resolve));
+  }, `cache-${user.userId}`);
+  await app.reload();
+  await goOnline(app);
+
+  await button(app, 'Saved data was damaged').click();
+  await expect(app.getByText(/fetched again from the server/)).toBeVisible();
+  await expect.poll(() => user.rows('profiles')).toMatchObject([{ displayName: 'Kept name' }]);
+});
+
+test.describe('in Spanish and the light theme', () => {
+  test.use({ language: 'es', theme: 'light' });
+
+  for (const [width, height] of [
+    [320, 568],
+    [1280, 800],
+  ] as const) {
+    test(`the account's screens are accessible at ${width} px`, async ({ app }) => {
+      await app.setViewportSize({ width, height });
+      await button(app, 'Añadir').click();
+      await expect(button(app, /^Actividad,/)).toBeInViewport({ ratio: 1 });
+      await screenshot(app, `chooser-${width}`);
+      await expectAccessible(app);
+      await expect(app.getByText('¿Qué quieres añadir?')).toBeInViewport({ ratio: 1 });
+      const screens = {
+        'delete-account': 'Eliminar mi cuenta',
+        'needs-attention': 'Atrás',
+        settings: 'Cerrar sesión',
+      };
+      for (const [path, control] of Object.entries(screens)) {
+        await app.goto(`/${path}`);
+        await expect(button(app, control)).toBeVisible();
+        await screenshot(app, `${path}-${width}`);
+        await expectAccessible(app);
+      }
+
+      await button(app, 'Cerrar sesión').click();
+      await app.getByRole('dialog').getByRole('button', { name: 'Cerrar sesión' }).click();
+      await expect(button(app, 'Iniciar sesión')).toBeVisible();
+      for (const path of ['welcome', 'sign-up', 'sign-in', 'reset-password']) {
+        await app.goto(`/${path}`);
+        await expect(app.getByRole('heading').first()).toBeVisible();
+        await screenshot(app, `${path}-${width}`);
+        await expectAccessible(app);
+      }
+    });
+  }
+});
+
+test("the browser's Back asks before it drops typed text", async ({ app }) => {
+  await button(app, 'Add').click();
+  await button(app, /^Activity,/).click();
+  const title = app.getByRole('textbox', { name: 'Title' });
+  await title.fill('Half typed');
+  await app.evaluate(() => history.back());
+  await button(app, 'Keep editing').click();
+  await expect(title).toHaveValue('Half typed');
+  await expect(app).toHaveURL(/activity-editor/);
+
+  await app.evaluate(() => history.back());
+  await button(app, 'Discard').click();
+  await expect(button(app, 'Add')).toBeVisible();
+  await expect(app).not.toHaveURL(/activity-editor/);
+});

@@ -25,6 +25,8 @@ function RoutesWhenReady() {
   const { showBoundary } = useErrorBoundary();
 
   useEffect(() => {
+    const { serverUrl } = usePreferences.getState();
+    if (serverUrl) useSession.setState({ serverUrl });
     restoreSession().catch(showBoundary);
   }, [showBoundary]);
 

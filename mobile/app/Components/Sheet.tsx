@@ -67,6 +67,9 @@ function OpenSheet({ control, title, children }: Props) {
               accessibilityRole={null}
               accessibilityLabel={null}
               enablePanDownToClose
+              enableOverDrag={false}
+              // Otherwise its frame clips, and a browser scrolls that to reach the focused control.
+              detached
               topInset={insets.top + SPACE.lg}
               animationConfigs={SLIDE}
               backgroundComponent={Background}

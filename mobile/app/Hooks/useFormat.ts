@@ -1,3 +1,4 @@
+import { i18n } from '@Locales/i18n';
 import { localeTagOf } from '@planner/core/account/profile';
 import { type Day, dayNumber, type Month } from '@planner/core/time/days';
 import {
@@ -10,7 +11,6 @@ import {
 } from '@planner/core/time/format';
 import { usePreferences } from '@Stores/preferences';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 const NEAR_DAYS = ['common.yesterday', 'common.today', 'common.tomorrow'] as const;
 
@@ -19,7 +19,7 @@ export const capitalize = (text: string) => text.charAt(0).toUpperCase() + text.
 
 /** Dates, times and lengths in the user's language and region. */
 export function useFormat() {
-  const { t } = useTranslation();
+  // The tag changes with the language, so rows and cards are spared `useTranslation`.
   const localeTag = usePreferences(localeTagOf);
 
   return useMemo(
@@ -32,15 +32,18 @@ export function useFormat() {
       /** "Yesterday", "Today" or "Tomorrow", and otherwise the date. */
       relativeDay(day: Day, today: Day, style: DayStyle = 'weekdayAndDate') {
         const near = NEAR_DAYS[dayNumber(day) - dayNumber(today) + 1];
-        return near ? t(near) : capitalize(formatDay(day, localeTag, style));
+        return near ? i18n.t(near) : capitalize(formatDay(day, localeTag, style));
       },
       duration(totalMinutes: number) {
         const hours = Math.floor(Math.round(totalMinutes) / 60);
         const minutes = Math.round(totalMinutes) % 60;
-        if (hours === 0) return t('common.minutes', { minutes });
-        return t(minutes === 0 ? 'common.hours' : 'common.hoursAndMinutes', { hours, minutes });
+        if (hours === 0) return i18n.t('common.minutes', { minutes });
+        return i18n.t(minutes === 0 ? 'common.hours' : 'common.hoursAndMinutes', {
+          hours,
+          minutes,
+        });
       },
     }),
-    [localeTag, t],
+    [localeTag],
   );
 }

@@ -12,6 +12,8 @@ interface Preferences {
   locale: Language;
   region: string;
   hasSeenIntro: boolean;
+  /** The address that was last typed on the sign-in screen. */
+  serverUrl?: string;
   calendarView: CalendarView;
 }
 

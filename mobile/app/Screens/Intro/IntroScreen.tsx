@@ -14,6 +14,8 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 const PAGES = ['calendar', 'company', 'wallet'] as const;
 const MAX_HALO_SIZE = 240;
+const MIN_HALO_SIZE = 70;
+const ROOM_FOR_WORDS = 500;
 
 export default function IntroScreen() {
   const { t } = useTranslation();
@@ -22,7 +24,10 @@ export default function IntroScreen() {
   const pager = useRef<ScrollView>(null);
   const [page, setPage] = useState(0);
   const [width, setWidth] = useState(0);
-  const halo = Math.min(MAX_HALO_SIZE, useWindowDimensions().height / 3.5);
+  const halo = Math.max(
+    MIN_HALO_SIZE,
+    Math.min(MAX_HALO_SIZE, useWindowDimensions().height - ROOM_FOR_WORDS),
+  );
   const isLast = page === PAGES.length - 1;
 
   function leave(next: 'SignUp' | 'SignIn') {
@@ -84,7 +89,12 @@ export default function IntroScreen() {
       >
         {width > 0 &&
           PAGES.map((name) => (
-            <ScrollView key={name} style={{ width }} contentContainerStyle={styles.page}>
+            <ScrollView
+              key={name}
+              tabIndex={0}
+              style={{ width }}
+              contentContainerStyle={styles.page}
+            >
               <View style={[styles.halo, { width: halo, height: halo }]}>
                 <Drawing name={name} size={halo * 0.58} />
               </View>
@@ -107,12 +117,11 @@ const useStyles = themedStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACE.md,
-    paddingHorizontal: SPACE.xl,
+    paddingHorizontal: SPACE.lg,
   },
   halo: {
     alignItems: 'center',
     justifyContent: 'center',
-    marginBottom: SPACE.sm,
     borderRadius: RADIUS.round,
     backgroundColor: colors.surface,
   },

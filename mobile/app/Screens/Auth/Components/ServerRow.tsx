@@ -3,12 +3,18 @@ import { TextPrompt } from '@Components/TextPrompt';
 import { serverUrlSchema } from '@planner/core/account/serverUrl';
 import { Refusal } from '@planner/core/refusals/refusal';
 import { CAN_CHOOSE_SERVER } from '@Services/serverAddress';
+import { usePreferences } from '@Stores/preferences';
 import { useSession } from '@Stores/session';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 export function requireServer(): void {
   if (!useSession.getState().serverUrl) throw new Refusal('serverUrlRequired');
+}
+
+function chooseServer(serverUrl: string): void {
+  usePreferences.setState({ serverUrl });
+  useSession.setState({ serverUrl });
 }
 
 export function ServerRow() {
@@ -34,7 +40,7 @@ export function ServerRow() {
           autoCorrect={false}
           schema={serverUrlSchema}
           value={serverUrl}
-          onSave={(url) => useSession.setState({ serverUrl: url })}
+          onSave={chooseServer}
           onClose={() => setIsEditing(false)}
         />
       )}
