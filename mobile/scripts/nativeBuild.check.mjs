@@ -7,6 +7,8 @@ import { appPath, expo } from './expo.mjs';
 
 const PLATFORMS = ['ios', 'android'];
 const EXPORT_DIR = '.cache/native-export';
+/** Text that only idb-keyval, maplibre-gl and pdf-lib contain. */
+const BROWSER_LIBRARY_MARKS = ['keyval-store', 'maplibregl-canvas', 'PDFDocument'];
 
 const read = (path) => readFileSync(appPath(path), 'utf8');
 const remove = (path) => rmSync(appPath(path), { recursive: true, force: true });
@@ -20,7 +22,10 @@ test('both bundles export, with no browser-only library in them', () => {
   for (const platform of PLATFORMS) {
     const bundle = read(`${EXPORT_DIR}/${fileMetadata[platform].bundle}`);
     assert.ok(bundle.includes('SpaceGrotesk-Medium'));
-    assert.ok(!bundle.includes('indexedDB.open('), `${platform} bundles IndexedDB code`);
+    assert.deepEqual(
+      BROWSER_LIBRARY_MARKS.filter((mark) => bundle.includes(mark)),
+      [],
+    );
   }
 });
 
