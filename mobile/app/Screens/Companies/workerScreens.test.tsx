@@ -1,0 +1,114 @@
+import { useAnnounceNotifications } from '@Hooks/useNotifications';
+import { Refusal } from '@planner/core/refusals/refusal';
+import { activityRow, timingAt } from '@planner/core/schedule/testing/rows';
+import { MemoryAccount } from '@planner/core/sync/testing/memoryAccount';
+import ActivityDetailScreen from '@Screens/ActivityDetail/ActivityDetailScreen';
+import UpdatesScreen from '@Screens/Updates/UpdatesScreen';
+import { api } from '@Stores/api';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { companyAccount, TOMORROW, VISIT } from '../../testing/companyAccount';
+import { renderScreen } from '../../testing/renderScreen';
+import CompaniesScreen from './CompaniesScreen';
+
+jest.mock('@Stores/api', () => ({
+  ...jest.requireActual('@Stores/api'),
+  api: { companies: { join: jest.fn(), answer: jest.fn() }, push: { register: jest.fn() } },
+}));
+
+const DETAIL = { activityId: VISIT.id, date: TOMORROW };
+const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+
+async function notifiedAccount() {
+  const account = await companyAccount('employee');
+  await account.write((book) =>
+    book.insert('notifications', {
+      id: 'news',
+      kind: 'assignment',
+      event: 'assigned',
+      refId: VISIT.id,
+      companyName: 'Sample Care',
+      memberName: null,
+      slot: VISIT.slot,
+      cancelledCount: 0,
+      sentAt: 1,
+      shown: false,
+    }),
+  );
+  return account;
+}
+
+test('at 17 there is an age message and no code entry', async () => {
+  const birthDate = `${new Date().getUTCFullYear() - 17}-06-15`;
+  await renderScreen(CompaniesScreen, { account: new MemoryAccount(Date.now(), { birthDate }) });
+
+  expect(screen.getByText('Companies are for ages 18 and over')).toBeTruthy();
+  expect(screen.queryByLabelText('Enter code')).toBeNull();
+});
+
+test('a worker sees what waits for an answer, and no way to manage the team', async () => {
+  await renderScreen(CompaniesScreen, { account: await companyAccount('employee') });
+
+  expect(await screen.findByText('Visit · Sample Care')).toBeTruthy();
+  expect(screen.queryByText('Manage team')).toBeNull();
+});
+
+test('only a retry of an unanswered action reuses its key', async () => {
+  await renderScreen(CompaniesScreen);
+  fireEvent.changeText(screen.getByLabelText('Enter code'), 'abcd-2345');
+  for (const [code, message] of [
+    ['timedOut', /took too long/],
+    ['inviteCodeInvalid', 'Code invalid or expired.'],
+    ['needsConnection', 'Needs a connection'],
+  ]) {
+    api.companies.join.mockRejectedValueOnce(new Refusal(code));
+    await press('Link');
+    expect(await screen.findByText(message)).toBeTruthy();
+  }
+
+  const [first, retry, next] = api.companies.join.mock.calls.map(([input]) => input);
+  expect(retry).toEqual({ code: 'ABCD2345', key: first.key });
+  expect(next.key).not.toBe(first.key);
+});
+
+test('a clashing assignment cannot be accepted, but can be declined', async () => {
+  const account = await companyAccount('employee');
+  const dentist = activityRow('Dentist', timingAt(`${TOMORROW}T10:30`));
+  await account.write((book) => book.insert('activities', dentist));
+  api.companies.answer.mockResolvedValue({ cursor: 1 });
+  await renderScreen(ActivityDetailScreen, { account, params: DETAIL });
+
+  expect(await screen.findByText(/Overlaps “Dentist”/)).toBeTruthy();
+  expect(screen.getByRole('button', { name: 'Accept' })).toBeDisabled();
+  await press('Propose time');
+  expect(screen.getByRole('button', { name: 'Send proposal' })).toBeDisabled();
+  await press('Cancel');
+  await press('Decline');
+  fireEvent.changeText(screen.getByLabelText('Reason (optional)'), 'Sick');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Decline' }).at(-1));
+
+  expect(await screen.findByText('Answer sent to Sample Care')).toBeTruthy();
+  expect(api.companies.answer).toHaveBeenCalledWith(
+    expect.objectContaining({ version: 1, answer: { type: 'decline', reason: 'Sick' } }),
+  );
+});
+
+test('an update opens its subject', async () => {
+  const { navigations } = await renderScreen(UpdatesScreen, { account: await notifiedAccount() });
+  await press(/New assignment from Sample Care/);
+
+  expect(navigations).toMatchObject([{ name: 'ActivityDetail', params: DETAIL }]);
+});
+
+test('a notification that came while the app was closed is announced, and marked as shown', async () => {
+  function Announcer() {
+    useAnnounceNotifications();
+    return null;
+  }
+  const { replica } = await renderScreen(Announcer, { account: await notifiedAccount() });
+
+  expect(await screen.findByText(/New assignment from Sample Care/)).toBeTruthy();
+  await waitFor(async () =>
+    expect(await replica.rows.list('notifications', {})).toMatchObject([{ shown: true }]),
+  );
+});
