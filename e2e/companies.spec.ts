@@ -117,7 +117,7 @@ test('check 7: a private activity shows only as Busy', async ({ team, day, openD
   const admin = await openDevice(team.admin);
   const reply = admin.waitForResponse(/\/api\/companies\/.*\/schedule/);
   await admin.goto(`/companies/${team.companyId}?view=schedule&date=${day}`);
-  const busy = admin.getByRole('img', { name: /^Busy, 10:00–11:00\sAM, Wen Worker$/ });
+  const busy = admin.getByRole('img', { name: /^Busy, 10–11\sAM, Wen Worker$/ });
   await expect(busy).toBeVisible();
   await expectAccessible(admin);
   await admin.getByRole('tab', { name: 'Week' }).click();

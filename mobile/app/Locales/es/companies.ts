@@ -8,7 +8,7 @@ export const companies: typeof en = {
   noneHint: 'Escribe el código que te dio una empresa o crea la tuya.',
   linked: 'Tus empresas',
   unanswered: 'Esperan tu respuesta',
-  manage: 'Gestionar equipo',
+  manage: 'Gestionar',
   assign: 'Asignar',
   seeAll: 'Ver todas',
   andMore: '{{count}} más',

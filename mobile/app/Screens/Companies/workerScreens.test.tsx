@@ -8,6 +8,7 @@ import { api } from '@Stores/api';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { companyAccount, TOMORROW, VISIT } from '../../testing/companyAccount';
+import { press } from '../../testing/press';
 import { renderScreen } from '../../testing/renderScreen';
 import CompaniesScreen from './CompaniesScreen';
 
@@ -17,7 +18,6 @@ jest.mock('@Stores/api', () => ({
 }));
 
 const DETAIL = { activityId: VISIT.id, date: TOMORROW };
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 async function notifiedAccount() {
   const account = await companyAccount('employee');
@@ -62,7 +62,7 @@ test('only a retry of an unanswered action reuses its key', async () => {
     ['needsConnection', 'Needs a connection'],
   ]) {
     api.companies.join.mockRejectedValueOnce(new Refusal(code));
-    await press('Link');
+    press('Link');
     expect(await screen.findByText(message)).toBeTruthy();
   }
 
@@ -80,10 +80,10 @@ test('a clashing assignment cannot be accepted, but can be declined', async () =
 
   expect(await screen.findByText(/Overlaps “Dentist”/)).toBeTruthy();
   expect(screen.getByRole('button', { name: 'Accept' })).toBeDisabled();
-  await press('Propose time');
+  press('Propose time');
   expect(screen.getByRole('button', { name: 'Send proposal' })).toBeDisabled();
-  await press('Cancel');
-  await press('Decline');
+  press('Cancel');
+  press('Decline');
   fireEvent.changeText(screen.getByLabelText('Reason (optional)'), 'Sick');
   fireEvent.press(screen.getAllByRole('button', { name: 'Decline' }).at(-1));
 
@@ -95,7 +95,7 @@ test('a clashing assignment cannot be accepted, but can be declined', async () =
 
 test('an update opens its subject', async () => {
   const { navigations } = await renderScreen(UpdatesScreen, { account: await notifiedAccount() });
-  await press(/New assignment from Sample Care/);
+  press(/New assignment from Sample Care/);
 
   expect(navigations).toMatchObject([{ name: 'ActivityDetail', params: DETAIL }]);
 });

@@ -57,13 +57,7 @@ export default function CompanyAdminScreen() {
       }
     >
       {view === 'assignments' && <AssignmentList companyId={companyId} />}
-      {view === 'schedule' && (
-        <TeamSchedule
-          companyId={companyId}
-          day={date}
-          onDay={(day) => navigation.setParams({ date: day })}
-        />
-      )}
+      {view === 'schedule' && <TeamSchedule companyId={companyId} day={date} />}
       {view === 'members' && <MemberList own={own} />}
     </Screen>
   );

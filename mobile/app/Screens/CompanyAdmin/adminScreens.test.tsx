@@ -12,6 +12,7 @@ import {
   teamAssignment,
   TOMORROW,
 } from '../../testing/companyAccount';
+import { press } from '../../testing/press';
 import { renderScreen } from '../../testing/renderScreen';
 import CompanyAdminScreen from './CompanyAdminScreen';
 
@@ -19,7 +20,6 @@ jest.mock('@Stores/api', () => ({ ...jest.requireActual('@Stores/api'), api: { c
 
 const WEN = { id: 'wen', name: 'Wen Worker', role: 'employee' };
 const PROPOSAL = teamAssignment({ status: 'proposed', proposed: slotTomorrow('14:00') });
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 beforeEach(() => {
   const { from, to } = windowOfSlot(slotTomorrow('12:00'));
@@ -64,22 +64,22 @@ test.each(['Day', 'Week'])('the team’s %s has Busy blocks and statuses', async
   await open(CompanyAdminScreen, { companyId: 'care', view: 'schedule', date: TOMORROW });
   fireEvent.press(screen.getByRole('tab', { name }));
 
-  expect(await screen.findByLabelText(/^Busy, 12:00–1:00\sPM, Wen Worker$/)).toBeTruthy();
-  expect(screen.getByRole('button', { name: /^Proposed, 10:00–11:00\sAM/ })).toBeTruthy();
+  expect(await screen.findByLabelText(/^Busy, 12–1\sPM, Wen Worker$/)).toBeTruthy();
+  expect(screen.getByRole('button', { name: /^Proposed, 10–11\sAM/ })).toBeTruthy();
 });
 
 test('a code is shown once', async () => {
   await open(CompanyAdminScreen, { companyId: 'care', view: 'members' });
-  await press('Generate code');
-  await press('Subcontractor');
+  press('Generate code');
+  fireEvent.press(await screen.findByText('Subcontractor'));
   expect(await screen.findByText('ABCD-2345')).toBeTruthy();
-  await press('Done');
+  press('Done');
   expect(screen.queryByText('ABCD-2345')).toBeNull();
 });
 
 test('a proposal is accepted in the version that was shown', async () => {
   await open(TeamAssignmentScreen, { id: 'visit' });
-  await press('Accept new time');
+  fireEvent.press(await screen.findByText('Accept new time'));
   await waitFor(() =>
     expect(api.companies.decideProposal).toHaveBeenCalledWith(
       expect.objectContaining({ id: 'visit', version: 1, decision: 'accept' }),
@@ -89,7 +89,7 @@ test('a proposal is accepted in the version that was shown', async () => {
 
 test('a new assignment needs a person', async () => {
   await open(AssignmentEditorScreen, {});
-  await press('Assign');
+  press('Assign');
   expect(await screen.findByText('Choose a person.')).toBeTruthy();
 });
 
@@ -98,9 +98,9 @@ test('saving over another admin’s change takes a second press, and keeps what 
   editAssignment.mockRejectedValueOnce(new Refusal('assignmentOutdated', { version: 2 }));
   await open(AssignmentEditorScreen, { id: 'visit' });
   fireEvent.changeText(await screen.findByLabelText('Notes'), 'Side door');
-  await press('Save');
+  press('Save');
   expect(await screen.findByText(/has just changed/)).toBeTruthy();
-  await press('Save');
+  press('Save');
 
   expect(await screen.findByText('Assignment saved')).toBeTruthy();
   expect(editAssignment.mock.calls.map(([input]) => [input.version, input.fields.notes])).toEqual([

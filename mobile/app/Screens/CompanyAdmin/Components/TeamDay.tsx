@@ -8,8 +8,8 @@ import { useProfile } from '@Hooks/useProfile';
 import { segmentsByDay } from '@planner/core/calendar/segments';
 import type { TeamColumn } from '@planner/core/contract/companies';
 import type { Day } from '@planner/core/time/days';
-import { type WallTime, wallTimeOn } from '@planner/core/time/wallClock';
-import { useTranslation } from 'react-i18next';
+import { wallTimeOn } from '@planner/core/time/wallClock';
+import { memo } from 'react';
 
 import type { ColumnScroll } from '../hooks/useColumnScroll';
 import { blocksOf, useTeamBlocks } from '../hooks/useTeamBlocks';
@@ -18,14 +18,13 @@ import { MemberColumns } from './MemberColumns';
 interface Props {
   columns: ColumnScroll;
   day: Day;
-  onAssign: (memberId: string, start: WallTime) => void;
+  companyId: string;
 }
 
 const segmentsOn = (day: Day, member: TeamColumn, timeZone: string) =>
   segmentsByDay(blocksOf(member), [day], timeZone).flat();
 
-export function TeamDay(props: Props) {
-  const { columns, day } = props;
+export function TeamDay({ columns, day, companyId }: Props) {
   const { timeZone } = useProfile();
   const today = useToday();
   const firstPage = columns.members.slice(0, columns.perPage);
@@ -33,23 +32,24 @@ export function TeamDay(props: Props) {
   return (
     <TimeGrid scroll={scroll}>
       <MemberColumns columns={columns}>
-        {(member) => <MemberDay {...props} member={member} />}
+        {(member) => <MemberDay {...{ companyId, day, member }} width={columns.width} />}
       </MemberColumns>
       {day === today && <NowLine />}
     </TimeGrid>
   );
 }
 
-function MemberDay({ columns, day, member, onAssign }: Props & { member: TeamColumn }) {
-  const { t } = useTranslation();
+type MemberProps = Omit<Props, 'columns'> & { member: TeamColumn; width: number };
+
+const MemberDay = memo(function MemberDay({ companyId, day, member, width }: MemberProps) {
+  const { assignAt, ...blocks } = useTeamBlocks(companyId, member);
   return (
     <GridColumn
-      {...useTeamBlocks(member)}
+      {...blocks}
       segments={segmentsOn(day, member, useProfile().timeZone)}
-      freeLabel={t('companies.schedule.assignTo', { name: member.name })}
-      onPressFree={(minute) => onAssign(member.id, wallTimeOn(day, minute))}
-      width={columns.width}
+      onPressFree={(minute) => assignAt(wallTimeOn(day, minute))}
+      width={width}
       metrics={useGridMetrics()}
     />
   );
-}
+});

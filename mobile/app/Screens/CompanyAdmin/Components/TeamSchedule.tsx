@@ -11,7 +11,7 @@ import { useTeamSchedule } from '@Hooks/useTeam';
 import { firstWeekdayOf, periodOf, stepDay } from '@planner/core/calendar/periods';
 import { type Day, daySchema } from '@planner/core/time/days';
 import { windowOfDays } from '@planner/core/time/zones';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -27,12 +27,11 @@ const DATE_MIN_WIDTH = 230;
 interface Props {
   companyId: string;
   day: Day;
-  onDay: (day: Day) => void;
 }
 
-export function TeamSchedule({ companyId, day, onDay }: Props) {
+export function TeamSchedule({ companyId, day }: Props) {
   const { t } = useTranslation();
-  const { navigate } = useAppNavigation();
+  const navigation = useAppNavigation();
   const { timeZone, region } = useProfile();
   const [unit, setUnit] = useState<(typeof UNITS)[number]>('day');
   const [halfTyped, setHalfTyped] = useState<string | null>(null);
@@ -45,13 +44,16 @@ export function TeamSchedule({ companyId, day, onDay }: Props) {
   function goTo(typed: string) {
     const isWhole = daySchema.safeParse(typed).success;
     setHalfTyped(isWhole ? null : typed);
-    if (isWhole) onDay(typed);
+    if (isWhole) navigation.setParams({ date: typed });
   }
-  const grid = {
-    columns,
-    onAssign: (memberId: string, start: string) =>
-      navigate('AssignmentEditor', { companyId, memberId, start }),
-  };
+  const openDay = useCallback(
+    (date: Day) => {
+      navigation.setParams({ date });
+      setHalfTyped(null);
+      setUnit('day');
+    },
+    [navigation],
+  );
 
   return (
     <Stack fill gap="xs">
@@ -100,16 +102,9 @@ export function TeamSchedule({ companyId, day, onDay }: Props) {
             <>
               <ColumnHeads columns={columns} day={unit === 'day' ? day : undefined} />
               {unit === 'day' ? (
-                <TeamDay {...grid} day={day} />
+                <TeamDay {...{ companyId, columns, day }} />
               ) : (
-                <TeamWeek
-                  {...grid}
-                  week={week}
-                  onOpenDay={(chosen) => {
-                    goTo(chosen);
-                    setUnit('day');
-                  }}
-                />
+                <TeamWeek {...{ companyId, columns, week }} onOpenDay={openDay} />
               )}
             </>
           )

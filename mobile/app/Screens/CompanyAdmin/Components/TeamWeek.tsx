@@ -10,8 +10,7 @@ import { daysOf, type Period } from '@planner/core/calendar/periods';
 import { itemsByDay, segmentsByDay } from '@planner/core/calendar/segments';
 import type { TeamColumn } from '@planner/core/contract/companies';
 import type { Day } from '@planner/core/time/days';
-import type { WallTime } from '@planner/core/time/wallClock';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -26,7 +25,7 @@ const MOST_LINES = 4;
 interface Props {
   columns: ColumnScroll;
   week: Period;
-  onAssign: (memberId: string, start: WallTime) => void;
+  companyId: string;
   onOpenDay: (day: Day) => void;
 }
 
@@ -35,8 +34,7 @@ interface DayRow {
   height: number;
 }
 
-export function TeamWeek(props: Props) {
-  const { columns, week, onOpenDay } = props;
+export function TeamWeek({ columns, week, companyId, onOpenDay }: Props) {
   const styles = useStyles();
   const { timeZone } = useProfile();
   const { minuteHeight, gutterWidth } = useGridMetrics();
@@ -67,31 +65,38 @@ export function TeamWeek(props: Props) {
         ))}
       </View>
       <MemberColumns columns={columns}>
-        {(member) => <MemberWeek {...props} member={member} rows={rows} />}
+        {(member) => (
+          <MemberWeek {...{ companyId, member, rows, onOpenDay }} width={columns.width} />
+        )}
       </MemberColumns>
     </ScrollView>
   );
 }
 
-function MemberWeek(props: Props & { member: TeamColumn; rows: DayRow[] }) {
-  const { columns, member, rows, onAssign, onOpenDay } = props;
+interface MemberProps extends Pick<Props, 'companyId' | 'onOpenDay'> {
+  member: TeamColumn;
+  rows: DayRow[];
+  width: number;
+}
+
+const MemberWeek = memo(function MemberWeek(props: MemberProps) {
+  const { companyId, member, rows, width, onOpenDay } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const format = useFormat();
   const metrics = useGridMetrics();
-  const { lookOf, actionOf } = useTeamBlocks(member);
+  const { lookOf, actionOf, freeLabel, assignAt } = useTeamBlocks(companyId, member);
   const days = rows.map(({ day }) => day);
   const byDay = segmentsByDay(blocksOf(member), days, useProfile().timeZone);
 
   return rows.map(({ day, height }, at) => {
     const segments = byDay[at] ?? [];
     const shown = segments.length > MOST_LINES ? segments.slice(0, MOST_LINES - 1) : segments;
-    const assignLabel = t('companies.schedule.assignTo', { name: member.name });
     return (
       <View key={day} style={[styles.row, styles.cell, { height }]}>
         <Tappable
-          label={`${assignLabel}, ${format.day(day, 'weekdayAndDate')}`}
-          onPress={() => onAssign(member.id, `${day}T09:00`)}
+          label={`${freeLabel}, ${format.day(day, 'weekdayAndDate')}`}
+          onPress={() => assignAt(`${day}T09:00`)}
           style={StyleSheet.absoluteFill}
         />
         <View>
@@ -106,7 +111,7 @@ function MemberWeek(props: Props & { member: TeamColumn; rows: DayRow[] }) {
                 lanes: 1,
               }}
               look={lookOf(segment.item)}
-              columnWidth={columns.width}
+              columnWidth={width}
               metrics={metrics}
               onPress={actionOf(segment.item)}
             />
@@ -126,7 +131,7 @@ function MemberWeek(props: Props & { member: TeamColumn; rows: DayRow[] }) {
       </View>
     );
   });
-}
+});
 
 const useStyles = themedStyles(({ colors }) => ({
   week: { flexDirection: 'row', paddingRight: SPACE.xs, paddingBottom: SPACE.xl },

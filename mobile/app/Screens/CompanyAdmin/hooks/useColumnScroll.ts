@@ -4,7 +4,7 @@ import type { TeamColumn } from '@planner/core/contract/companies';
 import { useRef, useState } from 'react';
 import type { FlatList } from 'react-native';
 
-const MIN_COLUMN_WIDTH = 110;
+const MIN_COLUMN_WIDTH = 112;
 
 /** Fits a whole number of members across the window, and keeps their heads over their columns. */
 export function useColumnScroll(members: readonly TeamColumn[]) {

@@ -7,7 +7,11 @@ import type { Span } from '@planner/core/calendar/segments';
 import type { TeamAssignment } from '@planner/core/companies/assignment';
 import type { TeamColumn } from '@planner/core/contract/companies';
 import { windowOfSlot } from '@planner/core/schedule/timing';
+import { DAY_MS } from '@planner/core/time/days';
+import type { WallTime } from '@planner/core/time/wallClock';
 import { useTranslation } from 'react-i18next';
+
+const HALF_DAY_MS = DAY_MS / 2;
 
 /** An assignment, or without one a Busy block. */
 export type TeamBlock = Span & { assignment?: TeamAssignment };
@@ -20,18 +24,18 @@ export function blocksOf({ busy, assignments }: TeamColumn): TeamBlock[] {
   return [...busy, ...assigned].sort((a, b) => a.start - b.start);
 }
 
-/** How one member's blocks look, and what a press on them does. */
-export function useTeamBlocks({ name }: TeamColumn) {
+/** How one member's blocks look, and what a press on them or on free time does. */
+export function useTeamBlocks(companyId: string, { id: memberId, name }: TeamColumn) {
   const { t } = useTranslation();
   const text = useScheduleText();
   const { colors } = useTheme();
   const { navigate } = useAppNavigation();
 
-  /** "9:00–10:30 AM", which fits a narrow column: a shared "AM" is written once. */
+  /** "11–12:30 PM" or "11:00–12:30", which fit a narrow column. */
   function shortHours(start: number, end: number) {
-    const [from, to] = [text.clock(start), text.clock(end)];
-    const period = /\D*$/.exec(to)?.[0] ?? '';
-    return `${from.endsWith(period) ? from.slice(0, from.length - period.length) : from}–${to}`;
+    if (end - start >= HALF_DAY_MS) return text.hours({ from: start, to: end });
+    const [from = '', to = ''] = [start, end].map((at) => text.clock(at).replace(/:00(?=\s)/, ''));
+    return `${from.replace(/\D+$/, '')}–${to}`;
   }
 
   function lookOf({ start, end, assignment }: TeamBlock): BlockLook {
@@ -63,5 +67,10 @@ export function useTeamBlocks({ name }: TeamColumn) {
   const actionOf = ({ assignment }: TeamBlock) =>
     assignment && (() => navigate('TeamAssignment', { id: assignment.id }));
 
-  return { lookOf, actionOf };
+  return {
+    lookOf,
+    actionOf,
+    freeLabel: t('companies.schedule.assignTo', { name }),
+    assignAt: (start: WallTime) => navigate('AssignmentEditor', { companyId, memberId, start }),
+  };
 }
