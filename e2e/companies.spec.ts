@@ -2,9 +2,10 @@ import { activityFields, timingAt } from '@planner/core/schedule/testing/rows';
 import { addMonthsToDay } from '@planner/core/time/days';
 
 import { answer, visitAt } from '../server/src/companies/testing/sampleCompany';
+import { button } from './testing/controls';
 import { expect, goOffline, goOnline } from './testing/fixtures';
 import { expectAccessible, screenshot } from './testing/inspect';
-import { button, shown, test, toast } from './testing/team';
+import { shown, test, toast } from './testing/team';
 
 test('check 3: a code admits one member', async ({ app, signUp, openDevice }) => {
   await app.getByRole('tab', { name: 'Companies' }).click();

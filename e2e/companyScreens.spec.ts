@@ -3,9 +3,10 @@ import { addDays } from '@planner/core/time/days';
 
 import { fillCompanies } from '../scripts/demo/companies';
 import { keyed, visitAt } from '../server/src/companies/testing/sampleCompany';
+import { button } from './testing/controls';
 import { expect, signIn, switchTheme } from './testing/fixtures';
 import { expectAccessible, screenshot } from './testing/inspect';
-import { button, shown, test } from './testing/team';
+import { shown, test } from './testing/team';
 
 const LOOKS = [
   { language: 'en', theme: 'dark', width: 390 },

@@ -1,5 +1,5 @@
 import { addDays } from '@planner/core/time/days';
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import { createCompany } from '../../server/src/companies/testing/sampleCompany';
 import type { ApiUser } from '../../server/src/testing/apiUser';
@@ -24,9 +24,6 @@ export const test = base.extend<{ team: Team; day: string }>({
   },
   day: ({ today }, use) => use(addDays(today, 2)),
 });
-
-export const button = (page: Page | Locator, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 
 /** Screens underneath stay in the page, hidden. */
 export const shown = (page: Page, text: string | RegExp) =>

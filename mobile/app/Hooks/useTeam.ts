@@ -1,11 +1,7 @@
+import { Refusal, refusalStatus } from '@planner/core/refusals/refusal';
 import type { TimeWindow } from '@planner/core/time/zones';
 import { api } from '@Stores/api';
-import {
-  type ActionInput,
-  type CompanyAction,
-  isUnanswered,
-  sendCompanyAction,
-} from '@Stores/companyActions';
+import { type ActionInput, type CompanyAction, sendCompanyAction } from '@Stores/companyActions';
 import { syncNow } from '@Stores/edits';
 import { queryOptions, skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
@@ -52,7 +48,7 @@ export function useCompanyAction() {
   return async <Name extends CompanyAction>(name: Name, input: ActionInput<Name>) => {
     const reply = await sendCompanyAction(name, input).catch(async (fault: unknown) => {
       // A refusal usually means that the screen was out of date.
-      if (!isUnanswered(fault)) await refresh();
+      if (fault instanceof Refusal && refusalStatus(fault) < 500) await refresh();
       throw fault;
     });
     await refresh();

@@ -53,21 +53,22 @@ test('a worker sees what waits for an answer, and no way to manage the team', as
   expect(screen.queryByText('Manage team')).toBeNull();
 });
 
-test('only a retry of an unanswered action reuses its key', async () => {
+test('an action keeps its key through every retry, until it succeeds', async () => {
   await renderScreen(CompaniesScreen);
-  fireEvent.changeText(screen.getByLabelText('Enter code'), 'abcd-2345');
-  for (const [code, message] of [
-    ['timedOut', /took too long/],
-    ['inviteCodeInvalid', 'Code invalid or expired.'],
-    ['needsConnection', 'Needs a connection'],
-  ]) {
-    api.companies.join.mockRejectedValueOnce(new Refusal(code));
+  async function link(outcome, message) {
+    api.companies.join.mockImplementationOnce(outcome);
+    fireEvent.changeText(screen.getByLabelText('Enter code'), 'abcd-2345');
     press('Link');
     expect(await screen.findByText(message)).toBeTruthy();
   }
+  const refusing = (code) => () => Promise.reject(new Refusal(code));
+  await link(refusing('timedOut'), /took too long/);
+  await link(refusing('tooManyRequests'), /Too many requests/);
+  await link(async () => ({ companyName: 'Sample Care' }), 'You are now linked to Sample Care');
+  await link(refusing('needsConnection'), 'Needs a connection');
 
-  const [first, retry, next] = api.companies.join.mock.calls.map(([input]) => input);
-  expect(retry).toEqual({ code: 'ABCD2345', key: first.key });
+  const [first, second, third, next] = api.companies.join.mock.calls.map(([input]) => input);
+  expect([second, third]).toEqual(Array(2).fill({ code: 'ABCD2345', key: first.key }));
   expect(next.key).not.toBe(first.key);
 });
 
