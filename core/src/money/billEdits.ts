@@ -1,5 +1,3 @@
-import { z } from 'zod';
-
 import { reconcile } from '../bank/reconcile';
 import { Refusal } from '../refusals/refusal';
 import type { Book } from '../sync/book';
@@ -16,12 +14,19 @@ import {
   monthSchema,
 } from '../time/days';
 import type { BillInstance } from './bill';
-import { BILL_HORIZON_YEARS, type BillFields, billFieldsOf, billFieldsSchema } from './billFields';
+import {
+  BILL_HORIZON_YEARS,
+  type BillFields,
+  billFieldsOf,
+  billFieldsSchema,
+  paymentSchema,
+} from './billFields';
 import { billInstancesIn } from './billSchedule';
 import { readBillRows, setInstanceState } from './billStore';
 import { checkCategoryFor } from './categoryEdits';
+import { findTransaction } from './findTransaction';
 import { reviseBill } from './reviseBill';
-import { manualEntry, transactionFieldsSchema } from './transactionFields';
+import { manualEntry } from './transactionFields';
 
 const MAX_BILLS = 200;
 const horizon = (today: Day, direction: 1 | -1) =>
@@ -103,15 +108,13 @@ const deleteBill = defineEdit('bill.delete', { id: idSchema }, async ({ id }, bo
   );
 });
 
-const { amountCents, date } = transactionFieldsSchema.shape;
-
 const markPaid = defineEdit(
   'bill.markPaid',
   {
     billId: idSchema,
     month: monthSchema,
     /** Also records this expense. */
-    expense: z.object({ id: idSchema, amountCents, date }).nullable(),
+    expense: paymentSchema.extend({ id: idSchema }).nullable(),
   },
   async ({ billId, month, expense }, book, context) => {
     const instance = await requireInstance(book, billId, month);
@@ -155,8 +158,7 @@ const markUnpaid = defineEdit(
     const { transactionId, transactionDate } = instance;
     const linked =
       transactionId && transactionDate
-        ? ((await book.get('transactions', transactionId, monthOf(transactionDate))) ??
-          (await book.get('transactions', transactionId)))
+        ? await findTransaction(book, { id: transactionId, month: monthOf(transactionDate) })
         : undefined;
     const recorded =
       linked && !linked.bank && linked.billInstanceId === instance.id ? [linked] : [];

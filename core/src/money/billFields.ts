@@ -19,6 +19,9 @@ export const billFieldsSchema = z.object({
   categoryId: chosenCategorySchema,
 });
 
+/** The expense that "Mark paid" can record. */
+export const paymentSchema = z.object({ amountCents: amountCentsSchema, date: daySchema });
+
 export type BillFields = z.infer<typeof billFieldsSchema>;
 
 export function billFieldsOf(bill: Bill): BillFields {

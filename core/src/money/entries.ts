@@ -23,7 +23,7 @@ export interface EntriesByMonth {
   previous: Entry[];
 }
 
-export const isInScope = (posting: Posting, { kind, categoryId, subcategoryId }: Scope): boolean =>
+const isInScope = (posting: Posting, { kind, categoryId, subcategoryId }: Scope): boolean =>
   posting.kind === kind &&
   (categoryId === undefined || posting.categoryId === categoryId) &&
   (subcategoryId === undefined || posting.subcategoryId === subcategoryId);

@@ -13,6 +13,7 @@ import type { EditOf } from '../sync/edits';
 import { fieldChangesSchema, mergeFields } from '../sync/fieldChanges';
 import { type Month, monthSchema } from '../time/days';
 import { checkCategoryFor } from './categoryEdits';
+import { requireTransaction } from './findTransaction';
 import type { Transaction } from './transaction';
 import {
   manualEntry,
@@ -21,10 +22,8 @@ import {
   transactionFieldsSchema,
 } from './transactionFields';
 
-/** `month` is where the device last saw the entry; another device may have moved it since. */
 async function requireManualEntry(book: Book, id: string, month: Month): Promise<Transaction> {
-  const entry =
-    (await book.get('transactions', id, month)) ?? (await book.require('transactions', id));
+  const entry = await requireTransaction(book, { id, month });
   if (entry.bank) throw new Refusal('notManualEntry');
   return entry;
 }

@@ -1,14 +1,12 @@
 import { useAction } from '@Hooks/useAction';
-import { useFormat } from '@Hooks/useFormat';
-import { useZodForm } from '@Hooks/useZodForm';
-import { amountText, typedAmountSchema } from '@planner/core/money/amount';
+import { useAmountForm } from '@Hooks/useAmountForm';
 import type { BillInstance } from '@planner/core/money/bill';
-import { type Day, daySchema } from '@planner/core/time/days';
+import { paymentSchema } from '@planner/core/money/billFields';
+import type { Day } from '@planner/core/time/days';
 import { newId } from '@Services/ids';
 import { commitEdit } from '@Stores/edits';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { Button } from '../Button';
 import { Dialog } from '../Dialog';
@@ -25,16 +23,12 @@ interface Props {
 
 export function MarkPaidDialog({ instance, today, onClose }: Props) {
   const { t } = useTranslation();
-  const { localeTag } = useFormat();
   const { billId, month, name, dueDate } = instance;
   const [recordsExpense, setRecordsExpense] = useState(true);
-  const { control, submit } = useZodForm(
-    z.object({ amountCents: typedAmountSchema(localeTag), date: daySchema }),
-    {
-      amountCents: amountText(instance.amountCents, localeTag),
-      date: dueDate < today ? dueDate : today,
-    },
-  );
+  const { control, submit } = useAmountForm(paymentSchema, {
+    amountCents: instance.amountCents,
+    date: dueDate < today ? dueDate : today,
+  });
 
   async function pay(paid: { amountCents: number; date: Day } | null) {
     await commitEdit({

@@ -1,11 +1,9 @@
 import { RunningChart } from '@Components/Comparison/RunningChart';
 import { Deferred } from '@Components/Deferred';
-import { EmptyState } from '@Components/EmptyState';
 import { Loading } from '@Components/Loading';
+import { NoEntries } from '@Components/Money/NoEntries';
 import { MonthSwitcher } from '@Components/MonthSwitcher';
 import { Screen } from '@Components/Screen';
-import { useAppNavigation } from '@Hooks/useAppNavigation';
-import { useFormat } from '@Hooks/useFormat';
 import { useLedger } from '@Hooks/useLedger';
 import { useShownMonth } from '@Hooks/useShownMonth';
 import { useTheme } from '@Hooks/useTheme';
@@ -25,9 +23,7 @@ const SPENDING: Scope = { kind: 'expense' };
 
 export default function MoneyScreen() {
   const { t } = useTranslation();
-  const format = useFormat();
   const { colors } = useTheme();
-  const navigation = useAppNavigation();
   const [month, setMonth] = useShownMonth();
   const { ledger, loading } = useLedger(month);
   const summary = useMemo(() => summarizeMonth(ledger), [ledger]);
@@ -42,19 +38,7 @@ export default function MoneyScreen() {
         <Loading />
       ) : (
         <>
-          {hasEntries ? (
-            <Totals summary={summary} />
-          ) : (
-            <EmptyState
-              drawing="wallet"
-              title={t('money.empty.title', { month: format.month(month, 'month') })}
-              hint={t('money.empty.hint')}
-              action={{
-                label: t('money.empty.action'),
-                onPress: () => navigation.navigate('TransactionEditor', { type: 'expense', month }),
-              }}
-            />
-          )}
+          {hasEntries ? <Totals summary={summary} /> : <NoEntries month={month} />}
           <Shortcuts month={month} />
           <Deferred>
             <DueBills month={month} />

@@ -1,9 +1,9 @@
 import { AppText } from '@Components/AppText';
 import { Donut } from '@Components/Charts/Donut';
 import { paramsOfScope, useScopeParam } from '@Components/Comparison/scopeParams';
-import { EmptyState } from '@Components/EmptyState';
 import { Loading } from '@Components/Loading';
 import { categoryLook, withoutRepeats } from '@Components/Money/categoryLook';
+import { NoEntries } from '@Components/Money/NoEntries';
 import { TransactionList } from '@Components/Money/TransactionList';
 import { useEntryGroup } from '@Components/Money/useEntryGroup';
 import { useScopeLook } from '@Components/Money/useScopeLook';
@@ -76,15 +76,7 @@ export default function SpendingChartScreen() {
             }))}
           />
         ) : (
-          <EmptyState
-            drawing="chart"
-            title={t('money.chart.empty', { month: format.month(month, 'month') })}
-            hint={t('money.empty.hint')}
-            action={{
-              label: t('money.empty.action'),
-              onPress: () => navigation.navigate('TransactionEditor', { type: 'expense', month }),
-            }}
-          />
+          <NoEntries month={month} isChart />
         )}
         {belowZero.length > 0 && (
           <Section title={t('money.chart.belowZero')}>

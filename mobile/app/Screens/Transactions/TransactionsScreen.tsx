@@ -1,6 +1,7 @@
 import { EmptyState } from '@Components/EmptyState';
 import { IconButton } from '@Components/IconButton';
 import { Loading } from '@Components/Loading';
+import { NoEntries } from '@Components/Money/NoEntries';
 import { TransactionList } from '@Components/Money/TransactionList';
 import { MonthSwitcher } from '@Components/MonthSwitcher';
 import { Screen } from '@Components/Screen';
@@ -44,12 +45,7 @@ export default function TransactionsScreen() {
       hint={t('money.list.noMatchesHint')}
     />
   ) : (
-    <EmptyState
-      drawing="wallet"
-      title={t('money.empty.title', { month: format.month(month, 'month') })}
-      hint={t('money.empty.hint')}
-      action={{ label: t('money.empty.action'), onPress: add }}
-    />
+    <NoEntries month={month} />
   );
 
   return (

@@ -1,15 +1,12 @@
 import { showToast } from '@Components/toast';
 import { useAction } from '@Hooks/useAction';
-import { useFormat } from '@Hooks/useFormat';
+import { useAmountForm } from '@Hooks/useAmountForm';
 import { useUnsavedGuard } from '@Hooks/useUnsavedGuard';
-import { useZodForm } from '@Hooks/useZodForm';
-import { amountText, typedAmountSchema } from '@planner/core/money/amount';
 import { type BillFields, billFieldsOf, billFieldsSchema } from '@planner/core/money/billFields';
 import type { Edit } from '@planner/core/sync/edits';
 import { diffFields } from '@planner/core/sync/fieldChanges';
 import { confirm } from '@Stores/dialogs';
 import { commitEdit } from '@Stores/edits';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { BillDraft } from './useBillDraft';
@@ -30,14 +27,8 @@ function editOf({ id, stored, shownDate }: BillDraft, fields: BillFields): Edit 
 
 export function useBillForm(draft: BillDraft) {
   const { t } = useTranslation();
-  const { localeTag } = useFormat();
   const { id, fields, fixKey } = draft;
-  const schema = useMemo(
-    () => billFieldsSchema.extend({ amountCents: typedAmountSchema(localeTag) }),
-    [localeTag],
-  );
-  const amountCents = fields.amountCents ? amountText(fields.amountCents, localeTag) : '';
-  const form = useZodForm(schema, { ...fields, amountCents });
+  const form = useAmountForm(billFieldsSchema, fields);
   const leave = useUnsavedGuard(form.formState.isDirty);
 
   const save = form.submit(async (values) => {

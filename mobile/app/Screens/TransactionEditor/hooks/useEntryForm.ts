@@ -1,9 +1,7 @@
 import { showToast } from '@Components/toast';
 import { useAction } from '@Hooks/useAction';
-import { useFormat } from '@Hooks/useFormat';
+import { useAmountForm } from '@Hooks/useAmountForm';
 import { useUnsavedGuard } from '@Hooks/useUnsavedGuard';
-import { useZodForm } from '@Hooks/useZodForm';
-import { amountText, typedAmountSchema } from '@planner/core/money/amount';
 import { restoreEditOf } from '@planner/core/money/transactionEdits';
 import {
   type TransactionFields,
@@ -14,7 +12,6 @@ import type { Edit } from '@planner/core/sync/edits';
 import { diffFields } from '@planner/core/sync/fieldChanges';
 import { monthOf } from '@planner/core/time/days';
 import { commitEdit, readBook } from '@Stores/edits';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { EntryDraft } from './useEntryDraft';
@@ -27,14 +24,8 @@ function editOf({ id, stored }: EntryDraft, fields: TransactionFields): Edit {
 
 export function useEntryForm(draft: EntryDraft) {
   const { t } = useTranslation();
-  const { localeTag } = useFormat();
   const { id, fields, fixKey } = draft;
-  const schema = useMemo(
-    () => transactionFieldsSchema.extend({ amountCents: typedAmountSchema(localeTag) }),
-    [localeTag],
-  );
-  const amountCents = fields.amountCents ? amountText(fields.amountCents, localeTag) : '';
-  const form = useZodForm(schema, { ...fields, amountCents });
+  const form = useAmountForm(transactionFieldsSchema, fields);
   const leave = useUnsavedGuard(form.formState.isDirty);
 
   const save = form.submit(async (values) => {

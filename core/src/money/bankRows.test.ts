@@ -1,0 +1,37 @@
+import { expect, test } from 'vitest';
+
+import { locatorOf } from '../bank/rowEdits';
+import { bankRow, LinkedAccount } from '../bank/testing/linkedAccount';
+import { listByDay } from './monthList';
+import { restoreEditOf } from './transactionEdits';
+
+async function mergedByHand() {
+  const account = await LinkedAccount.open();
+  await account.enter('e', '2026-05-30', -2000);
+  await account.sync([bankRow('b', '2026-06-08', -2300)]);
+  const row = locatorOf(account.imported('b'));
+  await account.edit({ action: 'pair.merge', entry: { id: 'e', month: '2026-05' }, row });
+  return { account, row };
+}
+
+test('undoing a delete brings back a merge made by hand', async () => {
+  const { account } = await mergedByHand();
+  const entry = (await account.get('transactions', 'e'))!;
+  await account.edit({ action: 'transaction.delete', ...locatorOf(entry) });
+  expect(account.imported('b').mergedWith).toBeNull();
+  await account.edit(restoreEditOf(entry));
+  expect(listByDay(account.rows('transactions'), 'USD')).toEqual([
+    { day: '2026-05-30', netCents: -2300, transactions: [entry] },
+  ]);
+});
+
+test('the edits for manual entries refuse a bank row', async () => {
+  const { account, row } = await mergedByHand();
+  const refusal = { code: 'notManualEntry' };
+  await expect(account.edit({ action: 'transaction.delete', ...row })).rejects.toMatchObject(
+    refusal,
+  );
+  await expect(
+    account.edit({ action: 'transaction.update', ...row, changes: { amountCents: { to: 1 } } }),
+  ).rejects.toMatchObject(refusal);
+});
