@@ -17,19 +17,10 @@ export interface CheckboxProps extends Pick<
   InputProps<boolean>,
   'label' | 'value' | 'onChange' | 'tint'
 > {
-  /** Shown in place of the label, such as "Mon" for "Monday". */
-  shortLabel?: string;
   role?: keyof typeof GLYPHS;
 }
 
-export function Checkbox({
-  label,
-  shortLabel,
-  value,
-  onChange,
-  tint,
-  role = 'checkbox',
-}: CheckboxProps) {
+export function Checkbox({ label, value, onChange, tint, role = 'checkbox' }: CheckboxProps) {
   const { colors } = useTheme();
   const accent = tint ? readableOn(tint, colors.background) : colors.accentText;
   return (
@@ -41,7 +32,7 @@ export function Checkbox({
       style={styles.row}
     >
       <Icon name={GLYPHS[role][value ? 'on' : 'off']} color={value ? accent : colors.muted} />
-      <AppText style={styles.label}>{shortLabel ?? label}</AppText>
+      <AppText style={styles.label}>{label}</AppText>
     </Tappable>
   );
 }
