@@ -4,10 +4,8 @@ import { addMonths, firstDayOf, lastDayOf, monthOf } from '@planner/core/time/da
 import type { Page } from '@playwright/test';
 
 import type { ApiUser } from '../server/src/testing/apiUser';
+import { button } from './testing/controls';
 import { expect, goOffline, goOnline, test } from './testing/fixtures';
-
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 
 async function record(user: ApiUser, ...entries: Partial<TransactionFields>[]) {
   for (const [index, entry] of entries.entries()) {

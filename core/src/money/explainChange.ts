@@ -1,5 +1,5 @@
 import { dayOfMonth } from '../time/days';
-import { bySizeOfChange, compare, type Comparison } from './comparison';
+import { compare, type Comparison } from './comparison';
 import { type EntriesByMonth, type Entry, totalOf } from './entries';
 import { payeeKey, payeeName } from './payee';
 import type { Transaction } from './transaction';
@@ -47,31 +47,41 @@ function habitOf(entries: readonly Entry[]): Habit & { paidCents: number } {
   };
 }
 
+interface PayeeTally extends Record<keyof EntriesByMonth, { cents: number; count: number }> {
+  key: string;
+  sample: Transaction;
+}
+
 function payeeChanges(entries: EntriesByMonth): PayeeChange[] {
-  const payees = new Map<string, EntriesByMonth & { sample: Transaction }>();
+  const payees = new Map<string, PayeeTally>();
   for (const period of ['current', 'previous'] as const) {
-    for (const entry of entries[period]) {
-      const key = payeeKey(entry.transaction);
+    for (const { transaction, cents } of entries[period]) {
+      const key = payeeKey(transaction);
       if (key === '') continue;
-      const payee = payees.get(key) ?? { current: [], previous: [], sample: entry.transaction };
-      payee[period].push(entry);
-      payees.set(key, payee);
+      let payee = payees.get(key);
+      if (!payee) {
+        payee = {
+          key,
+          sample: transaction,
+          current: { cents: 0, count: 0 },
+          previous: { cents: 0, count: 0 },
+        };
+        payees.set(key, payee);
+      }
+      payee[period].cents += cents;
+      payee[period].count++;
     }
   }
-  return [...payees]
-    .map(([key, payee]) => ({
-      key,
-      payee,
-      change: compare(totalOf(payee.previous), totalOf(payee.current)),
-    }))
-    .filter(({ change }) => change.changeCents !== 0)
-    .sort((a, b) => bySizeOfChange(a.change, b.change) || (a.key < b.key ? -1 : 1))
+  const sizeOf = ({ current, previous }: PayeeTally) => Math.abs(current.cents - previous.cents);
+  return [...payees.values()]
+    .filter((payee) => sizeOf(payee) > 0)
+    .sort((a, b) => sizeOf(b) - sizeOf(a) || (a.key < b.key ? -1 : 1))
     .slice(0, MAX_PAYEES)
-    .map(({ payee, change }) => ({
-      ...change,
-      name: payeeName(payee.sample),
-      currentCount: payee.current.length,
-      previousCount: payee.previous.length,
+    .map(({ sample, current, previous }) => ({
+      name: payeeName(sample),
+      currentCount: current.count,
+      previousCount: previous.count,
+      ...compare(previous.cents, current.cents),
     }));
 }
 
@@ -87,7 +97,6 @@ export function explainChange(entries: EntriesByMonth, throughDay: number | null
   const payees = payeeChanges(entries);
   const isLater = ({ transaction }: Entry) => dayOfMonth(transaction.date) > (throughDay ?? 31);
   return {
-    ...change,
     current,
     previous,
     frequencyCents,
@@ -96,5 +105,6 @@ export function explainChange(entries: EntriesByMonth, throughDay: number | null
     payees,
     elsewhereCents: payees.reduce((rest, payee) => rest - payee.changeCents, change.changeCents),
     laterCents: totalOf(entries.previous.filter(isLater)),
+    ...change,
   };
 }
