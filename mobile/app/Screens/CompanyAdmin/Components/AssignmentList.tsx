@@ -64,22 +64,22 @@ function AssignmentCard({ assignment, name }: { assignment: TeamAssignment; name
     <ListCard
       icon={KIND_ICONS[kind]}
       tint={useTheme().colors[STATUS_LOOKS[status].color]}
-      title={name ?? t(`companies.kinds.${kind}`)}
-      subtitle={text.when(windowOfSlot(slot))}
+      title={name ?? t('companies.assignment.title')}
+      subtitle={address ?? t(`companies.kinds.${kind}`)}
       topRight={<StatusBadge status={status} />}
       isDashed={isWaiting(status)}
       onPress={() => navigate('TeamAssignment', { id })}
       footer={
-        (answer || address) && (
-          <Stack gap="xxs" fill>
-            {!!answer && <AppText variant="small">{answer}</AppText>}
-            {!!address && (
-              <AppText variant="caption" tone="muted" numberOfLines={1}>
-                {address}
-              </AppText>
-            )}
-          </Stack>
-        )
+        <Stack gap="xxs" fill>
+          <AppText variant="small" tabular>
+            {text.when(windowOfSlot(slot))}
+          </AppText>
+          {!!answer && (
+            <AppText variant="small" tone="muted">
+              {answer}
+            </AppText>
+          )}
+        </Stack>
       }
     />
   );

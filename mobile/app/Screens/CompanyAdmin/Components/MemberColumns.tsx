@@ -98,7 +98,7 @@ export function ColumnPager({ columns }: { columns: ColumnScroll }) {
   const range = { first: first + 1, last: first + perPage, total: members.length };
   if (!isPaged) return null;
   return (
-    <Inline gap="xxs">
+    <Inline gap="xxs" style={styles.pager}>
       <IconButton
         icon="arrow-back"
         label={t('companies.schedule.previousPeople')}
@@ -120,5 +120,6 @@ export function ColumnPager({ columns }: { columns: ColumnScroll }) {
 
 const styles = StyleSheet.create({
   heads: { flexDirection: 'row', marginRight: SPACE.xs },
+  pager: { marginLeft: 'auto' },
   head: { paddingHorizontal: SPACE.xs },
 });

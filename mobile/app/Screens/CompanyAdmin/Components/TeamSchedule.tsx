@@ -22,7 +22,7 @@ import { TeamDay } from './TeamDay';
 import { TeamWeek } from './TeamWeek';
 
 const UNITS = ['day', 'week'] as const;
-const DATE_MIN_WIDTH = 230;
+const MIN_WIDTH = { date: 230, search: 160 };
 
 interface Props {
   companyId: string;
@@ -85,12 +85,8 @@ export function TeamSchedule({ companyId, day }: Props) {
           value={unit}
           onChange={setUnit}
         />
-        {(field || columns.isPaged) && (
-          <Inline gap="xxs" style={styles.people}>
-            <Stack fill>{field}</Stack>
-            <ColumnPager columns={columns} />
-          </Inline>
-        )}
+        {field && <Stack style={styles.search}>{field}</Stack>}
+        <ColumnPager columns={columns} />
       </Inline>
       <Loaded query={query}>
         {() =>
@@ -116,6 +112,6 @@ export function TeamSchedule({ companyId, day }: Props) {
 
 const styles = StyleSheet.create({
   bar: { paddingHorizontal: SPACE.sm },
-  date: { flexGrow: 1, flexBasis: DATE_MIN_WIDTH },
-  people: { flexGrow: 1, flexBasis: DATE_MIN_WIDTH + SPACE.xl },
+  date: { flexGrow: 1, flexBasis: MIN_WIDTH.date },
+  search: { flexGrow: 1, flexBasis: MIN_WIDTH.search },
 });

@@ -31,11 +31,13 @@ export function useTeamBlocks(companyId: string, { id: memberId, name }: TeamCol
   const { colors } = useTheme();
   const { navigate } = useAppNavigation();
 
-  /** "11–12:30 PM" or "11:00–12:30", which fit a narrow column. */
+  /** "9–11 AM", "11 AM–1 PM" or "11:15–12:30", which fit a narrow column. */
   function shortHours(start: number, end: number) {
     if (end - start >= HALF_DAY_MS) return text.hours({ from: start, to: end });
     const [from = '', to = ''] = [start, end].map((at) => text.clock(at).replace(/:00(?=\s)/, ''));
-    return `${from.replace(/\D+$/, '')}–${to}`;
+    const bare = from.replace(/\D+$/, '');
+    const needsPeriod = !(from + to).includes(':') && !to.endsWith(from.slice(bare.length));
+    return `${needsPeriod ? from : bare}–${to}`;
   }
 
   function lookOf({ start, end, assignment }: TeamBlock): BlockLook {
