@@ -54,7 +54,6 @@ export const OccurrenceCard = memo(function OccurrenceCard({
       title={title}
       subtitle={activity.address ?? activity.notes}
       topRight={type.name}
-      label={`${title}, ${time}`}
       isDashed={!isConfirmed(activity)}
       isQueued={isQueued}
       onPress={() => navigation.navigate('ActivityDetail', { activityId: activity.id, date: day })}

@@ -119,22 +119,24 @@ function FreeTime({
   const wantedStart = windowOfSlot(wanted).from;
   const shiftMin = (window.from - wantedStart) / MINUTE_MS;
   const day = dayAt(window.from, timeZone);
-  const when = repeats(timing) ? text.hours(window) : text.when(window);
+  const clock = text.clock(window.from);
+  const distance =
+    day === dayAt(wantedStart, timeZone) || repeats(timing)
+      ? t(`schedule.conflict.${shiftMin < 0 ? 'earlier' : 'later'}`, {
+          time: text.length(Math.abs(shiftMin)),
+        })
+      : capitalize(text.date(day));
   return (
     <Tappable
-      label={t('schedule.conflict.saveAt', { when })}
+      label={t('schedule.conflict.saveAt', { when: `${clock}, ${distance}` })}
       onPress={onPress}
       style={styles.option}
     >
       <AppText variant="strong" tone="accent" tabular centered>
-        {text.clock(window.from)}
+        {clock}
       </AppText>
       <AppText variant="caption" tone="muted" centered>
-        {day === dayAt(wantedStart, timeZone) || repeats(timing)
-          ? t(`schedule.conflict.${shiftMin < 0 ? 'earlier' : 'later'}`, {
-              time: text.length(Math.abs(shiftMin)),
-            })
-          : capitalize(text.date(day))}
+        {distance}
       </AppText>
     </Tappable>
   );

@@ -68,7 +68,12 @@ export default function TypesScreen() {
       <Stack>
         {types.map((type) => (
           <Card key={type.id} tint={type.color} style={styles.card}>
-            <Tappable label={type.name} onPress={() => setEditing({ type })} style={styles.head}>
+            <Tappable
+              label={type.name}
+              aria-label={undefined}
+              onPress={() => setEditing({ type })}
+              style={styles.head}
+            >
               <IconTile icon={KIND_ICONS[type.kind]} tint={type.color} />
               <Stack gap="xxs" fill>
                 <AppText variant="strong">{type.name}</AppText>
