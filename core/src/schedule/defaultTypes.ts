@@ -5,18 +5,18 @@ import type { ActivityKind, ActivityType } from './activityType';
 
 /** The colours offered for a type. */
 export const TYPE_COLORS = {
-  blue: '#5B7CFA',
-  green: '#2FBF8F',
+  blue: '#4A66F0',
+  green: '#12855A',
   orange: '#F5A623',
-  pink: '#E86AA6',
-  violet: '#9B6BF2',
+  pink: '#CC3A82',
+  violet: '#8552E0',
   cyan: '#22B8CF',
   coral: '#F2695C',
   lime: '#8BC34A',
   yellow: '#E6C229',
-  brown: '#B5835A',
-  teal: '#14907F',
-  grey: '#8A94A6',
+  brown: '#96683F',
+  teal: '#0B7F8C',
+  grey: '#667085',
 };
 
 const DEFAULT_TYPES = [

@@ -80,8 +80,8 @@ export const scheduleRefusals = {
   },
   typeColorInvalid: {
     status: 400,
-    en: 'Choose a colour, such as #5B7CFA.',
-    es: 'Elige un color, como #5B7CFA.',
+    en: 'Choose a colour, such as #4A66F0.',
+    es: 'Elige un color, como #4A66F0.',
   },
   overlap: {
     status: 409,

@@ -8,12 +8,13 @@ import type { Occurrence } from '@planner/core/schedule/occurrences';
 import { repeats } from '@planner/core/schedule/timing';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { ListCard } from './ListCard';
-import { KIND_ICONS } from './Schedule/kindIcons';
+import { iconOf } from './Schedule/kindIcons';
 import { OccurrenceBadges } from './Schedule/OccurrenceBadges';
 import { Inline, Stack } from './Stack';
 
@@ -49,7 +50,7 @@ export const OccurrenceCard = memo(function OccurrenceCard({
 
   return (
     <ListCard
-      icon={KIND_ICONS[activity.kind]}
+      icon={iconOf(activity.kind, activity.typeId)}
       tint={type.color}
       title={title}
       subtitle={activity.address ?? activity.notes}
@@ -61,10 +62,16 @@ export const OccurrenceCard = memo(function OccurrenceCard({
         <>
           <Stack gap="xs" fill>
             <Inline gap="xs" wrap>
-              <AppText variant="small" tabular>
-                {time}
-              </AppText>
-              {repeats(timing) && <Icon name="repeat" size="small" tone="muted" />}
+              <Inline gap="xs" style={styles.shrinking}>
+                <Icon
+                  name={repeats(timing) ? 'repeat' : 'time-outline'}
+                  size="small"
+                  tone="muted"
+                />
+                <AppText variant="small" tabular style={styles.shrinking}>
+                  {time}
+                </AppText>
+              </Inline>
               <OccurrenceBadges occurrence={occurrence} />
             </Inline>
             {asides.length > 0 && (
@@ -86,3 +93,5 @@ export const OccurrenceCard = memo(function OccurrenceCard({
     />
   );
 });
+
+const styles = StyleSheet.create({ shrinking: { flexShrink: 1 } });

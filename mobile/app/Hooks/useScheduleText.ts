@@ -10,6 +10,8 @@ import { useProfile } from './useProfile';
 const DAY_MIN = 24 * 60;
 const A_MONDAY = '2024-01-01';
 
+const unbroken = (text: string) => text.replaceAll(' ', '\u00a0');
+
 /** Any date on that ISO weekday, for its name. */
 export const dayOnWeekday = (weekday: number): Day => addDays(A_MONDAY, weekday - 1);
 
@@ -24,12 +26,13 @@ export function useScheduleText() {
   const { timeZone } = useProfile();
 
   return useMemo(() => {
-    const clock = (instant: number, zone = timeZone) => format.clock(minuteOfDayAt(instant, zone));
+    const clock = (instant: number, zone = timeZone) =>
+      unbroken(format.clock(minuteOfDayAt(instant, zone)));
 
     /** With its year, unless that is this one. */
     function date(day: Day) {
       const isThisYear = day.slice(0, 4) === dayAt(Date.now(), timeZone).slice(0, 4);
-      return format.day(day, isThisYear ? 'weekdayAndDate' : 'medium');
+      return unbroken(format.day(day, isThisYear ? 'weekdayAndDate' : 'medium'));
     }
 
     const dateAndClock = (instant: number, zone = timeZone) =>

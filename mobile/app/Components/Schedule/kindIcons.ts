@@ -6,3 +6,12 @@ export const KIND_ICONS: Record<ActivityKind, IconName> = {
   visit: 'location',
   service: 'construct',
 };
+
+const DEFAULT_TYPE_ICONS = new Map<string, IconName>([
+  ['work', 'briefcase'],
+  ['study', 'school'],
+  ['personal', 'heart'],
+]);
+
+export const iconOf = (kind: ActivityKind, typeId: string): IconName =>
+  (kind === 'general' && DEFAULT_TYPE_ICONS.get(typeId)) || KIND_ICONS[kind];

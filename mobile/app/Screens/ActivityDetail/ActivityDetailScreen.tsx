@@ -3,7 +3,7 @@ import { Badge } from '@Components/Badge';
 import { Button } from '@Components/Button';
 import { IconTile } from '@Components/IconTile';
 import { QueuedMark } from '@Components/QueuedMark';
-import { KIND_ICONS } from '@Components/Schedule/kindIcons';
+import { iconOf } from '@Components/Schedule/kindIcons';
 import { MissingActivity } from '@Components/Schedule/MissingActivity';
 import { OccurrenceBadges } from '@Components/Schedule/OccurrenceBadges';
 import { Screen } from '@Components/Screen';
@@ -113,7 +113,11 @@ function Detail({ occurrence }: { occurrence: Occurrence }) {
       }
     >
       <Stack style={styles.head}>
-        <IconTile large icon={done ? 'checkmark' : KIND_ICONS[activity.kind]} tint={tint} />
+        <IconTile
+          large
+          icon={done ? 'checkmark' : iconOf(activity.kind, activity.typeId)}
+          tint={tint}
+        />
         <AppText variant="title" role="heading" centered selectable style={styles.title}>
           {activity.title}
         </AppText>

@@ -4,7 +4,7 @@ import { TextField } from '@Components/Form/fields';
 import { ConflictCard } from '@Components/Schedule/ConflictCard';
 import { MissingActivity } from '@Components/Schedule/MissingActivity';
 import { Screen } from '@Components/Screen';
-import { SPACE } from '@Constants/Theme';
+import { Stack } from '@Components/Stack';
 import { useActivityTypes } from '@Hooks/useActivityTypes';
 import { useScheduleText } from '@Hooks/useScheduleText';
 import { hasAddress } from '@planner/core/schedule/activityType';
@@ -12,7 +12,7 @@ import { isOneOfSeries } from '@planner/core/schedule/draft';
 import { repeats } from '@planner/core/schedule/timing';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, type ScrollView, View } from 'react-native';
+import { Keyboard, type ScrollView } from 'react-native';
 
 import { CheckStatus } from './Components/CheckStatus';
 import { PlaceField, ReminderField, TypeField } from './Components/DetailFields';
@@ -35,7 +35,7 @@ function Editor({ start }: { start: EditorStart }) {
 
   function showConflict() {
     Keyboard.dismiss();
-    scroll.current?.scrollTo({ y: conflictTop.current - SPACE.xl });
+    scroll.current?.scrollTo({ y: conflictTop.current });
   }
 
   const { form, typeId, timing, conflict, wasRefused, save } = useActivityEditor(
@@ -70,14 +70,6 @@ function Editor({ start }: { start: EditorStart }) {
         </>
       }
     >
-      {target && repeats(target.activity.timing) && (
-        <Banner
-          icon="repeat"
-          message={t(`schedule.editor.${isOne ? 'onlyThis' : 'allFuture'}`, {
-            day: text.date(target.day),
-          })}
-        />
-      )}
       {assignment ? (
         <>
           <Banner
@@ -90,29 +82,40 @@ function Editor({ start }: { start: EditorStart }) {
         </>
       ) : (
         <>
-          <TextField
-            control={control}
-            name="title"
-            label={t('schedule.editor.title')}
-            placeholder={t('schedule.editor.titleExample')}
-            tint={tint}
-          />
-          <TypeField form={form} type={type} />
-          {hasAddress(type.kind) && <PlaceField form={form} type={type} />}
-          <TimeFields control={control} input={input} timing={timing} tint={tint} />
-          {!isOne && <RepeatFields control={control} input={input} timing={timing} tint={tint} />}
-          {timing && conflict && (
-            <View onLayout={({ nativeEvent }) => (conflictTop.current = nativeEvent.layout.y)}>
-              <ConflictCard
-                conflict={conflict}
-                wanted={timing}
-                onSkip={save}
-                onFreeTime={(free) => {
-                  input.setSlot(free);
-                  save();
-                }}
+          <Stack
+            gap="md"
+            onLayout={({ nativeEvent }) => (conflictTop.current = nativeEvent.layout.height)}
+          >
+            {target && repeats(target.activity.timing) && (
+              <Banner
+                icon="repeat"
+                message={t(`schedule.editor.${isOne ? 'onlyThis' : 'allFuture'}`, {
+                  day: text.date(target.day),
+                })}
               />
-            </View>
+            )}
+            <TextField
+              control={control}
+              name="title"
+              label={t('schedule.editor.title')}
+              placeholder={t('schedule.editor.titleExample')}
+              tint={tint}
+            />
+            <TypeField form={form} type={type} />
+            {hasAddress(type.kind) && <PlaceField form={form} type={type} />}
+            <TimeFields control={control} input={input} timing={timing} tint={tint} />
+            {!isOne && <RepeatFields control={control} input={input} timing={timing} tint={tint} />}
+          </Stack>
+          {timing && conflict && (
+            <ConflictCard
+              conflict={conflict}
+              wanted={timing}
+              onSkip={save}
+              onFreeTime={(free) => {
+                input.setSlot(free);
+                save();
+              }}
+            />
           )}
           <ReminderField form={form} type={type} />
           <TextField

@@ -4,7 +4,7 @@ import { Card } from '@Components/Card';
 import { IconButton } from '@Components/IconButton';
 import { IconTile } from '@Components/IconTile';
 import { QueuedMark } from '@Components/QueuedMark';
-import { KIND_ICONS } from '@Components/Schedule/kindIcons';
+import { iconOf } from '@Components/Schedule/kindIcons';
 import { TypeDialog } from '@Components/Schedule/TypeDialog';
 import { Screen } from '@Components/Screen';
 import { Stack } from '@Components/Stack';
@@ -74,7 +74,7 @@ export default function TypesScreen() {
               onPress={() => setEditing({ type })}
               style={styles.head}
             >
-              <IconTile icon={KIND_ICONS[type.kind]} tint={type.color} />
+              <IconTile icon={iconOf(type.kind, type.id)} tint={type.color} />
               <Stack gap="xxs" fill>
                 <AppText variant="strong">{type.name}</AppText>
                 {hasAddress(type.kind) && (
