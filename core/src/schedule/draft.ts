@@ -1,7 +1,7 @@
 import { Book } from '../sync/book';
 import type { EditContext } from '../sync/defineEdit';
 import type { EditOf } from '../sync/edits';
-import { diffFields } from '../sync/fieldChanges';
+import { diffFields, overwriting } from '../sync/fieldChanges';
 import type { RowSource } from '../sync/rowSource';
 import { type Day, weekdayOf } from '../time/days';
 import { dayOfWall } from '../time/wallClock';
@@ -55,6 +55,10 @@ export function editOfDraft(
   const changes = diffFields(withSlot(before), withSlot(draft));
   return { action: 'activity.updateOccurrence', ...place, changes };
 }
+
+/** The same save, set to win over whatever has been changed since the editor opened. */
+export const overwritingSave = (edit: SaveEdit): SaveEdit =>
+  'changes' in edit ? ({ ...edit, changes: overwriting(edit.changes) } as SaveEdit) : edit;
 
 /** What was typed into an update, laid over what its target holds now. */
 export function draftOfEdit(

@@ -63,7 +63,8 @@ export function requireEditable({ assignment }: Activity, fields: readonly strin
 
 /** The fields that follow from a type. */
 async function typeDetails(book: Book, typeId: string) {
-  const { kind } = await book.require('activityTypes', typeId);
+  const kind = (await book.get('activityTypes', typeId))?.kind;
+  if (!kind) throw new Refusal('notFound', { field: 'typeId' });
   return hasAddress(kind) ? { kind } : { kind, address: null, lat: null, lng: null };
 }
 

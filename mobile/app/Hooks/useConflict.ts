@@ -3,7 +3,7 @@ import { type Conflict, conflictOf, type SaveEdit } from '@planner/core/schedule
 import { editContextOf } from '@planner/core/sync/edits';
 import type { Month } from '@planner/core/time/days';
 import { readBook } from '@Stores/edits';
-import { useEffect, useState } from 'react';
+import { useEffect, useReducer, useState } from 'react';
 
 import { useScheduleRows } from './useOccurrences';
 
@@ -15,10 +15,11 @@ export async function findConflict(edit: SaveEdit): Promise<Conflict | null> {
 
 /**
  * The live check of a memoised edit: its conflict, null when it is free, or undefined when that is
- * not known. It runs again when a series, or an activity in `month`, changes.
+ * not known. It runs again when a series, or an activity in `month`, changes, and on `recheck`.
  */
-export function useConflict(edit: SaveEdit | null, month: Month): Conflict | null | undefined {
+export function useConflict(edit: SaveEdit | null, month: Month) {
   const [conflict, setConflict] = useState<Conflict | null>();
+  const [round, recheck] = useReducer((count: number) => count + 1, 0);
   const { rows } = useScheduleRows({ from: month, to: month });
 
   useEffect(() => {
@@ -35,7 +36,7 @@ export function useConflict(edit: SaveEdit | null, month: Month): Conflict | nul
     return () => {
       isCurrent = false;
     };
-  }, [edit, rows]);
+  }, [edit, rows, round]);
 
-  return conflict;
+  return { conflict, recheck };
 }

@@ -1,9 +1,16 @@
 import { showError, showToast } from '@Components/toast';
-import { type Conflict, draftOf, editOfDraft, movedTo } from '@planner/core/schedule/draft';
+import {
+  type Conflict,
+  draftOf,
+  editOfDraft,
+  movedTo,
+  type SaveEdit,
+} from '@planner/core/schedule/draft';
 import type { Occurrence } from '@planner/core/schedule/occurrences';
 import { requireEditable } from '@planner/core/schedule/saveActivity';
 import { locateLive } from '@planner/core/schedule/series';
 import { repeats, slotOfWindow, type Timing, windowOfSlot } from '@planner/core/schedule/timing';
+import { parseEdit } from '@planner/core/sync/edits';
 import type { Day } from '@planner/core/time/days';
 import { newId } from '@Services/ids';
 import { choose } from '@Stores/dialogs';
@@ -86,7 +93,7 @@ export function useMoveOccurrence() {
           draft.timing,
           slotOfWindow({ from: start, to: end }, draft.timing.timeZone),
         );
-        const conflict = await findConflict(editFor({ timing }));
+        const conflict = await findConflict(parseEdit(editFor({ timing })) as SaveEdit);
         const way = conflict ? await askWayOut(conflict, timing) : { timing };
         if (!way) return false;
 

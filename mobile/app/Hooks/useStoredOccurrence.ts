@@ -9,7 +9,9 @@ export function useStoredOccurrence(activityId: string, date: Day) {
   const month = monthOf(date);
   const near = useScheduleRows({ from: month, to: month });
   // A single activity may have been moved since its link was made.
-  const reach = near.loading || near.rows.activities.some(({ id }) => id === activityId) ? 0 : 3;
+  const isElsewhere =
+    !!activityId && !near.loading && !near.rows.activities.some(({ id }) => id === activityId);
+  const reach = isElsewhere ? 3 : 0;
   const { rows, loading } = useScheduleRows({
     from: addMonths(month, -reach),
     to: addMonths(month, reach),

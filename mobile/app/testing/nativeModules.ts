@@ -44,3 +44,11 @@ jest.mock('expo-secure-store', () => {
 for (const dialog of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
   jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${dialog}`, () => ({}));
 }
+
+// A toast's hide timer would outlive its test file.
+jest.mock('react-native-flash-message', () => {
+  const actual = jest.requireActual('react-native-flash-message');
+  const showMessage = (message) =>
+    actual.showMessage(message && { ...message, autoHide: false, animated: false });
+  return { ...actual, __esModule: true, showMessage };
+});

@@ -102,6 +102,8 @@ export const schedule = {
     onlyThis: 'You are editing only the one on {{day}}.',
     allFuture: 'You are editing every date from {{day}} on.',
     assigned: '{{company}} sets the time and the details. You choose the type and the reminder.',
+    stale: 'This was changed on another device',
+    staleHint: 'Something that you edited here has changed since you opened it.',
     saved: 'Activity saved',
     savedSkipping_one: 'Saved, skipping {{count}} date',
     savedSkipping_other: 'Saved, skipping {{count}} dates',

@@ -104,6 +104,8 @@ export const schedule: typeof en = {
     onlyThis: 'Estás editando solo la del {{day}}.',
     allFuture: 'Estás editando todas las fechas a partir del {{day}}.',
     assigned: '{{company}} fija la hora y los detalles. Tú eliges el tipo y el recordatorio.',
+    stale: 'Esto se cambió en otro dispositivo',
+    staleHint: 'Algo que editaste aquí ha cambiado desde que lo abriste.',
     saved: 'Actividad guardada',
     savedSkipping_one: 'Guardada; se omitió {{count}} fecha',
     savedSkipping_other: 'Guardada; se omitieron {{count}} fechas',

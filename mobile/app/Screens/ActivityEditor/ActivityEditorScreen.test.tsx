@@ -1,6 +1,6 @@
 import { Planner } from '@planner/core/schedule/testing/planner';
 import { timingAt } from '@planner/core/schedule/testing/rows';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { renderScreen } from '../../testing/renderScreen';
 import ActivityEditorScreen from './ActivityEditorScreen';
@@ -38,4 +38,19 @@ test('renaming sends only the title, even in a repeated hour', async () => {
       { title: { from: 'Turno', to: 'Guardia' } },
     ]),
   );
+});
+
+test('a field that changed while the editor was open is overwritten only on request', async () => {
+  const account = new Planner();
+  await account.add('Gym', timingAt('2020-02-03T10:00'));
+  const params = { activityId: 'Gym', date: '2020-02-03' };
+  const { replica } = await renderScreen(ActivityEditorScreen, { account, params });
+
+  fireEvent.changeText(await screen.findByLabelText('Title'), 'Swim');
+  await act(async () =>
+    replica.commit(await account.changeOf('Gym', '2020-02-03', 'this', { title: 'Run' })),
+  );
+  press('Save');
+  fireEvent.press(await screen.findByRole('button', { name: 'Keep mine' }));
+  await waitFor(() => expect(queued(replica).at(-1).changes).toEqual({ title: { to: 'Swim' } }));
 });

@@ -2,6 +2,7 @@ import { Button } from '@Components/Button';
 import { Dialog } from '@Components/Dialog';
 import { DateTimeBox } from '@Components/Form/DateTimeBox';
 import { FieldPair } from '@Components/Form/FieldFrame';
+import { fieldErrorText } from '@Components/Form/fields';
 import { ConflictCard } from '@Components/Schedule/ConflictCard';
 import { showToast } from '@Components/toast';
 import { useAction } from '@Hooks/useAction';
@@ -48,12 +49,13 @@ export function DuplicateDialog({ occurrence: { activity, start, end }, tint, on
     () => onceAt({ start: `${day}T${time}`, timeZone, durationMin }),
     [day, time, timeZone, durationMin],
   );
-  const isValid = timingSchema.safeParse(timing).success;
+  const issue = timingSchema.safeParse(timing).error?.issues[0];
+  const isValid = !issue;
   const checked = useMemo(
     () => (isValid ? editOfDraft(null, { ...detailsOf(activity), timing }, id) : null),
     [isValid, activity, timing, id],
   );
-  const conflict = useConflict(checked, monthOf(isValid ? day : today));
+  const { conflict } = useConflict(checked, monthOf(isValid ? day : today));
 
   const save = useAction(async (chosen: Timing) => {
     await commitEdit(editOfDraft(null, { ...detailsOf(activity), timing: chosen }, id));
@@ -74,6 +76,7 @@ export function DuplicateDialog({ occurrence: { activity, start, end }, tint, on
           tint={tint}
           label={t('schedule.editor.startDay')}
           value={day}
+          error={time ? fieldErrorText(issue) : undefined}
           onChange={setDay}
         />
         <DateTimeBox
@@ -83,6 +86,7 @@ export function DuplicateDialog({ occurrence: { activity, start, end }, tint, on
           tint={tint}
           label={t('schedule.editor.startTime')}
           value={time}
+          error={time ? undefined : fieldErrorText(issue)}
           onChange={setTime}
         />
       </FieldPair>

@@ -20,13 +20,14 @@ interface Props {
 export function TypeField({ form, type }: Props) {
   const { t } = useTranslation();
   const { types } = useActivityTypes();
-  const { field } = useController({ control: form.control, name: 'typeId' });
+  const { field, fieldState } = useController({ control: form.control, name: 'typeId' });
   const [isAdding, setIsAdding] = useState(false);
   return (
     <>
       <SelectBox<string | null>
         label={t('schedule.editor.type')}
         icon="pricetag"
+        error={fieldErrorText(fieldState.error)}
         tint={type.color}
         options={[
           ...types.map(({ id, name }) => ({ value: id, label: name })),

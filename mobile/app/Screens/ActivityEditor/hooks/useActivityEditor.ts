@@ -4,18 +4,27 @@ import { findConflict, useConflict } from '@Hooks/useConflict';
 import { useProfile } from '@Hooks/useProfile';
 import { useUnsavedGuard } from '@Hooks/useUnsavedGuard';
 import { useZodForm } from '@Hooks/useZodForm';
-import { draftOf, editOfDraft } from '@planner/core/schedule/draft';
+import { Refusal } from '@planner/core/refusals/refusal';
+import { draftOf, editOfDraft, overwritingSave, type SaveEdit } from '@planner/core/schedule/draft';
 import { firstDateOf } from '@planner/core/schedule/recurrence';
 import { type Timing, windowOfSlot } from '@planner/core/schedule/timing';
 import { type Day, monthOf } from '@planner/core/time/days';
 import { dayAt } from '@planner/core/time/zones';
-import { commitEdit } from '@Stores/edits';
+import { confirm } from '@Stores/dialogs';
+import { commitEdit, previewEdit } from '@Stores/edits';
 import { useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { activityFormSchema, TIMING_FIELDS, timingOf, valuesOf } from '../activityForm';
 import type { EditorStart } from './useEditorStart';
+
+const wasChangedElsewhere = async (edit: SaveEdit) =>
+  'changes' in edit &&
+  previewEdit(edit).then(
+    () => false,
+    (fault: unknown) => fault instanceof Refusal && fault.code === 'changedElsewhere',
+  );
 
 /** The editor's form, its live overlap check, and saving. `onRefused` runs when a clash stops a save. */
 export function useActivityEditor(
@@ -28,9 +37,9 @@ export function useActivityEditor(
   const form = useZodForm(activityFormSchema, valuesOf(draft));
   const leave = useUnsavedGuard(form.formState.isDirty);
 
-  // As text, so that typing a title does not run the check again.
   useWatch({ control: form.control, name: TIMING_FIELDS });
   const typeId = useWatch({ control: form.control, name: 'typeId' });
+  // Compared as text, so that the check runs again only when the timing changes.
   const timingText = JSON.stringify(timingOf(form.getValues()) ?? null);
   const timing = useMemo(
     () => (JSON.parse(timingText) as Timing | null) ?? undefined,
@@ -38,9 +47,9 @@ export function useActivityEditor(
   );
   const checked = useMemo(() => {
     const details = target ? draftOf(target) : { ...draft, typeId };
-    return timing ? editOfDraft(target, { ...details, timing }, newId) : null;
+    return timing ? overwritingSave(editOfDraft(target, { ...details, timing }, newId)) : null;
   }, [target, draft, typeId, timing, newId]);
-  const conflict = useConflict(checked, monthOf((timing ?? draft.timing).start));
+  const { conflict, recheck } = useConflict(checked, monthOf((timing ?? draft.timing).start));
   const [refusedTiming, setRefusedTiming] = useState<string>();
 
   function close(saved: Timing) {
@@ -55,8 +64,18 @@ export function useActivityEditor(
 
   const save = (skip?: Day[]) =>
     form.submit(async (fields) => {
-      const edit = editOfDraft(target, fields, newId, skip);
+      const typed = editOfDraft(target, fields, newId, skip);
+      const isStale = await wasChangedElsewhere(typed);
+      const question = {
+        title: t('schedule.editor.stale'),
+        message: t('schedule.editor.staleHint'),
+        confirmLabel: t('sync.keepMine'),
+      };
+      if (isStale && !(await confirm(question))) return;
+
+      const edit = isStale ? overwritingSave(typed) : typed;
       if (await findConflict(edit)) {
+        recheck();
         setRefusedTiming(JSON.stringify(fields.timing));
         return onRefused();
       }
