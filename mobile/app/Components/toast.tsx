@@ -27,7 +27,8 @@ interface ToastOptions {
 export function showToast(message: string, { tone = 'success', action }: ToastOptions = {}): void {
   const content = { message, tone, action };
   const duration = action || tone !== 'success' ? SHOWN_MS.long : SHOWN_MS.brief;
-  showMessage({ ...content, duration });
+  // A fade-out ends by clearing whatever is shown, which would be the result of the action.
+  showMessage({ ...content, duration, animated: !action });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
