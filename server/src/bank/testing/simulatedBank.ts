@@ -211,7 +211,11 @@ export class SimulatedBank {
       cents: Math.round(row.cents * pick([1, 1, 1.2, 1.3])!),
     });
     await this.serve(row, way === 2 ? pending.id : undefined);
-    if (way === 3) await this.sync();
+    if (way === 3) {
+      // This sync sees both rows.
+      row.seenPending = pending;
+      await this.sync();
+    }
     if (way > 1) await this.withdraw(pending);
     if (way === 0 || way === 3) await this.sync();
   }
