@@ -2,6 +2,7 @@ import type { Language } from '@planner/core/account/language';
 import { dayAt } from '@planner/core/time/zones';
 
 import { signUpAt } from '../../server/src/testing/apiUser';
+import { fillBank } from './bank';
 import { fillCompanies } from './companies';
 import type { Demo, DemoStep } from './demo';
 import { fillMoney } from './money';
@@ -10,12 +11,7 @@ import { fillSchedule } from './schedule';
 export const DEMO_LOGIN = { email: 'demo@example.com', password: 'demo password' };
 
 /** In order: assignments need the free time that the schedule leaves, and the bank needs premium. */
-const steps: DemoStep[] = [
-  fillSchedule,
-  fillMoney,
-  // bank
-  fillCompanies,
-];
+const steps: DemoStep[] = [fillSchedule, fillMoney, fillBank, fillCompanies];
 
 interface Options {
   email?: string;

@@ -1,4 +1,4 @@
-import type { SampleAnswer } from '@planner/core/bank/sampleScript';
+import type { SampleAnswer, SampleStep } from '@planner/core/bank/sampleScript';
 import { addDays, HOUR_MS } from '@planner/core/time/days';
 import { uniformInt } from 'pure-rand/distribution/uniformInt';
 import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
@@ -41,6 +41,8 @@ export class SimulatedBank {
   readonly learned = new Map<string, string>();
   private linkId = '';
   private count = 0;
+  /** What the bank did since the last sync, which is the first to see it. */
+  private readonly steps: SampleStep[] = [];
   private readonly rowsEver = { checking: 0, savings: 0, card: 0, foreign: 0 };
   /** Since the last sync. A re-link recognises a row through one change, not two. */
   private readonly changed = new Set<TrueRow>();
@@ -143,8 +145,8 @@ export class SimulatedBank {
       this.rows = this.rows.filter((one) => one !== row);
       if (row) await this.withdraw(row);
     },
-    close: () => this.user.script([{ do: 'closeAccount', account: 'savings' }]),
-    expire: () => this.user.script([{ do: 'expireLogin' }]),
+    close: () => this.plan([{ do: 'closeAccount', account: 'savings' }]),
+    expire: () => this.plan([{ do: 'expireLogin' }]),
     relink: async () => {
       if (this.random.roll(0, 1))
         await this.user.api.bank.unlink({ id: this.linkId, rows: 'keep' });
@@ -159,10 +161,11 @@ export class SimulatedBank {
     const { roll, pick } = this.random;
     const { api } = this.user;
     const calls = Array.from({ length: roll(0, 1) * roll(0, 3) }, () => pick(ANSWERS)!);
-    await this.user.script([
-      { do: 'setPageSize', rows: pick([2, 50, 50])! },
+    await this.plan([
+      { do: 'setPageSize', rows: pick([4, 50, 50])! },
       { do: 'answer', calls },
     ]);
+    await this.user.script(this.steps.splice(0));
     for (let isDone = false; !isDone;) {
       this.server.clock.now += HOUR_MS / 4;
       await Promise.all(Array.from({ length: roll(0, 4) ? 1 : 2 }, () => api.bank.sync()));
@@ -179,17 +182,19 @@ export class SimulatedBank {
     }
   }
 
+  private async plan(steps: SampleStep[]) {
+    this.steps.push(...steps);
+  }
+
   private serve(
     { account, id, date, cents, description, hint, isPending }: TrueRow,
     pendingId?: string,
   ) {
-    return this.user.script([
-      put(id, date, cents, { account, description, hint, isPending, pendingId }),
-    ]);
+    return this.plan([put(id, date, cents, { account, description, hint, isPending, pendingId })]);
   }
 
   private withdraw({ account, id }: TrueRow) {
-    return this.user.script([{ do: 'remove', account, id }]);
+    return this.plan([{ do: 'remove', account, id }]);
   }
 
   /** Under the same id or a new one, linked or not, before or after the pending row goes. */
