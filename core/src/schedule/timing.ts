@@ -5,9 +5,9 @@ import { dayOfWall, wallTimeSchema } from '../time/wallClock';
 import { instantOf, type TimeWindow, timeZoneSchema, wallTimeAt } from '../time/zones';
 import { firstDateOf } from './recurrence';
 
-export const MIN_DURATION_MIN = 5;
+const MIN_DURATION_MIN = 5;
 export const MAX_DURATION_MIN = 14 * 24 * 60;
-export const MAX_INTERVAL = { daily: 365, weekly: 52 };
+const MAX_INTERVAL = { daily: 365, weekly: 52 };
 
 /** One stretch of time: a wall-clock start in a zone, and the minutes that elapse after it. */
 export const slotSchema = z.object({

@@ -15,7 +15,7 @@ export function firstAbove(sorted: ArrayLike<number>, target: number): number {
 }
 
 /** Converts between instants and one zone's wall clock, both as milliseconds. */
-export class ZoneClock {
+class ZoneClock {
   /** Each period's lead over UTC, and when it ends as an instant and on the wall. */
   private readonly offsets: Float64Array;
   private readonly ends: Float64Array;

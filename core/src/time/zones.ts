@@ -25,7 +25,7 @@ export const instantOf = (wallTime: WallTime, timeZone: string): number =>
 export const wallTimeAt = (instant: number, timeZone: string): WallTime =>
   wallTimeFromMs(zoneClock(timeZone).wallMsAt(instant));
 
-export const dayNumberAt = (instant: number, timeZone: string): number =>
+const dayNumberAt = (instant: number, timeZone: string): number =>
   Math.floor(zoneClock(timeZone).wallMsAt(instant) / DAY_MS);
 
 /** The date that a wall calendar in `timeZone` shows at `instant` (epoch milliseconds). */
