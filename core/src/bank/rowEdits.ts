@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { isPremium } from '../account/profile';
 import { checkCategoryFor } from '../money/categoryEdits';
+import { requireTransaction } from '../money/findTransaction';
 import type { Transaction } from '../money/transaction';
 import { transactionFieldsSchema } from '../money/transactionFields';
 import { Refusal } from '../refusals/refusal';
@@ -24,12 +25,8 @@ export const locatorOf = ({ id, date }: Pick<Transaction, 'id' | 'date'>) => ({
   month: monthOf(date),
 });
 
-async function requireRow(book: Book, { id, month }: { id: string; month: Month }) {
-  return (await book.get('transactions', id, month)) ?? book.require('transactions', id);
-}
-
 export async function requireBankRow(book: Book, locator: { id: string; month: Month }) {
-  const row = await requireRow(book, locator);
+  const row = await requireTransaction(book, locator);
   if (!isBankRow(row)) throw new Refusal('notBankRow');
   return row;
 }
@@ -109,7 +106,10 @@ const mergeByHand = defineEdit(
   { entry: locatorSchema, row: locatorSchema },
   async (edit, book, context) => {
     requireEditable(context);
-    const [entry, row] = [await requireRow(book, edit.entry), await requireBankRow(book, edit.row)];
+    const [entry, row] = [
+      await requireTransaction(book, edit.entry),
+      await requireBankRow(book, edit.row),
+    ];
     if (!canMerge(entry, row)) throw new Refusal('cannotMerge');
     book.update('transactions', entry, { keptApart: false });
     const transferMark = row.bank.transferMark ? null : row.bank.transferMark;
@@ -121,7 +121,7 @@ const mergeByHand = defineEdit(
 /** "Not the same". It names the manual entry, and holds even if the pair has ended meanwhile. */
 const keepApart = defineEdit('pair.keepApart', locatorShape, async (edit, book, context) => {
   requireEditable(context);
-  const entry = await requireRow(book, edit);
+  const entry = await requireTransaction(book, edit);
   if (entry.bank) throw new Refusal('notManualEntry');
   book.update('transactions', entry, { keptApart: true, mergedWith: null });
   await reconcile(book, [entry]);
@@ -136,7 +136,7 @@ const acceptPairs = defineEdit(
   async ({ entries }, book, context) => {
     requireEditable(context);
     for (const locator of entries) {
-      const entry = await requireRow(book, locator);
+      const entry = await requireTransaction(book, locator);
       const other = entry.mergedWith?.state === 'new' && (await followRef(book, entry.mergedWith));
       if (other) writePair(book, entry, other, 'reviewed');
     }
