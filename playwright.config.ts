@@ -1,15 +1,7 @@
-import { existsSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
-
 import { defineConfig } from '@playwright/test';
 
 import { DATA_DIR, PORT, SERVER_URL } from './e2e/testing/server';
-
-/** Without one, Playwright uses the browser that it downloads. */
-const installedChromium = (process.env.PATH ?? '')
-  .split(delimiter)
-  .flatMap((folder) => ['chromium', 'chromium-browser'].map((name) => join(folder, name)))
-  .find((file) => existsSync(file));
+import { installedChromium } from './scripts/chromium.js';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -24,7 +16,7 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? installedChromium },
+    launchOptions: { executablePath: installedChromium },
   },
   webServer: {
     command: 'node --import tsx server/src/main.ts',

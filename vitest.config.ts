@@ -16,6 +16,16 @@ export default defineConfig({
         },
       },
       {
+        test: {
+          name: 'faults',
+          include: ['faults/{server,postgres}/*.test.ts'],
+          globalSetup: 'faults/testing/setUp.js',
+          testTimeout: 180_000,
+          hookTimeout: 120_000,
+        },
+      },
+      { test: { name: 'package', include: ['scripts/package.test.ts'], testTimeout: 900_000 } },
+      {
         resolve: {
           alias: [
             { find: /^@(Services|Stores)\//, replacement: `${import.meta.dirname}/mobile/app/$1/` },

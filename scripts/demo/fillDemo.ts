@@ -15,6 +15,7 @@ const steps: DemoStep[] = [fillSchedule, fillMoney, fillBank, fillCompanies];
 
 interface Options {
   email?: string;
+  password?: string;
   locale?: Language;
   timeZone?: string;
 }
@@ -22,8 +23,9 @@ interface Options {
 /** Makes a sample account on a running server, with data around today. */
 export async function fillDemo(serverUrl: string, options: Options = {}): Promise<Demo> {
   const { email = DEMO_LOGIN.email, locale = 'en', timeZone = 'America/New_York' } = options;
+  const { password = DEMO_LOGIN.password } = options;
   const signUp: Demo['signUp'] = (fields) =>
-    signUpAt(serverUrl, { password: DEMO_LOGIN.password, locale, timeZone, ...fields });
+    signUpAt(serverUrl, { password, locale, timeZone, ...fields });
   const user = await signUp({ email, displayName: 'Alex Sample' });
   const demo = { user, signUp, today: dayAt(Date.now(), timeZone), timeZone, locale };
   for (const step of steps) await step(demo);

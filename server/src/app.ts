@@ -39,12 +39,19 @@ export async function createApp(services: Services) {
     frameworkErrors: sendError,
   });
   app.setErrorHandler(sendError);
+  if (log.isLevelEnabled('info')) {
+    app.addHook('onResponse', async ({ method, url }, { statusCode, elapsedTime }) => {
+      const [path] = url.split('?');
+      log.info({ method, path, status: statusCode, ms: Math.round(elapsedTime) }, 'request');
+    });
+  }
 
   await app.register(helmet, {
     contentSecurityPolicy: {
       directives: {
         // It would break a server that is reached over plain HTTP.
         upgradeInsecureRequests: null,
+        connectSrc: ["'self'", 'data:', 'blob:', settings.crashReportOrigin ?? []].flat(),
         imgSrc: ["'self'", 'data:', 'blob:'],
         workerSrc: ["'self'", 'blob:'],
         frameSrc: ["'self'", 'blob:'],

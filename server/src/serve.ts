@@ -1,4 +1,5 @@
 import { createApp } from './app';
+import { migrate } from './db/format';
 import { openDatabase } from './db/openDatabase';
 import { startJobs } from './jobs/runner';
 import { createServices } from './services';
@@ -8,12 +9,16 @@ import type { Settings } from './settings';
 export async function serve(settings: Settings) {
   const db = await openDatabase(settings);
   try {
+    await db.transaction(migrate);
     const services = createServices(settings, db);
     const app = await createApp(services);
     const url = await app.listen({ host: settings.host, port: settings.port });
     const stopJobs = await startJobs(services);
     const stop = async () => {
+      // A connection that was busy would otherwise stay open for a next request.
+      const sweep = setInterval(() => app.server.closeIdleConnections(), 100);
       await Promise.all([app.close(), stopJobs()]);
+      clearInterval(sweep);
       await db.close();
     };
     return { url, stop };

@@ -2,6 +2,11 @@ import { resolve } from 'node:path';
 
 import { z } from 'zod';
 
+const proxySchema = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+  'Expected addresses or CIDR ranges, separated by commas',
+);
+
 const environmentSchema = z
   .object({
     NODE_ENV: z.string().optional(),
@@ -12,7 +17,12 @@ const environmentSchema = z
     SECRET_KEY: z.string().min(32).optional(),
     SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
     MAIL_FROM: z.string().default('Planner <planner@localhost>'),
-    TRUSTED_PROXIES: z.string().optional(),
+    TRUSTED_PROXIES: z
+      .string()
+      .transform((list) => list.split(',').map((proxy) => proxy.trim()))
+      .pipe(z.array(proxySchema))
+      .optional(),
+    EXPO_PUBLIC_SENTRY_DSN: z.url({ protocol: /^https?$/ }).optional(),
     REQUESTS_PER_MINUTE: z.coerce.number().int().min(1).default(12_000),
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('warn'),
   })
@@ -35,6 +45,8 @@ export function readSettings(environment: Record<string, string | undefined>) {
     smtpUrl: env.SMTP_URL,
     mailFrom: env.MAIL_FROM,
     trustedProxies: env.TRUSTED_PROXIES,
+    /** Where the web build sends its crash reports. */
+    crashReportOrigin: env.EXPO_PUBLIC_SENTRY_DSN && new URL(env.EXPO_PUBLIC_SENTRY_DSN).origin,
     requestsPerMinute: env.REQUESTS_PER_MINUTE,
     logLevel: env.LOG_LEVEL,
     /** The test purchase and the sample banks. */

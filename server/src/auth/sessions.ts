@@ -7,7 +7,7 @@ import { eq } from 'drizzle-orm';
 
 import type { Tx } from '../db/database';
 import type { Services } from '../services';
-import { sessions, users } from './tables';
+import { sessions, type users } from './tables';
 
 export const SESSION_IDLE_MS = 60 * DAY_MS;
 
@@ -25,32 +25,30 @@ export async function startSession(
   return { token, userId: id, email };
 }
 
+type SessionUser = { expiresAt: number } & Pick<
+  typeof users.$inferSelect,
+  'id' | 'email' | 'changeSeq' | 'oldestCursor' | 'deletionRequestedAt'
+>;
+
+// Plain SQL, since every request runs it.
+const FIND_SESSION = `select id, email, "changeSeq"::float8, "oldestCursor"::float8,
+    "deletionRequestedAt"::float8, "expiresAt"::float8
+  from sessions join users on id = "userId" where "tokenHash" = $1`;
+
 /** The user behind an `Authorization` header. Using a session extends it. */
 export async function authenticate({ db, now }: Services, authorization: string | undefined) {
   const token = /^Bearer ([\w-]{43})$/i.exec(authorization ?? '')?.[1];
   if (!token) throw new Refusal('signedOut');
   const tokenHash = hashOf(token);
-  const isThisSession = eq(sessions.tokenHash, tokenHash);
-  const [found] = await db.statement((tx) =>
-    tx
-      .select({
-        id: users.id,
-        email: users.email,
-        changeSeq: users.changeSeq,
-        oldestCursor: users.oldestCursor,
-        deletionRequestedAt: users.deletionRequestedAt,
-        expiresAt: sessions.expiresAt,
-      })
-      .from(sessions)
-      .innerJoin(users, eq(users.id, sessions.userId))
-      .where(isThisSession),
-  );
+  const [found] = await db.statement((tx) => tx.rows<SessionUser>(FIND_SESSION, [tokenHash]));
   if (!found || found.expiresAt <= now()) throw new Refusal('signedOut');
   if (found.deletionRequestedAt !== null) throw new Refusal('deletionInProgress');
 
   const expiresAt = now() + SESSION_IDLE_MS;
   if (expiresAt - found.expiresAt > DAY_MS) {
-    await db.statement((tx) => tx.update(sessions).set({ expiresAt }).where(isThisSession));
+    await db.statement((tx) =>
+      tx.update(sessions).set({ expiresAt }).where(eq(sessions.tokenHash, tokenHash)),
+    );
   }
   return { ...found, tokenHash };
 }

@@ -12,7 +12,6 @@ import { sql } from 'drizzle-orm';
 
 import { queryRows, type Tx } from '../db/database';
 import { visibleTo } from '../schedule/tables';
-import { queryCondition } from '../sync/storedRows';
 import { readAssignments } from './storedAssignments';
 import type { TeamMember } from './team';
 
@@ -47,6 +46,7 @@ function activityOfLine(line: string): Activity {
 
 /** Only times are read, so nothing that a member wrote leaves the database. */
 async function readOtherTime(tx: Tx, companyId: string, userIds: string[], window: TimeWindow) {
+  const { from, to } = monthsToRead(window);
   const isOwn = sql`"userId" = member."userId"`;
   // For a large team PostgreSQL would compile the query, which takes longer than running it.
   await tx.execute(sql`set local jit = off`);
@@ -58,7 +58,7 @@ async function readOtherTime(tx: Tx, companyId: string, userIds: string[], windo
           and ${visibleTo} is distinct from ${companyId}) as lines,
       (select coalesce(json_agg(found), '[]') from (
         select "activityId", day, skipped, moved from occurrence_marks
-        where ${isOwn} and ${queryCondition(monthsToRead(window))}
+        where ${isOwn} and (bucket = ${UNDATED} or bucket between ${from} and ${to})
           and (skipped or moved is not null)) found) as marks
       from unnest(${sql.param(userIds)}::text[]) as member("userId")`,
   );

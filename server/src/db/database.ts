@@ -1,7 +1,13 @@
 import type { SQL } from 'drizzle-orm';
-import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
+import { type PgDatabase, PgDialect, type PgQueryResultHKT } from 'drizzle-orm/pg-core';
 
-export type Tx = Omit<PgDatabase<PgQueryResultHKT>, 'transaction'>;
+export type Tx = Omit<PgDatabase<PgQueryResultHKT>, 'transaction'> & {
+  /**
+   * The rows of plain SQL, which PostgreSQL plans once per connection. Calls made together run in
+   * order and share a round trip. The drivers disagree on `bigint`, so cast it or wrap it in JSON.
+   */
+  rows<Row>(text: string, values?: unknown[]): Promise<Row[]>;
+};
 
 /** Inside `work`, use only its `tx`: the embedded database has one connection and would deadlock. */
 export interface Database {
@@ -11,19 +17,15 @@ export interface Database {
   close(): Promise<void>;
 }
 
-export function databaseOver(
-  orm: PgDatabase<PgQueryResultHKT>,
-  close: () => Promise<void>,
-): Database {
-  return {
-    transaction: (work) => orm.transaction(work),
-    statement: async (work) => work(orm),
-    close,
-  };
+const dialect = new PgDialect();
+
+/** `tx.rows`, for SQL written with Drizzle's template. */
+export function queryRows<Row>(tx: Tx, query: SQL): Promise<Row[]> {
+  const { sql: text, params } = dialect.sqlToQuery(query);
+  return tx.rows(text, params);
 }
 
-/** The rows of a raw query. The two drivers disagree on `bigint`, so cast it or wrap it in JSON. */
-export async function queryRows<Row>(tx: Tx, query: SQL): Promise<Row[]> {
-  const result = (await tx.execute(query)) as { rows: Row[] };
-  return result.rows;
+/** The embedded database has crashed and is not open again yet. */
+export class DatabaseDown extends Error {
+  readonly code = 'EDATABASEDOWN';
 }

@@ -1,7 +1,7 @@
 import type { Settings } from '../settings';
 import type { Database } from './database';
 
-/** Opens and migrates the configured database, loading only that driver. */
+/** Opens the configured database as it is, loading only that driver. */
 export async function openDatabase({ databaseUrl, dataDir }: Settings): Promise<Database> {
   return databaseUrl
     ? (await import('./postgres')).openPostgres(databaseUrl)

@@ -1,29 +1,66 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
-import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 
-import { MIGRATIONS_DIR } from '../paths';
-import { type Database, databaseOver } from './database';
+import type { Database, Tx } from './database';
 
-const MIGRATION_LOCK = 7_214_001;
+const CONNECTIONS = 10;
+const CONNECT_TIMEOUT_MS = 5000;
+const QUERY_TIMEOUT_MS = 60_000;
+/** Each costs memory in every connection. Statements past this many are planned at each use. */
+const MAX_PREPARED = 300;
 
-async function migrateAlone(connectionString: string): Promise<void> {
-  const client = new pg.Client({ connectionString });
-  await client.connect();
-  try {
-    // Processes that start together take turns; the lock ends with the connection.
-    await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
-    await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIR });
-  } finally {
-    await client.end();
+const statementNames = new Map<string, string>();
+
+function statementName(text: string): string | undefined {
+  if (!statementNames.has(text) && statementNames.size < MAX_PREPARED) {
+    statementNames.set(text, `s${statementNames.size}`);
   }
+  return statementNames.get(text);
 }
 
-export async function openPostgres(connectionString: string): Promise<Database> {
-  await migrateAlone(connectionString);
-  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 5000 });
+function txOver(client: pg.Pool | pg.PoolClient): Tx {
+  const rows = async <Row>(text: string, values: unknown[] = []) => {
+    const query = { name: statementName(text), text, values, query_timeout: QUERY_TIMEOUT_MS };
+    return (await client.query(query)).rows as Row[];
+  };
+  return Object.assign(drizzle(client), { rows });
+}
+
+export function openPostgres(connectionString: string): Database {
+  const pool = new pg.Pool({
+    connectionString,
+    max: CONNECTIONS,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    keepAlive: true,
+    pipeline: true,
+  });
   // A dropped connection fails the query that uses it. Unheard, these events end the process.
   pool.on('error', () => undefined);
   pool.on('connect', (client) => client.on('error', () => undefined));
-  return databaseOver(drizzle(pool), () => pool.end());
+
+  const anyConnection = txOver(pool);
+  const byConnection = new WeakMap<pg.PoolClient, Tx>();
+
+  return {
+    async transaction(work) {
+      const client = await pool.connect();
+      const tx = byConnection.get(client) ?? txOver(client);
+      byConnection.set(client, tx);
+      try {
+        // `begin` shares a round trip with the first statement. It fails only with the connection.
+        const [, result] = await Promise.all([client.query('begin'), work(tx)]);
+        await tx.rows('commit');
+        client.release();
+        return result;
+      } catch (fault) {
+        await tx.rows('rollback').then(
+          () => client.release(),
+          () => client.release(true),
+        );
+        throw fault;
+      }
+    },
+    statement: async (work) => work(anyConnection),
+    close: () => pool.end(),
+  };
 }

@@ -5,12 +5,11 @@ import type { Database, Tx } from './database';
 
 const isOwner = sql`"userId" = current_setting('planner.user_id', true)`;
 
-/** Put on a finance table: under `actingAs`, other users' rows cannot be read or written. */
+/** Put on a finance table: under `transactionAs`, other users' rows cannot be read or written. */
 export const ownerOnly = () => pgPolicy('owner_only', { using: isOwner, withCheck: isOwner });
 
 /** Select-list items that hold the rest of the transaction to one user's row policies. */
-export const actingAs = (userId: string) =>
-  sql`set_config('role', 'planner_app', true), set_config('planner.user_id', ${userId}, true)`;
+export const ACTING_AS_FIRST_VALUE = `set_config('role', 'planner_app', true), set_config('planner.user_id', $1, true)`;
 
 export function transactionAs<T>(
   db: Database,
@@ -18,7 +17,7 @@ export function transactionAs<T>(
   work: (tx: Tx) => Promise<T>,
 ): Promise<T> {
   return db.transaction(async (tx) => {
-    await tx.execute(sql`select ${actingAs(userId)}`);
-    return work(tx);
+    const acting = tx.rows(`select ${ACTING_AS_FIRST_VALUE}`, [userId]);
+    return (await Promise.all([acting, work(tx)]))[1];
   });
 }

@@ -2,10 +2,9 @@ import { createHash } from 'node:crypto';
 
 import { Refusal } from '@planner/core/refusals/refusal';
 import { Book } from '@planner/core/sync/book';
-import { sql } from 'drizzle-orm';
 
-import { queryRows, type Tx } from '../db/database';
-import { actingAs } from '../db/rowSecurity';
+import type { Tx } from '../db/database';
+import { ACTING_AS_FIRST_VALUE } from '../db/rowSecurity';
 import type { Services } from '../services';
 import { storedRows } from './storedRows';
 import { type LockedUser, writeChanges } from './writeChanges';
@@ -37,12 +36,11 @@ export interface Changed<Result> {
 type Work<Result> = (changing: Changing) => Result | Promise<Result>;
 
 // In id order, so that two writers cannot deadlock. "No key" lets rows that refer to a user in.
-const lockUsers = (tx: Tx, actorId: string, userIds: readonly string[]) =>
-  queryRows<LockedUser>(
-    tx,
-    sql`select id, "changeSeq"::float8, "rowCount", ${actingAs(actorId)} from users
-      where id = any(${sql.param(userIds)}::text[]) order by id for no key update`,
-  );
+const LOCK_USERS = `select id, "changeSeq"::float8, "rowCount", ${ACTING_AS_FIRST_VALUE} from users
+  where id = any($2::text[]) order by id for no key update`;
+const FIND_REPLY = 'select "requestHash", reply from replies where "userId" = $1 and key = $2';
+const STORE_REPLY = `insert into replies ("userId", key, "requestHash", reply, "createdAt")
+  values ($1, $2, $3, $4::json, $5)`;
 
 /** `changeRows`, inside a transaction that is already open. */
 export async function changeRowsIn<Result>(
@@ -51,7 +49,14 @@ export async function changeRowsIn<Result>(
   { actorId, others, once }: Change,
   work: Work<Result>,
 ): Promise<Changed<Result>> {
-  const locked = await lockUsers(tx, actorId, [actorId, ...((await others?.(tx)) ?? [])]);
+  const userIds = [actorId, ...(others ? await others(tx) : [])];
+  // The reply is looked for once the lock is held, when a simultaneous repeat has finished.
+  const [locked, [earlier]] = await Promise.all([
+    tx.rows<LockedUser>(LOCK_USERS, [actorId, userIds]),
+    once
+      ? tx.rows<{ requestHash: string; reply: Changed<Result> }>(FIND_REPLY, [actorId, once.key])
+      : [],
+  ]);
   const books = new Map(locked.map(({ id }) => [id, new Book(storedRows(tx, id))]));
   const bookOf = (userId: string) => {
     const book = books.get(userId);
@@ -60,26 +65,16 @@ export async function changeRowsIn<Result>(
   };
 
   const requestHash = once && createHash('sha256').update(JSON.stringify(once)).digest('base64url');
-  if (once) {
-    const [earlier] = await queryRows<{ requestHash: string; reply: Changed<Result> }>(
-      tx,
-      sql`select "requestHash", reply from replies where "userId" = ${actorId} and key = ${once.key}`,
-    );
-    if (earlier && earlier.requestHash !== requestHash) throw new Refusal('keyReused');
-    if (earlier) return earlier.reply;
-  }
+  if (earlier && earlier.requestHash !== requestHash) throw new Refusal('keyReused');
+  if (earlier) return earlier.reply;
 
   const reply = { result: await work({ tx, now, book: bookOf(actorId), bookOf }), cursor: 0 };
   for (const user of locked) {
     const cursor = await writeChanges(tx, user, bookOf(user.id).changes());
     if (user.id === actorId) reply.cursor = cursor;
   }
-  if (once) {
-    await tx.execute(
-      sql`insert into replies ("userId", key, "requestHash", reply, "createdAt")
-        values (${actorId}, ${once.key}, ${requestHash}, ${JSON.stringify(reply)}::json, ${now})`,
-    );
-  }
+  if (once)
+    await tx.rows(STORE_REPLY, [actorId, once.key, requestHash, JSON.stringify(reply), now]);
   return reply;
 }
 

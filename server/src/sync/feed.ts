@@ -1,10 +1,9 @@
 import { FEED_PAGE_ROWS, type FeedPage } from '@planner/core/contract/sync';
 import type { Bucket } from '@planner/core/sync/defineTable';
 import { type Row, type RowsByTable, TABLE_NAMES, type TableName } from '@planner/core/sync/tables';
-import { type SQL, sql } from 'drizzle-orm';
 
 import type { SignedInUser } from '../auth/sessions';
-import { type Database, queryRows } from '../db/database';
+import type { Database } from '../db/database';
 import { transactionAs } from '../db/rowSecurity';
 import { rowsAsJson, tableSql } from './storedTables';
 
@@ -12,34 +11,38 @@ type FeedEntry =
   | { table: TableName; seq: number; row: Row }
   | { table: null; seq: number; row: FeedPage['removals'][number] };
 
-const unionAll = (parts: SQL[]) => sql.join(parts, sql` union all `);
+const unionAll = (parts: string[]) => parts.join(' union all ');
 
-const queryAs = <Result>(db: Database, user: SignedInUser, query: SQL) =>
-  transactionAs(db, user.id, (tx) => queryRows<Result>(tx, query));
+const MANIFEST = `select bucket, count(*)::int as "rowCount" from (${unionAll(
+  TABLE_NAMES.map((table) => `select bucket from ${tableSql[table].name} where "userId" = $1`),
+)}) rows group by 1`;
+
+const BUCKETS = `select ${TABLE_NAMES.map(
+  (table) => `${rowsAsJson(table, 'bucket = any($2::text[])')} as "${table}"`,
+).join(', ')}`;
+
+const FIRST_PAGE = `order by seq limit ${FEED_PAGE_ROWS}`;
+const changedIn = (label: string, { name, fields }: { name: string; fields: string }) => `(
+  select ${label}::text as "table", seq, (select to_json(own) from (select ${fields}) own) as row
+  from ${name} where "userId" = $1 and seq > $2 ${FIRST_PAGE})`;
+
+// One statement sees one moment, so no change can fall between two tables.
+const CHANGES = `select "table", seq::float8, row from (${unionAll([
+  changedIn('null', { name: 'removals', fields: '"table", bucket, id' }),
+  ...TABLE_NAMES.map((table) => changedIn(`'${table}'`, tableSql[table])),
+])} ${FIRST_PAGE}) page order by seq`;
+
+const queryAs = <Result>(db: Database, { id }: SignedInUser, text: string, ...values: unknown[]) =>
+  transactionAs(db, id, (tx) => tx.rows<Result>(text, [id, ...values]));
 
 export async function readManifest(db: Database, user: SignedInUser) {
-  const everyRow = TABLE_NAMES.map(
-    (table) => sql`select bucket from ${tableSql[table].name} where "userId" = ${user.id}`,
-  );
-  const buckets = await queryAs<{ bucket: Bucket; rowCount: number }>(
-    db,
-    user,
-    sql`select bucket, count(*)::int as "rowCount" from (${unionAll(everyRow)}) rows group by 1`,
-  );
+  const buckets = await queryAs<{ bucket: Bucket; rowCount: number }>(db, user, MANIFEST);
   // The cursor was read first, so the feed after it covers whatever this list missed.
   return { cursor: user.changeSeq, buckets };
 }
 
 export async function readBuckets(db: Database, user: SignedInUser, buckets: Bucket[]) {
-  const isWanted = sql`bucket = any(${sql.param(buckets)}::text[])`;
-  const columns = TABLE_NAMES.map(
-    (table) => sql`${rowsAsJson(table, user.id, isWanted)} as ${sql.identifier(table)}`,
-  );
-  const [rows = {}] = await queryAs<RowsByTable>(
-    db,
-    user,
-    sql`select ${sql.join(columns, sql`, `)}`,
-  );
+  const [rows = {}] = await queryAs<RowsByTable>(db, user, BUCKETS, buckets);
   return { rows };
 }
 
@@ -52,21 +55,7 @@ export async function readChanges(
   const page: FeedPage = { cursor, hasMore: false, mustRestart, removals: [], rows: {} };
   if (mustRestart || cursor === user.changeSeq) return page;
 
-  const limit = sql.raw(`order by seq limit ${FEED_PAGE_ROWS}`);
-  const changedIn = (label: TableName | null, name: SQL, fields: SQL) => sql`(
-    select ${label}::text as "table", seq, (select to_json(own) from (select ${fields}) own) as row
-    from ${name} where "userId" = ${user.id} and seq > ${cursor} ${limit})`;
-  const parts = [
-    changedIn(null, sql`removals`, sql`"table", bucket, id`),
-    ...TABLE_NAMES.map((table) => changedIn(table, tableSql[table].name, tableSql[table].fields)),
-  ];
-  // One statement sees one moment, so no change can fall between two tables.
-  const entries = await queryAs<FeedEntry>(
-    db,
-    user,
-    sql`select "table", seq::float8, row from (${unionAll(parts)} ${limit}) page order by seq`,
-  );
-
+  const entries = await queryAs<FeedEntry>(db, user, CHANGES, cursor);
   const rows: Partial<Record<TableName, Row[]>> = page.rows;
   for (const entry of entries) {
     if (entry.table === null) page.removals.push(entry.row);

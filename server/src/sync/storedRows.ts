@@ -3,35 +3,35 @@ import { UNDATED } from '@planner/core/sync/defineTable';
 import type { RowQuery, RowSource } from '@planner/core/sync/rowSource';
 import type { Row, TableName } from '@planner/core/sync/tables';
 import { FIRST_DAY, LAST_DAY, monthOf } from '@planner/core/time/days';
-import { type SQL, sql } from 'drizzle-orm';
 
-import { type Database, queryRows, type Tx } from '../db/database';
+import type { Database, Tx } from '../db/database';
+import { type Bind, parameters } from '../db/parameters';
 import { transactionAs } from '../db/rowSecurity';
 import { rowsAsJson } from './storedTables';
 
-export function queryCondition<T extends TableName>({ from, to, where = {} }: RowQuery<T>): SQL {
+function conditionOf<T extends TableName>({ from, to, where = {} }: RowQuery<T>, bind: Bind) {
   const conditions = Object.entries(where).map(([field, value]) =>
-    value === null
-      ? sql`${sql.identifier(field)} is null`
-      : sql`${sql.identifier(field)} = ${value}`,
+    value === null ? `"${field}" is null` : `"${field}" = ${bind(value)}`,
   );
   if (from || to) {
-    const [first, last] = [from ?? monthOf(FIRST_DAY), to ?? monthOf(LAST_DAY)];
-    conditions.push(sql`(bucket between ${first} and ${last} or bucket = ${UNDATED})`);
+    const [first, last] = [bind(from ?? monthOf(FIRST_DAY)), bind(to ?? monthOf(LAST_DAY))];
+    conditions.push(`(bucket between ${first} and ${last} or bucket = '${UNDATED}')`);
   }
-  return sql.join([sql`true`, ...conditions], sql` and `);
+  return conditions.join(' and ') || 'true';
 }
 
 /** One user's rows in the database. */
 export function storedRows(tx: Tx, userId: string): RowSource {
-  async function select<T extends TableName>(table: T, condition: SQL): Promise<Row<T>[]> {
-    const query = sql`select ${rowsAsJson(table, userId, condition)} as rows`;
-    const [result] = await queryRows<{ rows: Row<T>[] }>(tx, query);
+  async function list<T extends TableName>(table: T, query: RowQuery<T>): Promise<Row<T>[]> {
+    const { values, bind } = parameters(userId);
+    const text = `select ${rowsAsJson(table, conditionOf(query, bind))} as rows`;
+    const [result] = await tx.rows<{ rows: Row<T>[] }>(text, values);
     return result?.rows ?? [];
   }
   return {
-    list: (table, query) => select(table, queryCondition(query)),
-    get: async (table, id) => (await select(table, sql`id = ${id}`))[0],
+    list,
+    get: async <T extends TableName>(table: T, id: string) =>
+      (await list(table, { where: { id } as Partial<Row<T>> }))[0],
   };
 }
 

@@ -1,5 +1,5 @@
 import { type Row, TABLE_NAMES, type TableName } from '@planner/core/sync/tables';
-import { getTableColumns, getTableName, type SQL, sql } from 'drizzle-orm';
+import { getTableColumns, getTableName } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 
 import { profiles } from '../account/tables';
@@ -26,15 +26,15 @@ const storedTables: { [T in TableName]: Twin<T> } = {
 const BOOKKEEPING = ['userId', 'bucket', 'seq'];
 
 const columnList = (names: string[], prefix = '') =>
-  sql.raw(names.map((name) => `${prefix}"${name}"`).join(', '));
+  names.map((name) => `${prefix}"${name}"`).join(', ');
 
 function sqlPartsOf(table: PgTable) {
   const columns = Object.keys(getTableColumns(table));
   return {
-    name: sql.raw(`"${getTableName(table)}"`),
+    name: getTableName(table),
     /** The row's own fields. */
     fields: columnList(columns.filter((column) => !BOOKKEEPING.includes(column))),
-    overwrite: sql`(${columnList(columns)}) = (${columnList(columns, 'excluded.')})`,
+    overwrite: `(${columnList(columns)}) = (${columnList(columns, 'excluded.')})`,
   };
 }
 
@@ -43,8 +43,8 @@ export const tableSql = Object.fromEntries(
 ) as Record<TableName, ReturnType<typeof sqlPartsOf>>;
 
 /** Rows travel as JSON, which is fast in bulk and gives the same types from both drivers. */
-export function rowsAsJson(table: TableName, userId: string, condition: SQL): SQL {
+export function rowsAsJson(table: TableName, condition: string): string {
   const { name, fields } = tableSql[table];
-  return sql`(select coalesce(json_agg(found), '[]') from
-    (select ${fields} from ${name} where "userId" = ${userId} and ${condition}) found)`;
+  return `(select coalesce(json_agg(found), '[]') from
+    (select ${fields} from ${name} where "userId" = $1 and ${condition}) found)`;
 }

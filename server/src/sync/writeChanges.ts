@@ -1,8 +1,8 @@
 import { Refusal } from '@planner/core/refusals/refusal';
 import type { RowChange } from '@planner/core/sync/rowChange';
-import { type SQL, sql } from 'drizzle-orm';
 
-import { queryRows, type Tx } from '../db/database';
+import type { Tx } from '../db/database';
+import { parameters } from '../db/parameters';
 import { tableSql } from './storedTables';
 
 export const MAX_ROWS_PER_USER = 500_000;
@@ -12,9 +12,6 @@ export interface LockedUser {
   changeSeq: number;
   rowCount: number;
 }
-
-const recordset = (table: SQL, records: object[]) =>
-  sql`json_populate_recordset(null::${table}, ${JSON.stringify(records)}::json)`;
 
 /** Stores one locked user's changes, each at its own feed position, and returns the last one. */
 export async function writeChanges(
@@ -26,8 +23,11 @@ export async function writeChanges(
   let seq = user.changeSeq;
   const stamp = ({ bucket, id }: RowChange) => ({ userId: user.id, id, bucket, seq: ++seq });
   const stamped = (puts: RowChange[]) => puts.map((put) => ({ ...put.row, ...stamp(put) }));
-  const steps: SQL[] = [];
-  const insertedCounts: SQL[] = [sql`0`];
+  const { values, bind } = parameters(user.id);
+  const recordset = (table: string, records: object[]) =>
+    `json_populate_recordset(null::${table}, ${bind(JSON.stringify(records))}::json)`;
+  const steps: string[] = [];
+  const insertedCounts = ['0'];
   let newRows = 0;
   let deletedRows = 0;
 
@@ -39,34 +39,34 @@ export async function writeChanges(
     const updated = own.filter(({ row, isNew }) => row && !isNew);
     const movedIds = new Set(updated.map(({ id }) => id));
     const deletedIds = removed.map(({ id }) => id).filter((id) => !movedIds.has(id));
-    const step = (label: string, statement: SQL) =>
-      steps.push(sql`${sql.identifier(`${table} ${label}`)} as (${statement})`);
+    const step = (label: string, statement: string) =>
+      steps.push(`"${table} ${label}" as (${statement})`);
 
     if (removed.length > 0) {
       const records = removed.map((change) => ({ table, ...stamp(change) }));
       step(
         'removals',
-        sql`insert into removals select * from ${recordset(sql`removals`, records)}
+        `insert into removals select * from ${recordset('removals', records)}
           on conflict ("userId", "table", bucket, id) do update set seq = excluded.seq`,
       );
       step(
         'deleted',
-        sql`delete from ${name}
-          where "userId" = ${user.id} and id = any(${sql.param(deletedIds)}::text[])`,
+        `delete from ${name}
+          where "userId" = $1 and id = any(${bind(deletedIds)}::text[])`,
       );
     }
     if (inserted.length > 0) {
       step(
         'inserted',
-        sql`insert into ${name} select * from ${recordset(name, stamped(inserted))}
+        `insert into ${name} select * from ${recordset(name, stamped(inserted))}
           on conflict do nothing returning 1`,
       );
-      insertedCounts.push(sql`(select count(*) from ${sql.identifier(`${table} inserted`)})`);
+      insertedCounts.push(`(select count(*) from "${table} inserted")`);
     }
     if (updated.length > 0) {
       step(
         'updated',
-        sql`insert into ${name} select * from ${recordset(name, stamped(updated))}
+        `insert into ${name} select * from ${recordset(name, stamped(updated))}
           on conflict ("userId", id) do update set ${overwrite}`,
       );
     }
@@ -79,11 +79,11 @@ export async function writeChanges(
     throw new Refusal('accountFull', { limit: MAX_ROWS_PER_USER });
   }
   // One statement, since each round trip is paid for while the user is locked.
-  const [written] = await queryRows<{ inserted: number }>(
-    tx,
-    sql`with ${sql.join(steps, sql`, `)}
-      update users set "changeSeq" = ${seq}, "rowCount" = ${rowCount} where id = ${user.id}
-      returning (${sql.join(insertedCounts, sql` + `)})::int as inserted`,
+  const [written] = await tx.rows<{ inserted: number }>(
+    `with ${steps.join(', ')}
+      update users set "changeSeq" = ${bind(seq)}, "rowCount" = ${bind(rowCount)} where id = $1
+      returning (${insertedCounts.join(' + ')})::int as inserted`,
+    values,
   );
   if (written?.inserted !== newRows) throw new Refusal('alreadyExists');
   return seq;

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
 import { PGlite } from '@electric-sql/pglite';
-import { drizzle } from 'drizzle-orm/pglite';
 import pg from 'pg';
 
-import { type Database, databaseOver } from '../db/database';
-import { migrateEmbedded } from '../db/embedded';
+import type { Database } from '../db/database';
+import { migrate } from '../db/format';
+import { databaseOver } from '../db/pglite';
 import { openPostgres } from '../db/postgres';
 
 /** With this set, the server's tests run on PostgreSQL instead of the embedded database. */
@@ -28,13 +28,18 @@ export async function createPostgresDatabase(serverUrl: string) {
 
 let template: Promise<PGlite> | undefined;
 
-export async function openTestDatabase(): Promise<Database> {
+export async function openEmptyDatabase(): Promise<Database> {
   if (POSTGRES_URL) {
     const { url, drop } = await createPostgresDatabase(POSTGRES_URL);
-    const db = await openPostgres(url);
+    const db = openPostgres(url);
     return { ...db, close: () => db.close().then(drop) };
   }
-  template ??= PGlite.create().then((client) => migrateEmbedded(client).then(() => client));
-  const client = (await (await template).clone()) as PGlite;
-  return databaseOver(drizzle(client), () => client.close());
+  template ??= PGlite.create();
+  return databaseOver((await (await template).clone()) as PGlite);
+}
+
+export async function openTestDatabase(): Promise<Database> {
+  const db = await openEmptyDatabase();
+  await db.transaction(migrate);
+  return db;
 }

@@ -1,0 +1,49 @@
+import { readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { expect, test } from 'vitest';
+
+import { signUpAt } from '../../server/src/testing/apiUser';
+import {
+  expenseRequest,
+  launch,
+  newFolder,
+  PATIENTLY,
+  sortedIds,
+  THROUGH_WATCHED_DISK,
+} from '../testing/trial';
+
+test('a write is acknowledged only after its log entry is flushed to the disk', async () => {
+  const env = { DATA_DIR: newFolder(), DISK_LOG: join(newFolder(), 'log') };
+  const user = await signUpAt(await launch({ env, nodeOptions: THROUGH_WATCHED_DISK }).url);
+  const logActions = () => readFileSync(env.DISK_LOG, 'utf8').match(/^\w+(?= .*pg_wal)/gm) ?? [];
+
+  const before = logActions().length;
+  await user.api.sync.edit(expenseRequest('a'));
+  expect(logActions().slice(before).join()).toContain('write,fsync');
+});
+
+test('a full disk gives 503, and the same process carries on once there is room', async () => {
+  const env = { DATA_DIR: newFolder(), DISK_FULL_FLAG: join(newFolder(), 'full') };
+  const url = await launch({ env, nodeOptions: THROUGH_WATCHED_DISK }).url;
+  const user = await signUpAt(url);
+  const health = async () => (await fetch(`${url}/health`)).status;
+  await user.api.sync.edit(expenseRequest('before'));
+
+  writeFileSync(env.DISK_FULL_FLAG, '');
+  const queued = ['first', 'second', 'third'].map(expenseRequest);
+  for (const outcome of await Promise.allSettled(queued.map((edit) => user.api.sync.edit(edit)))) {
+    expect(outcome).toMatchObject({ reason: { status: 503, code: 'serverUnavailable' } });
+  }
+  expect(await health()).toBe(503);
+
+  rmSync(env.DISK_FULL_FLAG);
+  await expect.poll(health, PATIENTLY).toBe(200);
+  for (const request of queued) await user.api.sync.edit(request);
+  expect(sortedIds(await user.rows('transactions'))).toEqual([
+    'before',
+    'first',
+    'second',
+    'third',
+  ]);
+});

@@ -1,0 +1,5 @@
+import { buildServer } from './server.js';
+import { buildWeb } from './web.js';
+
+await buildServer();
+await buildWeb();

@@ -1,0 +1,134 @@
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+
+import { SESSION_IDLE_MS } from '../auth/sessions';
+import { apiClient } from '../testing/apiUser';
+import { type Call, calls } from './testing/calls';
+import { fieldOf, isIdField, withValueAt } from './testing/sampleInput';
+import { STRANGER, twoAccounts } from './testing/twoAccounts';
+
+/** Ids that the caller may choose freely, because they name a row that the call makes. */
+const NAMES_A_NEW_ROW = ['id', 'newId'];
+
+const LONG_TEXT = 'x'.repeat(30_000);
+const ODD_VALUES = [
+  ...[undefined, null, true, {}, [], [[]], Array(1500).fill('x')],
+  ...[0, -1, 0.5, 2 ** 31, Number.MAX_SAFE_INTEGER, 1e308],
+  ...['', ' ', 'a\0b', '\ud800', "'; select 1 --", '__proto__', 'constructor', LONG_TEXT],
+  ...[
+    '1900-01-01',
+    '2199-12-31',
+    '2027-02-30',
+    '1900-01',
+    '2199-12',
+    '1900-01-01T00:00',
+    '2199-12-31T23:59',
+  ],
+];
+
+let world: Awaited<ReturnType<typeof twoAccounts>>;
+let everyRowSql: string;
+let strangerRows: string;
+
+/** Every row in the database that names one of `ids` and not `except`, as text. */
+async function rowsAbout(ids: string[], except = 'no such id') {
+  const [{ rows }] = await world.db.statement((tx) =>
+    tx.rows<{ rows: string }>(everyRowSql, [ids.join('|'), except]),
+  );
+  return rows;
+}
+const rowsAboutStranger = () =>
+  rowsAbout(
+    [world.stranger.user.userId, world.stranger.colleague.userId, world.stranger.companyId],
+    world.caller.user.userId,
+  );
+
+beforeAll(async () => {
+  world = await twoAccounts();
+  const tables = await world.db.statement((tx) =>
+    tx.rows<{ name: string }>(
+      `select tablename as name from pg_tables where schemaname = 'public' and tablename <> 'replies'`,
+    ),
+  );
+  const everyRow = tables
+    .map(({ name }) => `select own::text as line from ${name} own`)
+    .join(' union all ');
+  everyRowSql = `select string_agg(line, '' order by line) as rows from (${everyRow}) lines where line ~ $1 and line !~ $2`;
+  strangerRows = await rowsAboutStranger();
+});
+afterAll(() => world.stop());
+
+test('only these routes are open to anyone', () => {
+  expect(calls.filter(({ isPublic }) => isPublic).map(({ name }) => name)).toEqual([
+    'auth.signUp',
+    'auth.signIn',
+    'auth.requestReset',
+    'auth.resetPassword',
+  ]);
+});
+
+describe.each(calls)('$name', (call: Call) => {
+  let places: Awaited<ReturnType<typeof world.placesOf>>;
+  beforeAll(async () => {
+    places = await world.placesOf(call);
+  });
+
+  test.skipIf(call.isPublic)('needs a live session', async () => {
+    const { server, caller } = world;
+    const statusWith = async (token?: string) =>
+      (await call.send(apiClient(server.url, token), places[0]?.input)).status;
+    const statuses = [await statusWith(), await statusWith('a'.repeat(43))];
+    server.clock.now += SESSION_IDLE_MS;
+    statuses.push(await statusWith(caller.user.token));
+    server.clock.now -= SESSION_IDLE_MS;
+    expect(statuses).toEqual([401, 401, 401]);
+  });
+
+  test("treats a stranger's id like one that does not exist", async () => {
+    const plain = await world.probe(call, places[0]?.input);
+    expect(JSON.stringify(plain)).not.toContain(STRANGER);
+
+    for (const { path, value, input } of places) {
+      const field = fieldOf(path);
+      if (!isIdField(field) || typeof value !== 'string') continue;
+      const unknown = await world.probe(call, withValueAt(input, path, 'unknown'));
+      for (const id of world.strangerIds(field)) {
+        const where = `${path.join('.')} = ${id}`;
+        const { status, code, body } = await world.probe(
+          call,
+          withValueAt(input, path, id),
+          async () => {
+            expect(await rowsAboutStranger(), where).toBe(strangerRows);
+            if (NAMES_A_NEW_ROW.includes(field)) return;
+            expect(
+              (await rowsAbout([world.caller.user.userId])).includes(id),
+              `stored ${where}`,
+            ).toBe(false);
+          },
+        );
+        expect({ status, code }, where).toEqual({ status: unknown.status, code: unknown.code });
+        expect(JSON.stringify(body ?? '').replaceAll(id, ''), where).not.toContain(STRANGER);
+      }
+    }
+  });
+
+  test('answers bad input with a 4xx that names the field, and odd input with no 500', async () => {
+    const plain = await world.probe(call, places[0]?.input);
+    expect(plain.status).not.toBe(500);
+
+    for (const [index, { path, input }] of places.entries()) {
+      for (const [turn, value] of ODD_VALUES.entries()) {
+        const changed = withValueAt(input, path, value);
+        const issue = call.schema.safeParse(changed).error?.issues[0];
+        // Whatever passes the schema reaches the rules. The rest take turns, as they end alike.
+        if (issue && (index + turn) % 10 !== 0) continue;
+        const where = `${path.join('.')} = ${JSON.stringify(value)?.slice(0, 30)}`;
+        const outcome = await world.probe(call, changed);
+        expect(outcome.status, where).toBeLessThan(500);
+        if (!issue || call.isInUrl(path[0])) continue;
+        expect(outcome, where).toMatchObject({
+          body: { field: expect.stringContaining(String(issue.path[0])) },
+        });
+      }
+    }
+  });
+});
