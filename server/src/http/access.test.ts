@@ -6,8 +6,11 @@ import { type Call, calls } from './testing/calls';
 import { fieldOf, isIdField, withValueAt } from './testing/sampleInput';
 import { STRANGER, twoAccounts } from './testing/twoAccounts';
 
-/** Ids that the caller may choose freely, because they name a row that the call makes. */
-const NAMES_A_NEW_ROW = ['id', 'newId'];
+/**
+ * Ids that are stored unchecked, where they mean something only among the caller's own rows: those
+ * of new rows, what an undo says of the row that it brings back, and a sample bank's own.
+ */
+const CHOSEN_BY_CALLER = ['id', 'newId', 'seriesId', 'billInstanceId', 'pendingId'];
 
 const LONG_TEXT = 'x'.repeat(30_000);
 const ODD_VALUES = [
@@ -98,7 +101,7 @@ describe.each(calls)('$name', (call: Call) => {
           withValueAt(input, path, id),
           async () => {
             expect(await rowsAboutStranger(), where).toBe(strangerRows);
-            if (NAMES_A_NEW_ROW.includes(field)) return;
+            if (CHOSEN_BY_CALLER.includes(field)) return;
             expect(
               (await rowsAbout([world.caller.user.userId])).includes(id),
               `stored ${where}`,

@@ -68,13 +68,18 @@ export async function changeRowsIn<Result>(
   if (earlier && earlier.requestHash !== requestHash) throw new Refusal('keyReused');
   if (earlier) return earlier.reply;
 
-  const reply = { result: await work({ tx, now, book: bookOf(actorId), bookOf }), cursor: 0 };
-  for (const user of locked) {
-    const cursor = await writeChanges(tx, user, bookOf(user.id).changes());
-    if (user.id === actorId) reply.cursor = cursor;
-  }
-  if (once)
-    await tx.rows(STORE_REPLY, [actorId, once.key, requestHash, JSON.stringify(reply), now]);
+  const result = await work({ tx, now, book: bookOf(actorId), bookOf });
+  const reply = { result, cursor: 0 };
+  const writes = locked.map((user) => {
+    const changes = bookOf(user.id).changes();
+    if (user.id === actorId) reply.cursor = user.changeSeq + changes.length;
+    return writeChanges(tx, user, changes);
+  });
+  // All in one round trip, since each is paid for while the users are locked.
+  await Promise.all([
+    ...writes,
+    once && tx.rows(STORE_REPLY, [actorId, once.key, requestHash, JSON.stringify(reply), now]),
+  ]);
   return reply;
 }
 

@@ -13,13 +13,13 @@ export interface LockedUser {
   rowCount: number;
 }
 
-/** Stores one locked user's changes, each at its own feed position, and returns the last one. */
+/** Stores one locked user's changes, each at its own feed position. */
 export async function writeChanges(
   tx: Tx,
   user: LockedUser,
   changes: readonly RowChange[],
-): Promise<number> {
-  if (changes.length === 0) return user.changeSeq;
+): Promise<void> {
+  if (changes.length === 0) return;
   let seq = user.changeSeq;
   const stamp = ({ bucket, id }: RowChange) => ({ userId: user.id, id, bucket, seq: ++seq });
   const stamped = (puts: RowChange[]) => puts.map((put) => ({ ...put.row, ...stamp(put) }));
@@ -78,7 +78,6 @@ export async function writeChanges(
   if (rowCount > user.rowCount && rowCount > MAX_ROWS_PER_USER) {
     throw new Refusal('accountFull', { limit: MAX_ROWS_PER_USER });
   }
-  // One statement, since each round trip is paid for while the user is locked.
   const [written] = await tx.rows<{ inserted: number }>(
     `with ${steps.join(', ')}
       update users set "changeSeq" = ${bind(seq)}, "rowCount" = ${bind(rowCount)} where id = $1
@@ -86,5 +85,4 @@ export async function writeChanges(
     values,
   );
   if (written?.inserted !== newRows) throw new Refusal('alreadyExists');
-  return seq;
 }
