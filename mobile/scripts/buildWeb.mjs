@@ -1,5 +1,5 @@
 // Exports the web build, then adds the service worker and compressed copies for the server to send.
-import { readFile, writeFile } from 'node:fs/promises';
+import { cp, readFile, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { gzipSync } from 'node:zlib';
 
@@ -11,6 +11,11 @@ import { appPath, expo } from './expo.mjs';
 const { getManifest } = createRequire(import.meta.url)('workbox-build/build/get-manifest');
 
 expo('export', '--platform', 'web', '--max-workers', '2');
+
+// The route screen imports these by address: they are ES modules that are ready for a browser.
+for (const name of ['maplibre-gl.mjs', 'maplibre-gl-worker.mjs']) {
+  await cp(new URL(import.meta.resolve(`maplibre-gl/dist/${name}`)), appPath(`dist/maplibre/${name}`));
+}
 
 const { manifestEntries, warnings } = await getManifest({
   globDirectory: appPath('dist'),

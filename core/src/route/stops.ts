@@ -35,11 +35,12 @@ export function stopsOf(occurrences: readonly Occurrence[], places: readonly Pla
 export const routeMetres = (stops: readonly Stop[]): number =>
   stops.reduce((sum, { leg }) => sum + (leg?.metres ?? 0), 0);
 
+/** A stop that is not on the map is handed to a maps app by its address. */
+export const destinationOf = ({ coordinates, occurrence }: Stop): Coordinates | string | null =>
+  coordinates ?? occurrence.activity.address;
+
 /** The first stop still to make that has somewhere to go; on a day that is over, the first undone. */
 export function nextStop(stops: readonly Stop[], now: number): Stop | undefined {
-  const open = stops.filter(
-    ({ occurrence, coordinates }) =>
-      !occurrence.done && (coordinates ?? occurrence.activity.address),
-  );
+  const open = stops.filter((stop) => !stop.occurrence.done && destinationOf(stop));
   return open.find(({ occurrence }) => occurrence.end > now) ?? open[0];
 }

@@ -4,9 +4,10 @@ import { screenRoute, type ScreenRoutes } from './screenRoute';
 
 export type CalendarParams = {
   Stats: { date?: Day } | undefined;
-  DayRoute: { date: Day };
+  DayRoute: { date?: Day } | undefined;
 };
 
 export const calendarRoutes: ScreenRoutes<CalendarParams> = {
   Stats: screenRoute('stats', () => import('@Screens/Stats/StatsScreen')),
+  DayRoute: screenRoute('route', () => import('@Screens/DayRoute/DayRouteScreen')),
 };

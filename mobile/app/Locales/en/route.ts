@@ -30,13 +30,7 @@ export const route = {
   stop: 'Stop {{number}}: {{title}}',
   leg: '{{distance}} from stop {{number}}',
   noAddress: 'No address',
-  addAddress: 'Add an address',
-  notPlaced: 'Not on the map',
-  nonePlaced: 'Put a stop on the map to see it here.',
-  done: 'Done',
-  pending: 'Not accepted yet',
   changePosition: 'Change the position of stop {{number}}',
-  directions: 'Directions',
   directionsTo: 'Directions to stop {{number}}',
   noMapsApp: 'No maps app could open this. Install one and try again.',
   empty: {

@@ -33,13 +33,7 @@ export const route: typeof en = {
   stop: 'Parada {{number}}: {{title}}',
   leg: 'A {{distance}} de la parada {{number}}',
   noAddress: 'Sin dirección',
-  addAddress: 'Añadir dirección',
-  notPlaced: 'No está en el mapa',
-  nonePlaced: 'Sitúa una parada en el mapa para verla aquí.',
-  done: 'Hecha',
-  pending: 'Sin aceptar',
   changePosition: 'Cambiar la ubicación de la parada {{number}}',
-  directions: 'Cómo llegar',
   directionsTo: 'Cómo llegar a la parada {{number}}',
   noMapsApp: 'Ninguna app de mapas pudo abrirlo. Instala una e inténtalo de nuevo.',
   empty: {

@@ -1,0 +1,31 @@
+import { AppText } from '@Components/AppText';
+import type { MapViewState } from '@Components/Map/mapProps';
+import { SIZE, SPACE } from '@Constants/Theme';
+import { useFormat } from '@Hooks/useFormat';
+import { themedStyles } from '@Hooks/useTheme';
+import { scaleBarAt } from '@planner/core/route/distance';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+const WIDEST = 100;
+
+export function ScaleBar({ view }: { view: MapViewState }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { width, label } = scaleBarAt(view, WIDEST, useFormat().localeTag);
+  return (
+    <View accessible role="img" aria-label={t('route.scale', { distance: label })}>
+      <AppText variant="caption">{label}</AppText>
+      <View style={[styles.bar, { width }]} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  bar: {
+    height: SPACE.xs,
+    borderWidth: SIZE.thickLine,
+    borderTopWidth: 0,
+    borderColor: colors.text,
+  },
+}));

@@ -1,0 +1,16 @@
+import { showToast } from '@Components/toast';
+import { destinationOf, type Stop } from '@planner/core/route/stops';
+import { openDirections } from '@Services/directions';
+import { useTranslation } from 'react-i18next';
+
+/** A button's label and action for handing a stop to the maps app, if it has somewhere to go. */
+export function useDirections(stop: Stop | undefined) {
+  const { t } = useTranslation();
+  const destination = stop && destinationOf(stop);
+  if (!destination) return null;
+  return {
+    label: t('route.directionsTo', { number: stop.number }),
+    onPress: () =>
+      openDirections(destination).catch(() => showToast(t('route.noMapsApp'), { tone: 'danger' })),
+  };
+}
