@@ -11,7 +11,7 @@ export interface ScreenRoute {
   preload: () => Promise<unknown>;
 }
 
-export type ScreenRoutes<Params> = Partial<Record<keyof Params, ScreenRoute>>;
+export type ScreenRoutes<Params> = Record<keyof Params, ScreenRoute>;
 
 /** A screen whose code stays out of start-up. It is fetched once the first screen has painted. */
 export function screenRoute(path: string, load: () => ScreenModule): ScreenRoute {

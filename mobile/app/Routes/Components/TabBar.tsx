@@ -88,9 +88,9 @@ const useStyles = themedStyles(({ colors }) => ({
   frame: { marginTop: -RAISE, paddingTop: RAISE, pointerEvents: 'box-none' },
   shape: { position: 'absolute', top: RAISE, left: 0, right: 0, flexDirection: 'row' },
   // The wings overlap the notch by a line, so that no seam shows at fractional widths.
-  wing: { flex: 1, marginHorizontal: -SIZE.line, backgroundColor: colors.tabBar },
-  leftWing: { borderTopLeftRadius: RADIUS.sheet },
-  rightWing: { borderTopRightRadius: RADIUS.sheet },
+  wing: { flex: 1, backgroundColor: colors.tabBar },
+  leftWing: { marginRight: -SIZE.line, borderTopLeftRadius: RADIUS.sheet },
+  rightWing: { marginLeft: -SIZE.line, borderTopRightRadius: RADIUS.sheet },
   tabs: {
     height: SIZE.tabBar,
     width: '100%',

@@ -70,7 +70,7 @@ export default function CalendarScreen() {
       top={
         <Stack gap="xs">
           <PeriodHeading place={place} counts={calendar.loading ? null : counts} />
-          <Inline gap="xxs">
+          <Inline style={styles.toolbar}>
             <IconButton
               icon="chevron-back"
               label={t(`calendar.previous.${view}`)}
@@ -139,6 +139,7 @@ export default function CalendarScreen() {
 
 const useStyles = themedStyles(({ colors }) => ({
   fill: { flex: 1 },
+  toolbar: { gap: 0, marginHorizontal: -SPACE.sm },
   strip: {
     overflow: 'hidden',
     paddingHorizontal: SPACE.xs,

@@ -48,8 +48,10 @@ export function SwipeArea({ onStep, style, children }: Props) {
       .onStart(() => scheduleOnRN(claim))
       .onUpdate(({ translationX }) => offset.set(translationX))
       .onEnd(({ translationX, velocityX }, wasCompleted) => {
-        const reach = wasCompleted ? translationX + velocityX * GLIDE_SECONDS : 0;
-        scheduleOnRN(settle, Math.abs(reach) < TURN_DISTANCE ? 0 : -Math.sign(reach));
+        const direction = Math.sign(translationX);
+        // Speed only ever adds, since its estimate can point the wrong way as the finger lifts.
+        const reach = Math.abs(translationX) + Math.max(0, velocityX * direction) * GLIDE_SECONDS;
+        scheduleOnRN(settle, wasCompleted && reach >= TURN_DISTANCE ? -direction : 0);
       });
   });
 
