@@ -14,7 +14,7 @@ const LOOKS = [
 const SCREENS = {
   day: ['/?view=day', /, \d+:\d\d.* – /],
   week: ['/?view=week', /, \d+:\d\d.* – /],
-  month: ['/?view=month', /, \d+:\d\d.* – /],
+  month: ['/?view=month', /\d{4}, [1-9]\d* activi/],
   route: ['/route', /^(Next day|Día siguiente)$/],
   stats: ['/stats', /^(Completed|Completadas): \d/],
 } as const;

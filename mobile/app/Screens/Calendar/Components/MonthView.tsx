@@ -7,10 +7,10 @@ import { Inline, Stack } from '@Components/Stack';
 import { useAppNavigation } from '@Hooks/useAppNavigation';
 import { useFormat } from '@Hooks/useFormat';
 import { USUAL_START_MIN } from '@planner/core/calendar/drag';
-import { occurrenceKey } from '@planner/core/schedule/occurrences';
+import { type Occurrence, occurrenceKey } from '@planner/core/schedule/occurrences';
 import { monthOf } from '@planner/core/time/days';
 import { wallTimeOn } from '@planner/core/time/wallClock';
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
@@ -20,6 +20,7 @@ import { DateGrid } from './DateGrid';
 import { SwipeArea } from './SwipeArea';
 
 const CARDS_IN_SIGHT = 3;
+const NO_CARDS: readonly Occurrence[] = [];
 
 interface Props {
   place: CalendarPlace;
@@ -35,11 +36,13 @@ export function MonthView({ place: { date, today, goTo }, calendar, onStep, noti
   const format = useFormat();
   const navigation = useAppNavigation();
   const { days, typeOf, isQueued, clashing } = calendar;
-  const agenda = days.find(({ day }) => day === date)?.occurrences ?? [];
+  const agenda = days.find(({ day }) => day === date)?.occurrences ?? NO_CARDS;
+  // Cards cost more to draw than the dates, so the dates are painted first.
+  const cards = useDeferredValue(agenda, NO_CARDS);
 
   return (
     <FlatList
-      data={agenda}
+      data={cards}
       keyExtractor={occurrenceKey}
       initialNumToRender={CARDS_IN_SIGHT}
       contentContainerStyle={listStyles.content}
@@ -72,7 +75,7 @@ export function MonthView({ place: { date, today, goTo }, calendar, onStep, noti
           )}
         </Stack>
       }
-      ListEmptyComponent={notice}
+      ListEmptyComponent={agenda.length === 0 ? notice : null}
       renderItem={({ item }) => (
         <OccurrenceCard occurrence={item} type={typeOf(item.activity)} isQueued={isQueued(item)} />
       )}
