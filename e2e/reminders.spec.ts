@@ -17,7 +17,7 @@ test.describe('with notifications allowed', () => {
     for (const [id, time] of [
       ['Cancelled plan', '09:00'],
       ['Dentist <b>', '10:00'],
-    ]) {
+    ] as const) {
       const fields = activityFields(timingAt(`${day}T${time}`), { title: id });
       await user.edit({ action: 'activity.create', id: time, fields });
     }
@@ -41,13 +41,10 @@ test.describe('with notifications allowed', () => {
     await page.clock.fastForward(MINUTE_MS);
     await expect.poll(shown, { timeout: 30_000 }).toEqual(['Dentist <b>']);
 
-    await page
-      .context()
-      .serviceWorkers()[0]
-      .evaluate(async () => {
-        const [notification] = await self.registration.getNotifications();
-        self.dispatchEvent(new self.NotificationEvent('notificationclick', { notification }));
-      });
+    // As text, since a service worker's globals are not among a page's types.
+    await page.context().serviceWorkers()[0]?.evaluate(`
+      registration.getNotifications().then(([notification]) =>
+        dispatchEvent(new NotificationEvent('notificationclick', { notification })))`);
     await expect(page.getByRole('button', { name: /Mark done/ })).toBeVisible();
   });
 });

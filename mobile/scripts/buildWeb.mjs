@@ -14,7 +14,10 @@ expo('export', '--platform', 'web', '--max-workers', '2');
 
 // The route screen imports these by address: they are ES modules that are ready for a browser.
 for (const name of ['maplibre-gl.mjs', 'maplibre-gl-worker.mjs']) {
-  await cp(new URL(import.meta.resolve(`maplibre-gl/dist/${name}`)), appPath(`dist/maplibre/${name}`));
+  await cp(
+    new URL(import.meta.resolve(`maplibre-gl/dist/${name}`)),
+    appPath(`dist/maplibre/${name}`),
+  );
 }
 
 const { manifestEntries, warnings } = await getManifest({

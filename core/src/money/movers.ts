@@ -8,7 +8,13 @@ export interface Movers {
   against: SubcategoryLine | null;
 }
 
-export function moversOf({ changeCents, categories }: { changeCents: number; categories: readonly SubcategoryLine[] }): Movers {
+export function moversOf({
+  changeCents,
+  categories,
+}: {
+  changeCents: number;
+  categories: readonly SubcategoryLine[];
+}): Movers {
   const moved = categories.filter((line) => line.changeCents !== 0);
   const isUp = (changeCents || (moved[0]?.changeCents ?? 0)) > 0;
   const along = moved.filter((line) => line.changeCents > 0 === isUp);

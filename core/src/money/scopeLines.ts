@@ -29,7 +29,9 @@ export function linesOfScope(summary: MonthSummary, scope: Scope): ScopeLines {
 
 /** The scope of one of those lines. */
 export const narrowScope = (scope: Scope, lineId: string | null): Scope =>
-  scope.categoryId === undefined ? { ...scope, categoryId: lineId } : { ...scope, subcategoryId: lineId };
+  scope.categoryId === undefined
+    ? { ...scope, categoryId: lineId }
+    : { ...scope, subcategoryId: lineId };
 
 /** The id of the category or subcategory that a scope ends on. */
 export const innermostId = (scope: Scope): string | null =>

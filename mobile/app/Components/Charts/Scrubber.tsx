@@ -12,7 +12,12 @@ interface Props {
   children: ReactNode;
 }
 
-const KEY_MOVES: Record<string, number> = { ArrowLeft: -1, ArrowDown: -1, ArrowRight: 1, ArrowUp: 1 };
+const KEY_MOVES: Record<string, number> = {
+  ArrowLeft: -1,
+  ArrowDown: -1,
+  ArrowRight: 1,
+  ArrowUp: 1,
+};
 
 /** A chart of equal columns, one of them chosen by touch, arrow keys or a screen reader's swipe. */
 export function Scrubber({ label, valueText, steps, step, onChange, height, children }: Props) {
@@ -32,7 +37,9 @@ export function Scrubber({ label, valueText, steps, step, onChange, height, chil
       aria-valuenow={step}
       aria-valuetext={valueText}
       accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-      onAccessibilityAction={({ nativeEvent }) => choose(step + (nativeEvent.actionName === 'increment' ? 1 : -1))}
+      onAccessibilityAction={({ nativeEvent }) =>
+        choose(step + (nativeEvent.actionName === 'increment' ? 1 : -1))
+      }
       // React Native's types leave out the key events that a browser sends.
       {...{ onKeyDown: ({ key }: { key: string }) => choose(step + (KEY_MOVES[key] ?? 0)) }}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}

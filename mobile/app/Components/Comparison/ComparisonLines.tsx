@@ -29,7 +29,8 @@ export function ComparisonLines({ ledger, summary, scope, isOnSameDays, onOpen }
   const reasons = useMemo(() => reasonsWithin(ledger, scope), [ledger, scope]);
   const categories = indexCategories(ledger.categories);
   const { figure, lines } = linesOfScope(summary, scope);
-  const nameOf = (id: string | null) => scopeName(narrowScope(scope, id), categories, currentLanguage());
+  const nameOf = (id: string | null) =>
+    scopeName(narrowScope(scope, id), categories, currentLanguage());
   const headline = useHeadline({ summary, kind: scope.kind, figure, lines, isOnSameDays, nameOf });
   const fullCents = Math.max(...lines.flatMap((line) => [line.currentCents, line.previousCents]));
 

@@ -40,7 +40,8 @@ export function RunningChart({ ledger, scope, tint }: Props) {
   const [touched, setTouched] = useState<{ month: string; step: number }>();
   const isUnfinished = ledger.today.startsWith(ledger.month);
   const days = Math.max(dayOfMonth(lastDayOf(ledger.month)), previous.length);
-  const step = touched?.month === ledger.month ? touched.step : (isUnfinished ? current.length : days) - 1;
+  const step =
+    touched?.month === ledger.month ? touched.step : (isUnfinished ? current.length : days) - 1;
 
   const top = Math.max(1, ...current, ...previous);
   const bottom = Math.min(0, ...current, ...previous);
@@ -61,7 +62,11 @@ export function RunningChart({ ledger, scope, tint }: Props) {
     text: `${capitalize(format.month(month, 'shortMonth'))} ${cents === undefined ? '–' : format.money(cents)}`,
   }));
   const heading = t('money.running.byDay', { day: step + 1 });
-  const stroke = { fill: 'none', vectorEffect: 'non-scaling-stroke', strokeLinejoin: 'round' } as const;
+  const stroke = {
+    fill: 'none',
+    vectorEffect: 'non-scaling-stroke',
+    strokeLinejoin: 'round',
+  } as const;
 
   return (
     <Section title={t('money.running.title')}>
@@ -78,7 +83,14 @@ export function RunningChart({ ledger, scope, tint }: Props) {
           {series.map(({ text, color }, index) => (
             <Inline key={color} gap="xs">
               <Svg aria-hidden width={SIZE.dot * 2} height={SIZE.dot}>
-                <Line x2="100%" y1="50%" y2="50%" stroke={color} strokeWidth={3} strokeDasharray={index ? DASHES : undefined} />
+                <Line
+                  x2="100%"
+                  y1="50%"
+                  y2="50%"
+                  stroke={color}
+                  strokeWidth={3}
+                  strokeDasharray={index ? DASHES : undefined}
+                />
               </Svg>
               <AppText variant="small" tone={index ? 'muted' : 'normal'} tabular>
                 {text}
@@ -94,21 +106,63 @@ export function RunningChart({ ledger, scope, tint }: Props) {
           onChange={(next) => setTouched({ month: ledger.month, step: next })}
           height={HEIGHT}
         >
-          <Svg width="100%" height={HEIGHT} viewBox={`0 0 ${days} ${HEIGHT}`} preserveAspectRatio="none">
+          <Svg
+            width="100%"
+            height={HEIGHT}
+            viewBox={`0 0 ${days} ${HEIGHT}`}
+            preserveAspectRatio="none"
+          >
             {[top, 0].map((cents) => (
-              <Line key={cents} {...stroke} x2={days} y1={yOf(cents)} y2={yOf(cents)} stroke={colors.border} />
+              <Line
+                key={cents}
+                {...stroke}
+                x2={days}
+                y1={yOf(cents)}
+                y2={yOf(cents)}
+                stroke={colors.border}
+              />
             ))}
-            <Line {...stroke} x1={step + 0.5} x2={step + 0.5} y1={MARGIN} y2={HEIGHT - MARGIN} stroke={colors.outline} />
-            <Polygon points={`${pointsOf(current)} ${current.length - 0.5},${yOf(0)}`} fill={ink} opacity={AREA_OPACITY} />
-            <Polyline {...stroke} points={pointsOf(previous)} stroke={colors.muted} strokeWidth={2} strokeDasharray={DASHES} />
+            <Line
+              {...stroke}
+              x1={step + 0.5}
+              x2={step + 0.5}
+              y1={MARGIN}
+              y2={HEIGHT - MARGIN}
+              stroke={colors.outline}
+            />
+            <Polygon
+              points={`${pointsOf(current)} ${current.length - 0.5},${yOf(0)}`}
+              fill={ink}
+              opacity={AREA_OPACITY}
+            />
+            <Polyline
+              {...stroke}
+              points={pointsOf(previous)}
+              stroke={colors.muted}
+              strokeWidth={2}
+              strokeDasharray={DASHES}
+            />
             <Polyline {...stroke} points={pointsOf(current)} stroke={ink} strokeWidth={3} />
           </Svg>
           <AppText variant="caption" tone="muted" style={styles.top}>
             {formatWholeMoney(top, ledger.currency, format.localeTag)}
           </AppText>
-          {series.map(({ cents, color }) => cents !== undefined && (
-            <View key={color} style={[styles.dot, { left: `${(100 * (step + 0.5)) / days}%`, top: yOf(cents), backgroundColor: color }]} />
-          ))}
+          {series.map(
+            ({ cents, color }) =>
+              cents !== undefined && (
+                <View
+                  key={color}
+                  style={[
+                    styles.dot,
+                    {
+                      left: `${(100 * (step + 0.5)) / days}%`,
+                      top: yOf(cents),
+                      backgroundColor: color,
+                    },
+                  ]}
+                />
+              ),
+          )}
         </Scrubber>
         <Inline spread aria-hidden>
           {[1, Math.ceil(days / 2), days].map((day) => (
@@ -124,5 +178,11 @@ export function RunningChart({ ledger, scope, tint }: Props) {
 
 const styles = StyleSheet.create({
   top: { position: 'absolute', top: SIZE.dot },
-  dot: { position: 'absolute', width: SIZE.dot, height: SIZE.dot, margin: -MARGIN, borderRadius: RADIUS.round },
+  dot: {
+    position: 'absolute',
+    width: SIZE.dot,
+    height: SIZE.dot,
+    margin: -MARGIN,
+    borderRadius: RADIUS.round,
+  },
 });

@@ -29,7 +29,8 @@ export function useChangeNews(change: Comparison, subject: Subject, currency: st
   const { money } = useMoneyFormat(currency);
   const { changeCents } = change;
   const tone = toneOfChange(changeCents, subject);
-  const percent = change.percent === 'new' ? t('money.new') : formatPercentChange(change.percent ?? 0);
+  const percent =
+    change.percent === 'new' ? t('money.new') : formatPercentChange(change.percent ?? 0);
   if (changeCents === 0) return { tone, percent, icon: 'remove', words: t('money.noChange') };
   const direction = changeCents > 0 ? 'up' : 'down';
   const words = t(`money.change.${subject}.${direction}`, { amount: money(Math.abs(changeCents)) });

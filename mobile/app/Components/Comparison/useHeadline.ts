@@ -14,7 +14,14 @@ interface Subject extends ScopeLines {
 }
 
 /** "You spent $80 more than in May, led by Food (+$95), while Travel fell $30." */
-export function useHeadline({ summary, kind, figure, lines, isOnSameDays, nameOf }: Subject): string {
+export function useHeadline({
+  summary,
+  kind,
+  figure,
+  lines,
+  isOnSameDays,
+  nameOf,
+}: Subject): string {
   const { t } = useTranslation();
   const format = useMoneyFormat(summary.currency);
   const { previousMonth, throughDay } = summary;
@@ -29,12 +36,16 @@ export function useHeadline({ summary, kind, figure, lines, isOnSameDays, nameOf
   }
 
   const size = (cents: number) => format.money(Math.abs(cents));
-  const named = (line: SubcategoryLine) => `${nameOf(line.categoryId)} (${format.moneyChange(line.changeCents)})`;
+  const named = (line: SubcategoryLine) =>
+    `${nameOf(line.categoryId)} (${format.moneyChange(line.changeCents)})`;
   const direction = changeCents === 0 ? 'same' : changeCents > 0 ? 'up' : 'down';
   const { leading, against } = moversOf({ changeCents, categories: lines });
   const [first, second] = leading.map(named);
 
-  let sentence: string = t(`money.headline.${kind}.${direction}`, { amount: size(changeCents), period: period() });
+  let sentence: string = t(`money.headline.${kind}.${direction}`, {
+    amount: size(changeCents),
+    period: period(),
+  });
   if (changeCents === 0 && first) sentence += t('money.headline.despite', { first });
   else if (first && second) sentence += t('money.headline.ledByTwo', { first, second });
   else if (first) sentence += t('money.headline.ledByOne', { first });
