@@ -1,3 +1,4 @@
+import { currentLanguage } from '@Locales/i18n';
 import type { Session } from '@planner/core/contract/auth';
 import type { Refusal } from '@planner/core/refusals/refusal';
 import { type ApiConnection, createApiClient } from '@Services/apiClient';
@@ -7,7 +8,6 @@ import { localLock } from '@Services/localLock';
 import { readSecret, writeSecret } from '@Services/secrets';
 import { defaultServerUrl } from '@Services/serverAddress';
 import { openStore } from '@Services/storage';
-import { currentLanguage } from '@Locales/i18n';
 import { create } from 'zustand';
 
 import { startAutoSync } from './autoSync';
