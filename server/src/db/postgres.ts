@@ -8,6 +8,7 @@ const CONNECT_TIMEOUT_MS = 5000;
 const QUERY_TIMEOUT_MS = 60_000;
 /** Each costs memory in every connection. Statements past this many are planned at each use. */
 const MAX_PREPARED = 300;
+const AFTER_FAILED_STATEMENT = '25P02';
 
 const statementNames = new Map<string, string>();
 
@@ -19,9 +20,17 @@ function statementName(text: string): string | undefined {
 }
 
 function txOver(client: pg.Pool | pg.PoolClient): Tx {
+  let cause: unknown;
   const rows = async <Row>(text: string, values: unknown[] = []) => {
     const query = { name: statementName(text), text, values, query_timeout: QUERY_TIMEOUT_MS };
-    return (await client.query(query)).rows as Row[];
+    try {
+      return (await client.query(query)).rows as Row[];
+    } catch (fault) {
+      // Statements sent together fail together, and only the first failure says why.
+      const isEcho = fault instanceof pg.DatabaseError && fault.code === AFTER_FAILED_STATEMENT;
+      if (!isEcho) cause = fault;
+      throw cause ?? fault;
+    }
   };
   return Object.assign(drizzle(client), { rows });
 }
