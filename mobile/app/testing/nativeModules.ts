@@ -52,3 +52,6 @@ jest.mock('react-native-flash-message', () => {
     actual.showMessage(message && { ...message, autoHide: false, animated: false });
   return { ...actual, __esModule: true, showMessage };
 });
+
+// There is no UIKit to wait for between two modals.
+jest.mock('../Components/Overlay/useTurnToPresent', () => ({ useTurnToPresent: () => true }));
