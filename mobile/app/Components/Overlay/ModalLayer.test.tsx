@@ -1,14 +1,16 @@
 import { act, render, screen } from '@testing-library/react-native';
-import { Platform, Text } from 'react-native';
+import { Platform, Text, View } from 'react-native';
 
 import { ModalLayer } from './ModalLayer';
 
 jest.unmock('./useTurnToPresent');
 
 const layer = (name: string) => (
-  <ModalLayer key={name} label={name} onClose={() => {}}>
-    <Text>{name}</Text>
-  </ModalLayer>
+  <View>
+    <ModalLayer key={name} label={name} onClose={() => {}}>
+      <Text>{name}</Text>
+    </ModalLayer>
+  </View>
 );
 
 test('on iOS a modal waits for the one that it replaces to be dismissed', () => {
