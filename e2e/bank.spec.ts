@@ -1,12 +1,10 @@
 import { addDays, monthOf } from '@planner/core/time/days';
-import type { Page } from '@playwright/test';
 
 import { bankUser, put } from '../server/src/bank/testing/bankUser';
 import type { ApiUser } from '../server/src/testing/apiUser';
+import { button } from './testing/controls';
 import { expect, goOffline, test } from './testing/fixtures';
 import { expectAccessible, screenshot } from './testing/inspect';
-
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
 
 async function linkedUser(user: ApiUser, bank?: 'everyday') {
   const linked = await bankUser(user, bank);
@@ -81,6 +79,8 @@ test('check 12: one tap confirms a bill paid from the bank', async ({
   ]);
   await user.api.bank.sync();
   await expect(page.getByText('Sample Sofas')).toBeVisible();
+  await expect(page.getByText('Payment found')).toBeVisible();
+  await expect(page.getByText('0 of 1 paid · 1 to confirm', { exact: true })).toBeVisible();
   await expectAccessible(page);
   await button(page, /^Not this payment/).click();
   await expect(page.getByText('Sample Landlord')).toBeVisible();
@@ -131,11 +131,18 @@ test('file, merge and hide imported rows, until Premium lapses', async ({
     put('a', today, -1000),
     put('b', addDays(today, -9), -1100),
     put('c', today, -3500, { description: 'QUILLON' }),
+    put('d', today, -700, { description: 'TESSALY' }),
   ]);
   await user.api.bank.sync();
   const page = await openDevice(user, '/money/review');
+  await page
+    .getByRole('combobox', { name: 'Category: Tessaly' })
+    .selectOption({ label: 'Food › Dining' });
+  await expect(page.getByText('Tessaly: Food › Dining')).toBeVisible();
   await button(page, /^Halvern.*\$10\.00/).click();
-  await page.getByRole('combobox', { name: 'Category' }).selectOption({ label: 'Health' });
+  await page
+    .getByRole('combobox', { name: 'Category', exact: true })
+    .selectOption({ label: 'Health' });
   await expectAccessible(page);
   await button(page, 'Apply to past ones too').click();
   await expect(page.getByText('1 more transaction changed.')).toBeVisible();

@@ -34,6 +34,7 @@ test.each([
 
 test.each([
   ["SQ *JOE'S CAFÉ #12 AUSTIN TX", "Joe's Café"],
+  ['TRADER JOE S #552', "Trader Joe's"],
   ['CVS/PHARMACY #08812', 'CVS Pharmacy'],
   ['ACADEMIA DE IDIOMAS SOL', 'Academia de Idiomas Sol'],
   ['PARK & RIDE 14', 'Park & Ride'],

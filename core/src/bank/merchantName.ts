@@ -99,4 +99,5 @@ function inTitleCase(word: string, index: number): string {
 
 /** The name to show: `SQ *JOE'S CAFÉ #12 AUSTIN TX` gives `Joe's Café`. */
 export const merchantDisplayName = (descriptor: string): string =>
-  readDescriptor(descriptor).name.map(inTitleCase).join(' ') || descriptor.trim();
+  readDescriptor(descriptor).name.map(inTitleCase).join(' ').replace(/ S$/, "'s") ||
+  descriptor.trim();

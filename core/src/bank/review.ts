@@ -1,11 +1,10 @@
+import { newestFirst } from '../money/monthList';
 import type { Transaction } from '../money/transaction';
 import { type BankRow, byContent, isBankRow, isRealMoney } from './bankRow';
 import { daysApart } from './nearby';
 import { canMerge } from './pairs';
 
 const MERGE_CHOICES = 20;
-
-export const newestFirst = (a: Transaction, b: Transaction): number => byContent(b, a);
 
 /** The bank rows that wait for the user, and those that they hid. */
 export function reviewLists(rows: readonly Transaction[]) {

@@ -6,6 +6,17 @@ import { formatMoney, formatMoneyChange } from './format';
 
 test.each([
   ['12,50 €', 'en-US', 1250],
+  ["12'50", 'es-ES', 1250],
+  ['1.200’5 €', 'es-ES', 120050],
+  ["1'200", 'es-ES', 120000],
+  ['12€50', 'es-ES', 1250],
+  ['20 Euros', 'es-ES', 2000],
+  ['30,05 US$', 'es-ES', 3005],
+  ['MXN 1,200', 'es-MX', 120000],
+  ['150 pesos', 'es-MX', 15000],
+  ['£7', 'en-GB', 700],
+  ['2 mil', 'es-MX', 'amountInvalid'],
+  ['5k$', 'en-US', 'amountInvalid'],
   ['.5', 'en-US', 50],
   ['20.', 'en-US', 2000],
   ['1\u202f234,5', 'es-ES', 123450],
@@ -33,7 +44,7 @@ test('what the app shows, it reads back', () => {
   fc.assert(
     fc.property(fc.integer({ min: 1, max: MAX_AMOUNT_CENTS }), localeTags, (cents, tag) => {
       expect(parseAmount(amountText(cents, tag), tag)).toEqual({ cents });
-      expect(parseAmount(formatMoney(cents, 'EUR', tag).replace('EUR', ''), tag)).toEqual({
+      expect(parseAmount(formatMoney(cents, 'EUR', tag), tag)).toEqual({
         cents,
       });
     }),

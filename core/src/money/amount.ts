@@ -26,6 +26,13 @@ const CONVENTIONS: Record<DecimalMark, RegExp> = {
   ',': /^(\d*|[1-9]\d{0,2}([. '’])\d{3}(?:\2\d{3})*)(?:,(\d*))?$/,
 };
 
+// "$", "US$", "€", "EUR", "pesos" and the like, at either end.
+const CURRENCY =
+  '(?:(?:us|mx|ca?|au?|r) ?\\$|[$€£]|eur|euros?|usd|cad|mxn|pesos?|d[oó]l(?:lars?|ar|ares))';
+const CURRENCY_AT_AN_END = new RegExp(`^${CURRENCY}(?![a-z])|${CURRENCY}$`, 'i');
+/** In Spain 12,50 € is also written 12'50 and 12€50. A group of thousands has three digits. */
+const HANDWRITTEN_DECIMALS = /^([\d. ]+)(?:['’´](\d\d?)|€(\d\d))$/;
+
 function readAs(mark: DecimalMark, text: string): number | 'tooPrecise' | null {
   const match = /\d/.test(text) ? CONVENTIONS[mark].exec(text) : null;
   if (!match) return null;
@@ -39,7 +46,10 @@ export function parseAmount(typed: string, localeTag: string): ParsedAmount {
   if (typed.trim().length > MAX_AMOUNT_LENGTH) return { problem: 'amountInvalid' };
   const spaced = typed.replace(/\s+/g, ' ').trim();
   if (spaced === '') return { problem: 'amountRequired' };
-  const text = spaced.replace(/^[$€]|[$€]$/, '').trim();
+  const text = spaced
+    .replace(CURRENCY_AT_AN_END, '')
+    .trim()
+    .replace(HANDWRITTEN_DECIMALS, '$1,$2$3');
   if (/^[-−–] ?[$€]? ?[\d.,]/.test(text)) return { problem: 'amountNotPositive' };
 
   const mark = decimalMarkOf(localeTag);

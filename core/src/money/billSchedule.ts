@@ -53,8 +53,9 @@ export function billInstancesIn(rows: BillRows, from: Month, to: Month): BillIns
   return [...stored, ...unstored].sort(byDueDate);
 }
 
+/** A bill whose debit has been found is not late: it only waits to be confirmed. */
 export const isOverdue = ({ status, dueDate }: BillInstance, today: Day): boolean =>
-  status !== 'paid' && dueDate < today;
+  status === 'due' && dueDate < today;
 
 /** A month's instances. The current month also carries what is overdue from earlier ones. */
 export function billsDueIn(rows: BillRows, month: Month, today: Day): BillInstance[] {
@@ -64,11 +65,11 @@ export function billsDueIn(rows: BillRows, month: Month, today: Day): BillInstan
   );
 }
 
-/** Cents still unpaid, by currency. */
+/** Cents that have still to leave the user's accounts, by currency. */
 export function leftToPay(instances: readonly BillInstance[]): Map<string, number> {
   const left = new Map<string, number>();
   for (const { status, currency, amountCents } of instances) {
-    if (status !== 'paid') left.set(currency, (left.get(currency) ?? 0) + amountCents);
+    if (status === 'due') left.set(currency, (left.get(currency) ?? 0) + amountCents);
   }
   return left;
 }

@@ -1,5 +1,6 @@
 import { addMonths, dayOfMonth, type Month, monthOf } from '../time/days';
 import { type CategoryKind, indexCategories } from './category';
+import { bankSidesOf } from './payee';
 import { type Posting, postingOf } from './posting';
 import { type MonthLedger, throughDayOf } from './summarizeMonth';
 import type { Transaction } from './transaction';
@@ -16,6 +17,8 @@ export interface Scope {
 /** A transaction that counts towards the home currency's totals. */
 export interface Entry extends Posting {
   transaction: Transaction;
+  /** The row that says who was paid: a merged entry's bank row, and otherwise itself. */
+  payee: Transaction;
 }
 
 export interface EntriesByMonth {
@@ -35,14 +38,16 @@ export const totalOf = (entries: readonly Entry[]): number =>
 export function entriesByMonth(ledger: MonthLedger, scope: Scope, months: Month[]): Entry[][] {
   const categories = indexCategories(ledger.categories);
   const byMonth = new Map(months.map((month) => [month, [] as Entry[]]));
+  const bankSides = bankSidesOf(ledger.transactions);
   for (const transaction of ledger.transactions) {
     if (transaction.currency !== ledger.currency) continue;
     const posting = postingOf(transaction, categories);
     if (posting.cents === 0 || !isInScope(posting, scope)) continue;
     const { kind, categoryId, subcategoryId, cents } = posting;
+    const payee = bankSides.get(transaction.id) ?? transaction;
     byMonth
       .get(monthOf(transaction.date))
-      ?.push({ kind, categoryId, subcategoryId, cents, transaction });
+      ?.push({ kind, categoryId, subcategoryId, cents, transaction, payee });
   }
   return [...byMonth.values()];
 }

@@ -55,14 +55,14 @@ interface PayeeTally extends Record<keyof EntriesByMonth, { cents: number; count
 function payeeChanges(entries: EntriesByMonth): PayeeChange[] {
   const payees = new Map<string, PayeeTally>();
   for (const period of ['current', 'previous'] as const) {
-    for (const { transaction, cents } of entries[period]) {
-      const key = payeeKey(transaction);
+    for (const { payee: sample, cents } of entries[period]) {
+      const key = payeeKey(sample);
       if (key === '') continue;
       let payee = payees.get(key);
       if (!payee) {
         payee = {
           key,
-          sample: transaction,
+          sample,
           current: { cents: 0, count: 0 },
           previous: { cents: 0, count: 0 },
         };

@@ -44,3 +44,7 @@ export const formatWholeMoney = (cents: number, currency: string, localeTag: str
 /** "+50%", "−100%", "0%" */
 export const formatPercentChange = (percent: number): string =>
   `${signOf(percent)}${Math.abs(percent)}%`;
+
+/** A part of a whole: "74%", "<1%" */
+export const formatShare = (share: number): string =>
+  share < 0.005 ? '<1%' : `${Math.round(share * 100)}%`;

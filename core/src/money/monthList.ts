@@ -4,6 +4,7 @@ import type { Day } from '../time/days';
 import { parseAmount } from './amount';
 import type { CategoryIndex } from './category';
 import { categoryPath } from './categoryNames';
+import { bankSidesOf, namedByBank } from './payee';
 import { countedCents, type Transaction } from './transaction';
 
 /** Latest day first, and the larger amount first within a day. */
@@ -14,8 +15,18 @@ export const newestFirst = (a: Transaction, b: Transaction): number =>
       ? 1
       : -1;
 
-/** A merged pair is listed once, as its manual row. */
-const isListed = ({ bank, mergedWith }: Transaction): boolean => !(bank && mergedWith);
+/** A month's list: a merged pair once, as its manual entry, and no hidden row. */
+export function listedEntries(
+  transactions: readonly Transaction[],
+  matches: (transaction: Transaction) => boolean = () => true,
+): Transaction[] {
+  const bankSides = bankSidesOf(transactions);
+  return transactions.flatMap((row) => {
+    if (row.bank && (row.mergedWith || row.bank.isHidden)) return [];
+    const bankSide = bankSides.get(row.id);
+    return matches(row) || (bankSide && matches(bankSide)) ? namedByBank(row, bankSide) : [];
+  });
+}
 
 interface ListedDay {
   day: Day;
@@ -26,7 +37,7 @@ interface ListedDay {
 
 export function listByDay(transactions: readonly Transaction[], currency: string): ListedDay[] {
   const days = new Map<Day, ListedDay>();
-  for (const transaction of transactions.filter(isListed).sort(newestFirst)) {
+  for (const transaction of [...transactions].sort(newestFirst)) {
     const { date, type } = transaction;
     const listed = days.get(date) ?? { day: date, netCents: 0, transactions: [] };
     const cents = transaction.currency === currency ? countedCents(transaction) : 0;

@@ -14,3 +14,20 @@ export const payeeKey = ({ note, bank }: Transaction): string =>
 
 export const payeeName = (transaction: Transaction): string =>
   transaction.bank?.merchant ? merchantDisplayName(transaction.bank.description) : transaction.note;
+
+/** The bank's side of each merged pair among these rows, by the id of its manual entry. */
+export function bankSidesOf(transactions: readonly Transaction[]): Map<string, Transaction> {
+  const sides = new Map<string, Transaction>();
+  for (const row of transactions) if (row.bank && row.mergedWith) sides.set(row.mergedWith.id, row);
+  return sides;
+}
+
+/** For showing rows: a merged entry that has no note goes by its merchant's name. */
+export function namedByBank(
+  transaction: Transaction,
+  bankSide: Transaction | undefined,
+): Transaction {
+  return bankSide && !transaction.note
+    ? { ...transaction, note: transactionTitle(bankSide) }
+    : transaction;
+}

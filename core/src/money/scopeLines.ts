@@ -3,7 +3,7 @@ import type { CategoryIndex } from './category';
 import { categoryName, subcategoryName } from './categoryNames';
 import { compare } from './comparison';
 import type { Scope } from './entries';
-import type { MonthFigure, MonthSummary, SubcategoryLine } from './monthSummary';
+import type { CategoryLine, MonthFigure, MonthSummary, SubcategoryLine } from './monthSummary';
 
 export interface ScopeLines {
   figure: MonthFigure;
@@ -13,18 +13,20 @@ export interface ScopeLines {
 
 const NOTHING: MonthFigure = { ...compare(0, 0), sameDays: null };
 
+/** A category's subcategories, or none when all of it is "No subcategory". */
+export const subcategoryLines = ({ categoryId, subcategories }: CategoryLine): SubcategoryLine[] =>
+  subcategories.some((line) => line.categoryId !== categoryId) ? subcategories : [];
+
 /** The part of a summary that a scope stands for. */
 export function linesOfScope(summary: MonthSummary, scope: Scope): ScopeLines {
   const side = scope.kind === 'income' ? summary.income : summary.expenses;
   if (scope.categoryId === undefined) return { figure: side, lines: side.categories };
   const category = side.categories.find((line) => line.categoryId === scope.categoryId);
-  const lines = category?.subcategories ?? [];
-  if (scope.subcategoryId !== undefined) {
-    const figure = lines.find((line) => line.categoryId === scope.subcategoryId);
-    return { figure: figure ?? NOTHING, lines: [] };
-  }
-  const isDivided = lines.some((line) => line.categoryId !== scope.categoryId);
-  return { figure: category ?? NOTHING, lines: isDivided ? lines : [] };
+  if (!category) return { figure: NOTHING, lines: [] };
+  if (scope.subcategoryId === undefined)
+    return { figure: category, lines: subcategoryLines(category) };
+  const figure = category.subcategories.find((line) => line.categoryId === scope.subcategoryId);
+  return { figure: figure ?? NOTHING, lines: [] };
 }
 
 /** The scope of one of those lines. */

@@ -1,7 +1,9 @@
 import type { CategoryIndex } from '../money/category';
 import { categoryName, subcategoryName } from '../money/categoryNames';
 import type { Comparison } from '../money/comparison';
+import { formatShare } from '../money/format';
 import type { MonthSummary } from '../money/monthSummary';
+import { subcategoryLines } from '../money/scopeLines';
 import { spendingShares } from '../money/spendingShares';
 import type { ReportRow, ReportTable } from './report';
 import { figureColumn, type ReportWriter, rowOf, textColumn, toneOf } from './reportWriter';
@@ -16,14 +18,12 @@ export function spendingTable(
   const { slices, belowZero } = spendingShares(expenses.categories);
   const spent = slices.reduce((sum, { currentCents }) => sum + currentCents, 0);
   const largest = slices[0]?.currentCents ?? 0;
-  const shareOf = (cents: number) =>
-    cents * 200 < spent ? '<1%' : `${Math.round((cents * 100) / spent)}%`;
 
   const rows = [...slices, ...belowZero].map(({ categoryId, currentCents }) =>
     rowOf('line', [
       categoryName(categories.get(categoryId ?? ''), language),
       currentCents > 0 ? { text: '', bar: currentCents / largest } : '',
-      currentCents > 0 ? shareOf(currentCents) : '',
+      currentCents > 0 ? formatShare(currentCents / spent) : '',
       writer.money(currentCents),
     ]),
   );
@@ -63,8 +63,7 @@ export function comparisonTable(
   };
 
   const rows = summary[side].categories.flatMap((line) => {
-    const isDivided = line.subcategories.some(({ categoryId }) => categoryId !== line.categoryId);
-    const parts = (isDivided ? line.subcategories : []).map((part) =>
+    const parts = subcategoryLines(line).map((part) =>
       compared('part', subcategoryName(categories.get(part.categoryId ?? ''), language), part),
     );
     const name = categoryName(categories.get(line.categoryId ?? ''), language);

@@ -2,6 +2,7 @@ import type { BillInstance } from '../money/bill';
 import { isOverdue } from '../money/billSchedule';
 import type { CategoryIndex } from '../money/category';
 import { categoryPath } from '../money/categoryNames';
+import { listedEntries } from '../money/monthList';
 import { transactionTitle } from '../money/payee';
 import { countedCents, type Transaction } from '../money/transaction';
 import type { Day } from '../time/days';
@@ -28,7 +29,7 @@ export function billsTable(bills: BillInstance[], today: Day, writer: ReportWrit
       figureColumn(words.amount, 20),
     ],
     rows: bills.map((bill) => {
-      const status = bill.status === 'due' && isOverdue(bill, today) ? 'overdue' : bill.status;
+      const status = isOverdue(bill, today) ? 'overdue' : bill.status;
       return rowOf('line', [
         bill.name,
         writer.day(bill.dueDate, 'medium'),
@@ -49,7 +50,9 @@ export function entriesTable(
   writer: ReportWriter,
 ): ReportTable | null {
   const { words, language } = writer;
-  const counted = entries.filter((entry) => countedCents(entry) !== 0).sort(inDateOrder);
+  const counted = listedEntries(entries)
+    .filter((entry) => countedCents(entry) !== 0)
+    .sort(inDateOrder);
   if (counted.length === 0) return null;
   return {
     title: words.entries,

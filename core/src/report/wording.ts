@@ -48,7 +48,7 @@ const es: ReportWording = {
     `El mes aún no termina. Hasta el día ${day} gastaste ${now}, frente a ${before} en los mismos días de ${month}.`,
   income: 'Ingresos',
   expenses: 'Gastos',
-  net: 'Neto',
+  net: 'Balance',
   total: 'Total',
   category: 'Categoría',
   amount: 'Importe',

@@ -17,10 +17,10 @@ export function useTransaction(id: string, month: Month) {
   return { row: useMemo(() => rows.find((row) => row.id === id), [rows, id]), loading };
 }
 
-/** The review lists of the last months, or of all of them. */
-export function useReviewLists(includesOlder = false) {
+/** The review lists of the last months, and of so many years before them. */
+export function useReviewLists(olderYears = 0) {
   const thisMonth = monthOf(useToday());
-  const from = addMonths(thisMonth, 1 - MONTHS_TO_REVIEW);
-  const { rows, loading } = useRows('transactions', includesOlder ? {} : { from, to: thisMonth });
+  const from = addMonths(thisMonth, 1 - MONTHS_TO_REVIEW - 12 * olderYears);
+  const { rows, loading } = useRows('transactions', { from, to: thisMonth });
   return { lists: useMemo(() => reviewLists(rows), [rows]), from, loading };
 }

@@ -1,4 +1,6 @@
+import { showPaidToast } from '@Components/Money/billWording';
 import { useAction } from '@Hooks/useAction';
+import { useAppNavigation } from '@Hooks/useAppNavigation';
 import { useTransaction } from '@Hooks/useBankRows';
 import { locatorOf } from '@planner/core/bank/rowEdits';
 import type { RowRef } from '@planner/core/bank/transactionDetails';
@@ -9,7 +11,6 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '../Button';
 import { Stack } from '../Stack';
-import { showToast } from '../toast';
 import { ChoicePair } from './ChoicePair';
 import { SideLine } from './SideLine';
 
@@ -19,24 +20,29 @@ interface Props {
 }
 
 /** The debit that seems to have paid a bill, and the user's answer to it. */
-export function PaymentMatch({ instance: { billId, month, name }, debit }: Props) {
+export function PaymentMatch({ instance, debit }: Props) {
+  const { billId, month, name } = instance;
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const match = { billId, month, debit: locatorOf(debit) };
   const { row } = useTransaction(debit.id, match.debit.month);
 
   const confirm = useAction(async () => {
     await commitEdit({ action: 'bill.confirmPayment', ...match });
-    const undo = () => commitEdit({ action: 'bill.markUnpaid', billId, month });
-    showToast(t('bills.pay.done', { name }), {
-      action: { label: t('common.undo'), onPress: undo },
-    });
+    showPaidToast(instance, t);
   });
   const reject = useAction(() => commitEdit({ action: 'bill.rejectPayment', ...match }));
 
   const named = (label: string) => ({ label, 'aria-label': `${label}: ${name}` });
   return (
     <Stack style={styles.match}>
-      {row && <SideLine caption={t('bank.pair.bank')} row={row} />}
+      {row && (
+        <SideLine
+          caption={t('bank.pair.bank')}
+          row={row}
+          onPress={() => navigation.navigate('BankTransaction', match.debit)}
+        />
+      )}
       <ChoicePair>
         <Button
           compact

@@ -5,11 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { Row } from '../Row';
 
 /** Opens the review list, and says how much waits in it. */
-export function ReviewRow() {
+export function ReviewRow({ hidesWhenDone }: { hidesWhenDone?: boolean }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { lists, loading } = useReviewLists();
   const count = lists.unfiled.length + lists.merged.length;
+  if (count === 0 && hidesWhenDone) return null;
   const idle = t(loading ? 'common.loading' : 'bank.review.upToDate');
   return (
     <Row

@@ -1,4 +1,7 @@
+import { Amount } from '@Components/Money/Amount';
+import { AmountLine } from '@Components/Money/AmountLine';
 import { RADIUS, SIZE, SPACE } from '@Constants/Theme';
+import { formatShare } from '@planner/core/money/format';
 import { lazy, Suspense } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,12 +9,10 @@ import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Loading } from '../Loading';
 import { Stack } from '../Stack';
-import { Tappable } from '../Tappable';
 
 const DonutRing = lazy(() => import('./DonutRing'));
 
 const DIAMETER = 270;
-const LONG_CENTER_VALUE = 11;
 
 export interface Slice {
   key: string;
@@ -40,14 +41,9 @@ export function Donut({ label, slices, centerValue, centerLabel }: Props) {
           <DonutRing label={label} size={DIAMETER} slices={slices} />
         </Suspense>
         <View style={styles.center}>
-          <AppText
-            variant={centerValue.length > LONG_CENTER_VALUE ? 'small' : 'section'}
-            maxFontSizeMultiplier={1.1}
-            centered
-            tabular
-          >
+          <Amount variant="section" room={DIAMETER / 2} centered>
             {centerValue}
-          </AppText>
+          </Amount>
           <AppText
             variant="caption"
             tone="muted"
@@ -68,30 +64,37 @@ export function Donut({ label, slices, centerValue, centerLabel }: Props) {
   );
 }
 
-function LegendRow({ slice, share }: { slice: Slice; share: number }) {
-  const percent = share < 0.005 ? '<1%' : `${Math.round(share * 100)}%`;
-  const content = (
-    <>
-      <View style={[styles.swatch, { backgroundColor: slice.color }]} />
-      <AppText numberOfLines={2} style={styles.name}>
-        {slice.label}
-      </AppText>
-      <AppText tabular>{slice.valueLabel}</AppText>
-      <AppText variant="small" tone="muted" tabular style={styles.share}>
-        {percent}
-      </AppText>
-    </>
-  );
-  if (!slice.onPress) return <View style={styles.row}>{content}</View>;
+function LegendRow({
+  slice: { label, valueLabel, color, onPress },
+  share,
+}: {
+  slice: Slice;
+  share: number;
+}) {
+  const percent = formatShare(share);
   return (
-    <Tappable
-      label={`${slice.label}, ${slice.valueLabel}, ${percent}`}
-      onPress={slice.onPress}
+    <AmountLine
+      left={<View style={[styles.swatch, { backgroundColor: color }]} />}
+      title={label}
+      amount={valueLabel}
+      right={
+        <>
+          <AppText
+            variant="small"
+            tone="muted"
+            tabular
+            maxFontSizeMultiplier={1.3}
+            style={styles.share}
+          >
+            {percent}
+          </AppText>
+          {onPress && <Icon name="chevron-forward" size="small" tone="muted" />}
+        </>
+      }
+      label={`${label}, ${valueLabel}, ${percent}`}
+      onPress={onPress}
       style={styles.row}
-    >
-      {content}
-      <Icon name="chevron-forward" size="small" tone="muted" />
-    </Tappable>
+    />
   );
 }
 
@@ -106,15 +109,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     pointerEvents: 'none',
   },
-  row: {
-    minHeight: SIZE.touch,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: SPACE.sm,
-    paddingHorizontal: SPACE.xs,
-  },
+  row: { padding: SPACE.xs },
   swatch: { width: SPACE.md, height: SPACE.md, borderRadius: RADIUS.round },
-  name: { flexGrow: 1, flexBasis: '25%' },
+
   share: { minWidth: SIZE.touch - SPACE.sm, textAlign: 'right' },
 });

@@ -3,7 +3,7 @@ import { themedStyles } from '@Hooks/useTheme';
 import type { CategoryKind } from '@planner/core/money/category';
 import type { Comparison } from '@planner/core/money/comparison';
 import type { MonthSummary } from '@planner/core/money/monthSummary';
-import { View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
@@ -13,6 +13,8 @@ import { Inline } from '../Stack';
 import { Tappable } from '../Tappable';
 import { PairedBars } from './PairedBars';
 import { useChangeNews } from './useChangeNews';
+
+const MIN_HEADING_WIDTH = 125;
 
 interface Props {
   summary: MonthSummary;
@@ -44,10 +46,10 @@ export function ComparisonCard({
     <>
       <Inline wrap>
         <IconTile icon={icon} tint={tint} />
-        <View style={styles.heading}>
-          <AppText variant="strong" numberOfLines={2}>
-            {name}
-          </AppText>
+        <View
+          style={[styles.heading, { flexBasis: MIN_HEADING_WIDTH * PixelRatio.getFontScale() }]}
+        >
+          <AppText variant="strong">{name}</AppText>
           <AppText variant="small" tone={news.tone} tabular>
             {news.words}
           </AppText>
@@ -56,7 +58,7 @@ export function ComparisonCard({
       </Inline>
       <PairedBars summary={summary} line={line} fullCents={fullCents} tint={tint} />
       {!!reason && (
-        <AppText variant="caption" tone="muted" numberOfLines={2}>
+        <AppText variant="caption" tone="muted" numberOfLines={3}>
           {reason}
         </AppText>
       )}
@@ -78,5 +80,5 @@ const useStyles = themedStyles(({ colors }) => ({
     borderRadius: RADIUS.card,
     backgroundColor: colors.surface,
   },
-  heading: { flexGrow: 1, flexBasis: '45%' },
+  heading: { flexGrow: 1, maxWidth: '100%' },
 }));

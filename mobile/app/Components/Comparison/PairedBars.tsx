@@ -1,12 +1,16 @@
+import { Amount, amountWidth } from '@Components/Money/Amount';
 import { RADIUS, SIZE, SPACE } from '@Constants/Theme';
 import { capitalize } from '@Hooks/useFormat';
 import { useMoneyFormat } from '@Hooks/useMoneyFormat';
 import { useTheme } from '@Hooks/useTheme';
 import type { Comparison } from '@planner/core/money/comparison';
 import type { MonthSummary } from '@planner/core/money/monthSummary';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../AppText';
+
+const MONTH_WIDTH = 34;
+const MAX_WIDTH_BESIDE_BAR = 130;
 
 interface Props {
   summary: MonthSummary;
@@ -30,14 +34,16 @@ export function PairedBars({ summary, line, fullCents, tint }: Props) {
     },
   ] as const;
 
+  // Every bar of a list has the same room, or their lengths would not compare.
+  const fontScale = PixelRatio.getFontScale();
+  const minWidth = fontScale * amountWidth(format.money(fullCents), 'small');
+  const isStacked = minWidth > MAX_WIDTH_BESIDE_BAR;
+
   return (
     <View>
-      {bars.map(({ month, cents, color, tone }) => (
-        <View key={month} style={styles.row}>
-          <AppText variant="small" tone={tone} style={styles.month}>
-            {capitalize(format.month(month, 'shortMonth'))}
-          </AppText>
-          <View style={styles.track}>
+      {bars.map(({ month, cents, color, tone }) => {
+        const bar = (
+          <View style={isStacked ? styles.trackBelow : styles.track}>
             {cents > 0 && (
               <View
                 style={[
@@ -47,19 +53,28 @@ export function PairedBars({ summary, line, fullCents, tint }: Props) {
               />
             )}
           </View>
-          <AppText variant="small" tone={tone} tabular style={styles.amount}>
-            {format.money(cents)}
-          </AppText>
-        </View>
-      ))}
+        );
+        return (
+          <View key={month} style={styles.row}>
+            <AppText variant="small" tone={tone} style={{ minWidth: MONTH_WIDTH * fontScale }}>
+              {capitalize(format.month(month, 'shortMonth'))}
+            </AppText>
+            {!isStacked && bar}
+            <Amount variant="small" tone={tone} style={[styles.amount, !isStacked && { minWidth }]}>
+              {format.money(cents)}
+            </Amount>
+            {isStacked && bar}
+          </View>
+        );
+      })}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-  month: { minWidth: SIZE.tile },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
   track: { flex: 1 },
+  trackBelow: { width: '100%', paddingBottom: SPACE.xs },
   bar: { height: SIZE.dot, minWidth: SPACE.xs, borderRadius: RADIUS.round },
-  amount: { minWidth: '25%', textAlign: 'right' },
+  amount: { marginLeft: 'auto', textAlign: 'right' },
 });

@@ -1,5 +1,6 @@
+import { Amount } from '@Components/Money/Amount';
 import { readableOn } from '@Constants/colorContrast';
-import { RADIUS, SIZE } from '@Constants/Theme';
+import { SIZE } from '@Constants/Theme';
 import { capitalize } from '@Hooks/useFormat';
 import { useMoneyFormat } from '@Hooks/useMoneyFormat';
 import { useTheme } from '@Hooks/useTheme';
@@ -10,20 +11,16 @@ import type { MonthLedger } from '@planner/core/money/summarizeMonth';
 import { addMonths, dayOfMonth, lastDayOf } from '@planner/core/time/days';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Line, Polygon, Polyline } from 'react-native-svg';
+import { StyleSheet } from 'react-native';
+import Svg, { Line } from 'react-native-svg';
 
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Scrubber } from '../Charts/Scrubber';
 import { Section } from '../Section';
 import { Inline } from '../Stack';
+import { DASHES, PLOT_HEIGHT, RunningPlot } from './RunningPlot';
 import { toneOfChange } from './useChangeNews';
-
-const HEIGHT = 140;
-const MARGIN = SIZE.dot / 2;
-const AREA_OPACITY = 0.18;
-const DASHES = '5 4';
 
 interface Props {
   ledger: MonthLedger;
@@ -43,12 +40,6 @@ export function RunningChart({ ledger, scope, tint }: Props) {
   const step =
     touched?.month === ledger.month ? touched.step : (isUnfinished ? current.length : days) - 1;
 
-  const top = Math.max(1, ...current, ...previous);
-  const bottom = Math.min(0, ...current, ...previous);
-  const yOf = (cents: number) => MARGIN + ((top - cents) / (top - bottom)) * (HEIGHT - 2 * MARGIN);
-  const pointsOf = (totals: number[]) =>
-    [`0,${yOf(0)}`, ...totals.map((cents, day) => `${day + 0.5},${yOf(cents)}`)].join(' ');
-
   // A shorter month keeps its last total; a day still to come has none.
   const now = current[step] ?? (isUnfinished ? undefined : current.at(-1));
   const before = previous[step] ?? previous.at(-1) ?? 0;
@@ -62,11 +53,6 @@ export function RunningChart({ ledger, scope, tint }: Props) {
     text: `${capitalize(format.month(month, 'shortMonth'))} ${cents === undefined ? '–' : format.money(cents)}`,
   }));
   const heading = t('money.running.byDay', { day: step + 1 });
-  const stroke = {
-    fill: 'none',
-    vectorEffect: 'non-scaling-stroke',
-    strokeLinejoin: 'round',
-  } as const;
 
   return (
     <Section title={t('money.running.title')}>
@@ -74,14 +60,14 @@ export function RunningChart({ ledger, scope, tint }: Props) {
         <Inline wrap spread>
           <AppText variant="strong">{heading}</AppText>
           {now !== undefined && (
-            <AppText variant="strong" tone={toneOfChange(now - before, scope.kind)} tabular>
+            <Amount tone={toneOfChange(now - before, scope.kind)}>
               {format.moneyChange(now - before)}
-            </AppText>
+            </Amount>
           )}
         </Inline>
         <Inline wrap gap="md">
           {series.map(({ text, color }, index) => (
-            <Inline key={color} gap="xs">
+            <Inline key={color} gap="xs" style={styles.legend}>
               <Svg aria-hidden width={SIZE.dot * 2} height={SIZE.dot}>
                 <Line
                   x2="100%"
@@ -92,7 +78,12 @@ export function RunningChart({ ledger, scope, tint }: Props) {
                   strokeDasharray={index ? DASHES : undefined}
                 />
               </Svg>
-              <AppText variant="small" tone={index ? 'muted' : 'normal'} tabular>
+              <AppText
+                variant="small"
+                tone={index ? 'muted' : 'normal'}
+                tabular
+                style={styles.legend}
+              >
                 {text}
               </AppText>
             </Inline>
@@ -104,65 +95,13 @@ export function RunningChart({ ledger, scope, tint }: Props) {
           steps={days}
           step={step}
           onChange={(next) => setTouched({ month: ledger.month, step: next })}
-          height={HEIGHT}
+          height={PLOT_HEIGHT}
         >
-          <Svg
-            width="100%"
-            height={HEIGHT}
-            viewBox={`0 0 ${days} ${HEIGHT}`}
-            preserveAspectRatio="none"
-          >
-            {[top, 0].map((cents) => (
-              <Line
-                key={cents}
-                {...stroke}
-                x2={days}
-                y1={yOf(cents)}
-                y2={yOf(cents)}
-                stroke={colors.border}
-              />
-            ))}
-            <Line
-              {...stroke}
-              x1={step + 0.5}
-              x2={step + 0.5}
-              y1={MARGIN}
-              y2={HEIGHT - MARGIN}
-              stroke={colors.outline}
-            />
-            <Polygon
-              points={`${pointsOf(current)} ${current.length - 0.5},${yOf(0)}`}
-              fill={ink}
-              opacity={AREA_OPACITY}
-            />
-            <Polyline
-              {...stroke}
-              points={pointsOf(previous)}
-              stroke={colors.muted}
-              strokeWidth={2}
-              strokeDasharray={DASHES}
-            />
-            <Polyline {...stroke} points={pointsOf(current)} stroke={ink} strokeWidth={3} />
-          </Svg>
-          <AppText variant="caption" tone="muted" style={styles.top}>
-            {formatWholeMoney(top, ledger.currency, format.localeTag)}
-          </AppText>
-          {series.map(
-            ({ cents, color }) =>
-              cents !== undefined && (
-                <View
-                  key={color}
-                  style={[
-                    styles.dot,
-                    {
-                      left: `${(100 * (step + 0.5)) / days}%`,
-                      top: yOf(cents),
-                      backgroundColor: color,
-                    },
-                  ]}
-                />
-              ),
-          )}
+          <RunningPlot
+            {...{ current, previous, days, step, ink }}
+            marks={series}
+            labelOf={(cents) => formatWholeMoney(cents, ledger.currency, format.localeTag)}
+          />
         </Scrubber>
         <Inline spread aria-hidden>
           {[1, Math.ceil(days / 2), days].map((day) => (
@@ -176,13 +115,4 @@ export function RunningChart({ ledger, scope, tint }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
-  top: { position: 'absolute', top: SIZE.dot },
-  dot: {
-    position: 'absolute',
-    width: SIZE.dot,
-    height: SIZE.dot,
-    margin: -MARGIN,
-    borderRadius: RADIUS.round,
-  },
-});
+const styles = StyleSheet.create({ legend: { flexShrink: 1 } });

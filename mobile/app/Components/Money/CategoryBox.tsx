@@ -1,20 +1,11 @@
 import { useCategoryIndex } from '@Hooks/useLedger';
-import { currentLanguage } from '@Locales/i18n';
-import type { Category, CategoryKind } from '@planner/core/money/category';
-import { categoryName, sortCategories } from '@planner/core/money/categoryNames';
+import type { CategoryKind } from '@planner/core/money/category';
 import { useTranslation } from 'react-i18next';
 
 import { FieldPair, type InputProps } from '../Form/FieldFrame';
 import { SelectBox } from '../Form/SelectBox';
 import { categoryLook } from './categoryLook';
-
-export function categoryOptions(categories: readonly Category[]) {
-  const language = currentLanguage();
-  return sortCategories(categories, language).map((category) => ({
-    value: category.id,
-    label: categoryName(category, language),
-  }));
-}
+import { categoryOptions } from './categoryOptions';
 
 interface Props extends Omit<InputProps<string>, 'label'> {
   kind: CategoryKind;
@@ -24,16 +15,16 @@ interface Props extends Omit<InputProps<string>, 'label'> {
 export function CategoryBox({ kind, value, onChange, error, hint }: Props) {
   const { t } = useTranslation();
   const index = useCategoryIndex();
-  const categories = [...index.values()].filter((category) => category.kind === kind);
+
   const mainId = index.get(value)?.parentId ?? value;
-  const children = categories.filter(({ parentId }) => parentId === mainId);
+  const children = categoryOptions(index, kind, mainId);
   return (
     <FieldPair>
       <SelectBox
         half
         label={t('money.editor.category')}
         {...(index.has(mainId) && categoryLook(mainId, index))}
-        options={categoryOptions(categories.filter(({ parentId }) => parentId === null))}
+        options={categoryOptions(index, kind)}
         value={mainId}
         onChange={onChange}
         error={error}
@@ -43,10 +34,7 @@ export function CategoryBox({ kind, value, onChange, error, hint }: Props) {
         <SelectBox
           half
           label={t('money.editor.subcategory')}
-          options={[
-            { value: mainId, label: t('money.editor.noSubcategory') },
-            ...categoryOptions(children),
-          ]}
+          options={[{ value: mainId, label: t('money.editor.noSubcategory') }, ...children]}
           value={value}
           onChange={onChange}
         />

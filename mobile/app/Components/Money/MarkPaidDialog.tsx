@@ -12,7 +12,7 @@ import { Button } from '../Button';
 import { Dialog } from '../Dialog';
 import { Checkbox } from '../Form/Checkbox';
 import { DateField } from '../Form/fields';
-import { showToast } from '../toast';
+import { showPaidToast } from './billWording';
 import { AmountField } from './moneyFields';
 
 interface Props {
@@ -38,10 +38,7 @@ export function MarkPaidDialog({ instance, today, onClose }: Props) {
       expense: paid && { id: newId(), ...paid },
     });
     onClose();
-    const undo = () => commitEdit({ action: 'bill.markUnpaid', billId, month });
-    showToast(t('bills.pay.done', { name }), {
-      action: { label: t('common.undo'), onPress: undo },
-    });
+    showPaidToast(instance, t);
   }
   const payOnly = useAction(() => pay(null));
 

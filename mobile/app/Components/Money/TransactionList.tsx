@@ -20,13 +20,21 @@ export interface TransactionGroup {
 interface Props {
   groups: readonly TransactionGroup[];
   showsDates?: boolean;
+  isBankList?: boolean;
   header?: ReactElement;
   empty?: ReactElement;
   /** Fewer when the header fills the screen. */
   rowsAtFirst?: number;
 }
 
-export function TransactionList({ groups, showsDates, header, empty, rowsAtFirst = 8 }: Props) {
+export function TransactionList({
+  groups,
+  showsDates,
+  isBankList,
+  header,
+  empty,
+  rowsAtFirst = 8,
+}: Props) {
   const categories = useCategoryIndex();
   const queuedIds = useQueuedIds();
   return (
@@ -39,6 +47,7 @@ export function TransactionList({ groups, showsDates, header, empty, rowsAtFirst
             transaction={item}
             categories={categories}
             showsDate={showsDates}
+            isBankList={isBankList}
             isQueued={queuedIds.has(item.id)}
           />
         ) : (

@@ -1,4 +1,3 @@
-import { SIZE, SPACE } from '@Constants/Theme';
 import { useAppNavigation } from '@Hooks/useAppNavigation';
 import { useMoneyFormat } from '@Hooks/useMoneyFormat';
 import { currentLanguage } from '@Locales/i18n';
@@ -10,20 +9,19 @@ import { countedCents, type Transaction } from '@planner/core/money/transaction'
 import { monthOf } from '@planner/core/time/days';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../AppText';
-import { BANK_MARK_ICONS, bankMarksOf } from '../Bank/bankMarks';
+import { bankMarksOf } from '../Bank/bankMarks';
 import { IconTile } from '../IconTile';
-import { QueuedMark } from '../QueuedMark';
-import { Tappable } from '../Tappable';
-import { categoryLook } from './categoryLook';
+import { AmountLine } from './AmountLine';
+import { transactionLook } from './categoryLook';
 
 interface Props {
   transaction: Transaction;
   categories: CategoryIndex;
   /** For a list that is not grouped by day. */
   showsDate?: boolean;
+  /** For a list of nothing but bank rows, where it goes without saying. */
+  isBankList?: boolean;
   isQueued?: boolean;
 }
 
@@ -31,6 +29,7 @@ export const TransactionRow = memo(function TransactionRow({
   transaction,
   categories,
   showsDate,
+  isBankList,
   isQueued,
 }: Props) {
   const { t } = useTranslation();
@@ -55,7 +54,7 @@ export const TransactionRow = memo(function TransactionRow({
     showsDate && format.day(date, 'dayAndMonth'),
     showsCategory && path,
     isRefund && t('money.list.refund'),
-    ...(bank && marks.length === 0 ? (['imported'] as const) : marks).map((mark) =>
+    ...(bank && !isBankList && marks.length === 0 ? (['imported'] as const) : marks).map((mark) =>
       t(`bank.marks.${mark}`),
     ),
   ].filter(Boolean);
@@ -67,40 +66,14 @@ export const TransactionRow = memo(function TransactionRow({
   }
 
   return (
-    <Tappable label={title} aria-label={undefined} onPress={open} style={styles.row}>
-      <IconTile
-        {...categoryLook(categoryId, categories)}
-        {...(bank?.isTransfer && { icon: BANK_MARK_ICONS.transfer })}
-      />
-      <View style={styles.text}>
-        <AppText numberOfLines={2}>{title}</AppText>
-        {details.length > 0 && (
-          <AppText variant="small" tone="muted" numberOfLines={2}>
-            {details.join(' · ')}
-          </AppText>
-        )}
-        {isQueued && <QueuedMark />}
-      </View>
-      <AppText
-        variant="strong"
-        tone={counted === 0 ? 'muted' : type === 'income' ? 'success' : 'normal'}
-        tabular
-        style={styles.amount}
-      >
-        {amount}
-      </AppText>
-    </Tappable>
+    <AmountLine
+      left={<IconTile {...transactionLook(transaction, categories)} />}
+      title={title}
+      amount={amount}
+      tone={counted === 0 ? 'muted' : type === 'income' ? 'success' : 'normal'}
+      detail={details.join(' · ')}
+      isQueued={isQueued}
+      onPress={open}
+    />
   );
-});
-
-const styles = StyleSheet.create({
-  row: {
-    minHeight: SIZE.touch,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: SPACE.sm,
-  },
-  text: { flexGrow: 1, flexBasis: '35%' },
-  amount: { marginLeft: 'auto' },
 });

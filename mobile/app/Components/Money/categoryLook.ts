@@ -1,6 +1,8 @@
+import { BANK_MARK_ICONS } from '@Components/Bank/bankMarks';
 import { PALETTE } from '@Constants/Theme';
 import type { CategoryIndex } from '@planner/core/money/category';
 import type { DefaultCategoryId } from '@planner/core/money/defaultCategories';
+import type { Transaction } from '@planner/core/money/transaction';
 
 import type { IconName } from '../Icon';
 
@@ -41,6 +43,15 @@ export function categoryLook(id: string | null, categories: CategoryIndex): Look
   if (category.parentId === null) return own ?? { icon: 'pricetag', tint: tintFromId(category.id) };
   const parent = categoryLook(category.parentId, categories);
   return { icon: own?.icon ?? parent.icon, tint: parent.tint };
+}
+
+export function transactionLook(
+  { categoryId, bank }: Transaction,
+  categories: CategoryIndex,
+): Look {
+  return bank?.isTransfer
+    ? { icon: BANK_MARK_ICONS.transfer, tint: GREY }
+    : categoryLook(categoryId, categories);
 }
 
 /** The same colours, with any repeat swapped for one not in use, so that slices can be told apart. */

@@ -2,6 +2,7 @@ import { capitalize } from '@Hooks/useFormat';
 import { useMoneyFormat } from '@Hooks/useMoneyFormat';
 import { type Entry, totalOf } from '@planner/core/money/entries';
 import { newestFirst } from '@planner/core/money/monthList';
+import { namedByBank } from '@planner/core/money/payee';
 import type { Month } from '@planner/core/time/days';
 import { useTranslation } from 'react-i18next';
 
@@ -17,6 +18,10 @@ export function useEntryGroup(currency: string) {
       entries.length === 0
         ? t('money.list.none')
         : `${t('money.list.count', { count: entries.length })} · ${format.money(totalOf(entries))}`,
-    transactions: entries.map(({ transaction }) => transaction).sort(newestFirst),
+    transactions: entries
+      .map(({ transaction, payee }) =>
+        namedByBank(transaction, payee === transaction ? undefined : payee),
+      )
+      .sort(newestFirst),
   });
 }

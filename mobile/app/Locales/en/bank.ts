@@ -24,6 +24,7 @@ export const bank = {
   overview: {
     net: 'Net balance',
     netIn: 'Net balance in {{currency}}',
+    hint: 'Linked accounts only, without transfers between them. Money also counts your own entries.',
     assets: 'Assets',
     debts: 'Debts',
     income: 'Income in {{month}}',
@@ -49,6 +50,7 @@ export const bank = {
     lastSync: 'Last synced: {{when}}',
     never: 'Not synced yet',
     reconnectNeeded: 'Reconnect needed',
+    stopped: 'Nothing new is arriving from {{names}}',
     reconnectHint: 'The bank wants you to sign in again. Nothing is lost.',
     reconnect: 'Reconnect',
     unreachable: 'The bank cannot be reached',
@@ -67,6 +69,7 @@ export const bank = {
   account: {
     closed: 'Closed',
     unlinked: 'No longer linked',
+    flow: { expense: 'Money out, {{month}}', income: 'Money in, {{month}}' },
     types: {
       checking: 'Checking',
       savings: 'Savings',
@@ -110,6 +113,9 @@ export const bank = {
         hint: 'Hide a bank transaction to leave it out of your totals.',
       },
     },
+    choose: 'Choose a category',
+    filed: '{{name}}: {{category}}',
+    applyToAll: 'Apply to all',
     since: 'Since {{month}}',
     showOlder: 'Include older months',
     acceptAll: 'All look right',
@@ -141,6 +147,8 @@ export const bank = {
     description: 'As the bank wrote it',
     wasPending: 'While pending',
     pendingHint: 'It counts already. The bank may still change its amount or date.',
+    uncountedHint: 'It counts as neither income nor spending.',
+    purchase: 'Earlier purchase',
     kind: 'Kind of money in',
     income: 'Income',
     addNote: 'Add a note',

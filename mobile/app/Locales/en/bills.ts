@@ -5,7 +5,7 @@ export const bills = {
   seeAll: 'See all',
   add: 'New bill',
   left: '{{amount}} left to pay',
-  allPaid: 'All paid',
+  toConfirm: '{{number}} to confirm',
   paidCount: '{{paid}} of {{total}} paid',
   noneDue: 'No bills are due.',
   otherMonths: 'Not due this month',
@@ -16,6 +16,7 @@ export const bills = {
   repeat: { monthly: 'Monthly', yearly: 'Yearly', once: 'Once' },
   status: {
     paid: 'Paid',
+    matched: 'Payment found',
     overdue_one: '1 day overdue',
     overdue_other: '{{count}} days overdue',
     today: 'Due today',

@@ -15,13 +15,16 @@ export const money = {
     chart: 'Chart',
     bills: 'Bills',
     report: 'Report',
-    accounts: 'Bank accounts',
-    accountsHint: 'Balances and imported transactions',
+    accounts: 'Banks',
   },
   empty: {
     title: 'Nothing in {{month}} yet',
     hint: 'Add an expense or some income to see where your money goes.',
     action: 'Add an expense',
+  },
+  notHere: {
+    title: 'Not on this device yet',
+    hint: 'This part of your history arrives once you are back online.',
   },
   change: {
     expense: { up: '{{amount}} more spent', down: '{{amount}} less spent' },
@@ -66,6 +69,7 @@ export const money = {
     payeeNew: 'New: {{name}}, {{amount}}',
     payeeGone: 'Only in {{month}}: {{name}}, {{amount}}',
     payee: '{{name}}: {{previous}} → {{current}}',
+    frequency_zero: 'No entries, against {{previous}} in {{month}}',
     frequency_one: '1 entry, against {{previous}} in {{month}}',
     frequency_other: '{{count}} entries, against {{previous}} in {{month}}',
     size: 'Average entry: {{previous}} → {{current}}',
@@ -91,6 +95,7 @@ export const money = {
   },
   trend: {
     title: '12-month trend',
+    open: 'Open {{month}}',
     usual: 'Usual month: {{amount}}',
     above: '{{amount}} above usual',
     below: '{{amount}} below usual',
@@ -129,6 +134,7 @@ export const money = {
     notePlaceholder: 'Where, or what for',
     account: 'Account',
     noAccount: 'Cash or unlinked',
+    savedAndMerged: 'Saved. Your bank had already sent this one, so it counts once.',
     saved: { expense: 'Expense saved', income: 'Income saved' },
     deleted: 'Entry deleted',
     gone: 'This entry no longer exists',

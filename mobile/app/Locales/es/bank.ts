@@ -27,6 +27,7 @@ export const bank: typeof en = {
   overview: {
     net: 'Saldo neto',
     netIn: 'Saldo neto en {{currency}}',
+    hint: 'Solo cuentas vinculadas, sin traspasos entre ellas. Dinero suma también tus registros.',
     assets: 'Activos',
     debts: 'Deudas',
     income: 'Ingresos de {{month}}',
@@ -52,6 +53,7 @@ export const bank: typeof en = {
     lastSync: 'Última sincronización: {{when}}',
     never: 'Aún sin sincronizar',
     reconnectNeeded: 'Hay que reconectar',
+    stopped: 'No llega nada nuevo de {{names}}',
     reconnectHint: 'El banco pide que vuelvas a iniciar sesión. No se pierde nada.',
     reconnect: 'Reconectar',
     unreachable: 'El banco no responde',
@@ -71,6 +73,7 @@ export const bank: typeof en = {
   account: {
     closed: 'Cerrada',
     unlinked: 'Ya no está vinculada',
+    flow: { expense: 'Salidas de {{month}}', income: 'Entradas de {{month}}' },
     types: {
       checking: 'Corriente',
       savings: 'Ahorro',
@@ -114,6 +117,9 @@ export const bank: typeof en = {
         hint: 'Oculta un movimiento bancario para dejarlo fuera de tus totales.',
       },
     },
+    choose: 'Elige una categoría',
+    filed: '{{name}}: {{category}}',
+    applyToAll: 'Aplicar a todos',
     since: 'Desde {{month}}',
     showOlder: 'Incluir meses anteriores',
     acceptAll: 'Todo está bien',
@@ -145,6 +151,8 @@ export const bank: typeof en = {
     description: 'Concepto del banco',
     wasPending: 'Mientras estaba pendiente',
     pendingHint: 'Ya cuenta. El banco aún puede cambiar el importe o la fecha.',
+    uncountedHint: 'No cuenta como ingreso ni como gasto.',
+    purchase: 'Compra anterior',
     kind: 'Tipo de abono',
     income: 'Ingreso',
     addNote: 'Añadir una nota',

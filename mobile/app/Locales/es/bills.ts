@@ -7,7 +7,7 @@ export const bills: typeof en = {
   seeAll: 'Ver todas',
   add: 'Nueva factura',
   left: 'Por pagar: {{amount}}',
-  allPaid: 'Todo pagado',
+  toConfirm: 'Por confirmar: {{number}}',
   paidCount: 'Pagadas: {{paid}} de {{total}}',
   noneDue: 'No vence ninguna factura.',
   otherMonths: 'No vencen este mes',
@@ -18,6 +18,7 @@ export const bills: typeof en = {
   repeat: { monthly: 'Mensual', yearly: 'Anual', once: 'Una vez' },
   status: {
     paid: 'Pagada',
+    matched: 'Pago encontrado',
     overdue_one: 'Venció ayer',
     overdue_other: 'Venció hace {{count}} días',
     today: 'Vence hoy',

@@ -17,13 +17,16 @@ export const money: typeof en = {
     chart: 'Gráfico',
     bills: 'Facturas',
     report: 'Informe',
-    accounts: 'Cuentas bancarias',
-    accountsHint: 'Saldos y movimientos importados',
+    accounts: 'Bancos',
   },
   empty: {
     title: 'Aún no hay nada en {{month}}',
     hint: 'Añade un gasto o un ingreso para ver adónde va tu dinero.',
     action: 'Añadir un gasto',
+  },
+  notHere: {
+    title: 'Aún no está en este dispositivo',
+    hint: 'Esta parte de tu historial llegará cuando vuelvas a tener conexión.',
   },
   change: {
     expense: { up: 'Gastaste {{amount}} más', down: 'Gastaste {{amount}} menos' },
@@ -68,6 +71,7 @@ export const money: typeof en = {
     payeeNew: 'Nuevo: {{name}}, {{amount}}',
     payeeGone: 'Solo en {{month}}: {{name}}, {{amount}}',
     payee: '{{name}}: {{previous}} → {{current}}',
+    frequency_zero: 'Ningún movimiento, frente a {{previous}} en {{month}}',
     frequency_one: '1 movimiento, frente a {{previous}} en {{month}}',
     frequency_other: '{{count}} movimientos, frente a {{previous}} en {{month}}',
     size: 'Importe medio: {{previous}} → {{current}}',
@@ -94,6 +98,7 @@ export const money: typeof en = {
   },
   trend: {
     title: 'Últimos 12 meses',
+    open: 'Abrir {{month}}',
     usual: 'Mes habitual: {{amount}}',
     above: '{{amount}} más de lo habitual',
     below: '{{amount}} menos de lo habitual',
@@ -132,6 +137,7 @@ export const money: typeof en = {
     notePlaceholder: 'Dónde o para qué',
     account: 'Cuenta',
     noAccount: 'Efectivo o sin vincular',
+    savedAndMerged: 'Guardado. Tu banco ya lo había enviado, así que cuenta una sola vez.',
     saved: { expense: 'Gasto guardado', income: 'Ingreso guardado' },
     deleted: 'Movimiento eliminado',
     gone: 'Este movimiento ya no existe',

@@ -1,8 +1,8 @@
-import { ACCOUNT_ICONS, maskText } from '@Components/Bank/accountLook';
+import { maskText } from '@Components/Bank/accountLook';
+import { BalanceCard } from '@Components/Bank/BalanceCard';
 import { EmptyState } from '@Components/EmptyState';
 import { IconButton } from '@Components/IconButton';
-import { ListCard } from '@Components/ListCard';
-import { Loading } from '@Components/Loading';
+import { MonthLoading } from '@Components/Money/MonthLoading';
 import { TransactionList } from '@Components/Money/TransactionList';
 import { MonthSwitcher } from '@Components/MonthSwitcher';
 import { Screen } from '@Components/Screen';
@@ -13,8 +13,8 @@ import { useToday } from '@Hooks/useNow';
 import { useRows } from '@Hooks/useRows';
 import { useShownMonth } from '@Hooks/useShownMonth';
 import type { BankAccount } from '@planner/core/bank/link';
-import { groupBy } from '@planner/core/bank/nearby';
-import { newestFirst } from '@planner/core/bank/review';
+import { categoryKindSchema } from '@planner/core/money/category';
+import { listByDay } from '@planner/core/money/monthList';
 import { api } from '@Stores/api';
 import { confirm } from '@Stores/dialogs';
 import { syncNow } from '@Stores/edits';
@@ -42,11 +42,17 @@ function Statement({ account }: { account: BankAccount }) {
   const { rows, loading } = useRows('transactions', { from: month, to: month });
   const { id, name, linkId } = account;
 
-  const own = rows.filter((row) => row.bank && row.accountId === id).sort(newestFirst);
-  const groups = [...groupBy(own, ({ date }) => date)].map(([day, transactions]) => ({
+  const own = rows.filter((row) => row.bank && row.accountId === id);
+  const groups = listByDay(own, account.currency).map(({ day, transactions }) => ({
     title: format.relativeDay(day, today),
     summary: '',
     transactions,
+  }));
+  const figures = categoryKindSchema.options.map((type) => ({
+    label: t(`bank.account.flow.${type}`, { month: format.month(month, 'month') }),
+    amount: format.money(
+      own.reduce((sum, row) => sum + (row.type === type ? row.amountCents : 0), 0),
+    ),
   }));
 
   const remove = useAction(async () => {
@@ -78,16 +84,17 @@ function Statement({ account }: { account: BankAccount }) {
       top={<MonthSwitcher value={month} onChange={setMonth} />}
     >
       {loading ? (
-        <Loading />
+        <MonthLoading />
       ) : (
         <TransactionList
           key={month}
           groups={groups}
+          isBankList
           header={
-            <ListCard
-              icon={ACCOUNT_ICONS[account.type]}
-              title={linkId ? format.money(account.balanceCents) : t('bank.account.unlinked')}
-              subtitle={`${account.institutionName} ${maskText(account)}`}
+            <BalanceCard
+              title={`${account.institutionName} ${maskText(account)}`}
+              balance={linkId ? format.money(account.balanceCents) : t('bank.account.unlinked')}
+              figures={figures}
             />
           }
           empty={

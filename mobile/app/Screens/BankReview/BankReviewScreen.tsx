@@ -3,23 +3,27 @@ import { LapsedBanner } from '@Components/Bank/LapsedBanner';
 import { MergedCard } from '@Components/Bank/MergedCard';
 import { Button } from '@Components/Button';
 import { EmptyState } from '@Components/EmptyState';
-import { Loading } from '@Components/Loading';
+import { MonthLoading } from '@Components/Money/MonthLoading';
 import { TransactionRow } from '@Components/Money/TransactionRow';
 import { listStyles, Screen } from '@Components/Screen';
 import { Segmented } from '@Components/Segmented';
-import { Inline } from '@Components/Stack';
+import { Stack } from '@Components/Stack';
+import { SPACE } from '@Constants/Theme';
 import { useAction } from '@Hooks/useAction';
 import { useIsPremium, useReviewLists } from '@Hooks/useBankRows';
 import { useFirstValue } from '@Hooks/useFirstValue';
 import { useFormat } from '@Hooks/useFormat';
 import { useCategoryIndex } from '@Hooks/useLedger';
-import { useQueuedIds } from '@Hooks/useReplica';
+import { useQueuedIds, useReplicaState } from '@Hooks/useReplica';
 import type { ReviewList } from '@planner/core/bank/review';
 import { locatorOf, MAX_PAIRS_PER_REVIEW } from '@planner/core/bank/rowEdits';
-import { commitEdit } from '@Stores/edits';
+import { addMonths } from '@planner/core/time/days';
+import { commitEdit, currentReplica } from '@Stores/edits';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { QuickFiling } from './Components/QuickFiling';
 
 const LISTS: ReviewList[] = ['unfiled', 'merged', 'hidden'];
 
@@ -29,8 +33,11 @@ export default function BankReviewScreen() {
   const categories = useCategoryIndex();
   const queuedIds = useQueuedIds();
   const isPremium = useIsPremium();
-  const [includesOlder, setIncludesOlder] = useState(false);
-  const { lists, from, loading } = useReviewLists(includesOlder);
+  const [olderYears, setOlderYears] = useState(0);
+  const { lists, from, loading } = useReviewLists(olderYears);
+  const hasOlder = useReplicaState(
+    () => currentReplica().rows.peek('transactions', { to: addMonths(from, -1) }).length > 0,
+  );
   const [picked, setPicked] = useState<ReviewList>();
   const opensOn = useFirstValue((): ReviewList | undefined => {
     if (loading) return undefined;
@@ -53,17 +60,17 @@ export default function BankReviewScreen() {
     return { value, label: count > 0 ? `${name} (${count})` : name };
   });
   const older = (
-    <Inline wrap spread>
-      <AppText variant="small" tone="muted">
+    <Stack gap="xxs">
+      <AppText variant="small" tone="muted" centered>
         {t('bank.review.since', { month: format.month(from) })}
       </AppText>
       <Button
         compact
         variant="text"
         label={t('bank.review.showOlder')}
-        onPress={() => setIncludesOlder(true)}
+        onPress={() => setOlderYears(olderYears + 1)}
       />
-    </Inline>
+    </Stack>
   );
   const empty = (
     <EmptyState
@@ -106,21 +113,29 @@ export default function BankReviewScreen() {
           item.mergedWith ? (
             <MergedCard row={item} pair={item.mergedWith} />
           ) : (
-            <TransactionRow
-              transaction={item}
-              categories={categories}
-              showsDate
-              isQueued={queuedIds.has(item.id)}
-            />
+            <Stack style={styles.row}>
+              <TransactionRow
+                transaction={item}
+                categories={categories}
+                showsDate
+                isBankList
+                isQueued={queuedIds.has(item.id)}
+              />
+              {shown === 'unfiled' && isPremium && (
+                <QuickFiling row={item} categories={categories} />
+              )}
+            </Stack>
           )
         }
         ListHeaderComponent={rows.length > 0 && !isPremium ? <LapsedBanner /> : null}
-        ListEmptyComponent={loading ? <Loading /> : empty}
-        ListFooterComponent={includesOlder ? null : older}
-        initialNumToRender={shown === 'merged' ? 4 : 14}
+        ListEmptyComponent={loading ? <MonthLoading /> : empty}
+        ListFooterComponent={hasOlder ? older : null}
+        initialNumToRender={shown === 'merged' ? 3 : 6}
         windowSize={5}
         contentContainerStyle={listStyles.content}
       />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ row: { paddingBottom: SPACE.sm } });

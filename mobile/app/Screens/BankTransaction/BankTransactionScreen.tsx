@@ -1,7 +1,7 @@
 import { LapsedBanner } from '@Components/Bank/LapsedBanner';
 import { MergedCard } from '@Components/Bank/MergedCard';
 import { EmptyState } from '@Components/EmptyState';
-import { Loading } from '@Components/Loading';
+import { MonthLoading } from '@Components/Money/MonthLoading';
 import { Screen } from '@Components/Screen';
 import { useParams } from '@Hooks/useAppNavigation';
 import { useIsPremium, useTransaction } from '@Hooks/useBankRows';
@@ -14,6 +14,7 @@ import { Corrections } from './Components/Corrections';
 import { Facts } from './Components/Facts';
 import { Filing } from './Components/Filing';
 import { Heading } from './Components/Heading';
+import { Refunds } from './Components/Refunds';
 
 export default function BankTransactionScreen() {
   const { t } = useTranslation();
@@ -29,7 +30,7 @@ export default function BankTransactionScreen() {
     return (
       <Screen title={t('bank.row.title')}>
         {inMonth.loading || inNextMonth.loading ? (
-          <Loading />
+          <MonthLoading />
         ) : (
           <EmptyState drawing="problem" title={t('bank.row.gone')} hint={t('bank.row.goneHint')} />
         )}
@@ -42,6 +43,7 @@ export default function BankTransactionScreen() {
       {!isPremium && <LapsedBanner />}
       {row.mergedWith && <MergedCard row={row} pair={row.mergedWith} />}
       {isPremium && !row.mergedWith && isRealMoney(row) && <Filing row={row} />}
+      <Refunds row={row} />
       <Facts row={row} isReadOnly={!isPremium} />
       {isPremium && <Corrections row={row} />}
     </Screen>

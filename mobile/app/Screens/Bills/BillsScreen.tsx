@@ -1,8 +1,8 @@
 import { Button } from '@Components/Button';
 import { EmptyState } from '@Components/EmptyState';
-import { Loading } from '@Components/Loading';
 import { BillCard } from '@Components/Money/BillCard';
 import { BillsTally } from '@Components/Money/BillsTally';
+import { MonthLoading } from '@Components/Money/MonthLoading';
 import { MonthSwitcher } from '@Components/MonthSwitcher';
 import { Row } from '@Components/Row';
 import { listStyles, Screen } from '@Components/Screen';
@@ -25,7 +25,7 @@ export default function BillsScreen() {
   const { bills, due, today, loading } = useDueBills(month);
   const resting = bills
     .filter(({ id }) => !due.some(({ billId }) => billId === id))
-    .sort((a, b) => (a.name < b.name ? -1 : 1));
+    .sort((a, b) => a.name.localeCompare(b.name));
 
   const termsOf = (bill: Bill) =>
     [
@@ -35,7 +35,7 @@ export default function BillsScreen() {
     ].join(' · ');
 
   function body() {
-    if (loading) return <Loading />;
+    if (loading) return <MonthLoading />;
     if (bills.length + due.length === 0) {
       return (
         <EmptyState drawing="bill" title={t('bills.empty.title')} hint={t('bills.empty.hint')} />

@@ -1,6 +1,6 @@
 import { Button } from '@Components/Button';
-import { categoryOptions } from '@Components/Money/CategoryBox';
 import { categoryLook } from '@Components/Money/categoryLook';
+import { categoryOptions } from '@Components/Money/categoryOptions';
 import { KindSwitch } from '@Components/Money/KindSwitch';
 import { listStyles, Screen } from '@Components/Screen';
 import { useParams } from '@Hooks/useAppNavigation';
@@ -27,10 +27,6 @@ export default function CategoriesScreen() {
     typed && { ...typed, fixKey: refused?.key },
   );
 
-  const inside = (parentId: string | null) =>
-    categoryOptions(
-      [...index.values()].filter((one) => one.kind === kind && one.parentId === parentId),
-    );
   const add = (parentId: string | null) => setDraft({ id: newId(), name: '', kind, parentId });
 
   return (
@@ -41,7 +37,8 @@ export default function CategoriesScreen() {
       footer={<Button icon="add" label={t('money.categories.add')} onPress={() => add(null)} />}
     >
       <FlatList
-        data={inside(null)}
+        data={categoryOptions(index, kind)}
+        initialNumToRender={8}
         keyExtractor={({ value }) => value}
         contentContainerStyle={listStyles.content}
         renderItem={({ item: { value: id, label: name } }) => (
@@ -49,7 +46,7 @@ export default function CategoriesScreen() {
             {...categoryLook(id, index)}
             name={name}
             isQueued={queuedIds.has(id)}
-            subcategories={inside(id)}
+            subcategories={categoryOptions(index, kind, id)}
             onEdit={(chosenId = id) => setDraft(index.get(chosenId))}
             onAdd={() => add(id)}
           />

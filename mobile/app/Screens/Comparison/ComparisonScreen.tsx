@@ -5,7 +5,7 @@ import { RunningChart } from '@Components/Comparison/RunningChart';
 import { paramsOfScope, useScopeParam } from '@Components/Comparison/scopeParams';
 import { useOnBasis } from '@Components/Comparison/useOnBasis';
 import { Deferred } from '@Components/Deferred';
-import { Loading } from '@Components/Loading';
+import { MonthLoading } from '@Components/Money/MonthLoading';
 import { TransactionList } from '@Components/Money/TransactionList';
 import { useEntryGroup } from '@Components/Money/useEntryGroup';
 import { useScopeLook } from '@Components/Money/useScopeLook';
@@ -75,7 +75,7 @@ export default function ComparisonScreen() {
           </Section>
         )}
         <WhyItChanged entries={entries} summary={summary} kind={scope.kind} />
-        <TrendChart month={month} scope={scope} tint={look.tint} />
+        <TrendChart month={month} scope={scope} tint={look.tint} onOpen={setMonth} />
         <RunningChart ledger={whole} scope={scope} tint={look.tint} />
       </Deferred>
     </Stack>
@@ -89,9 +89,10 @@ export default function ComparisonScreen() {
       top={<MonthSwitcher value={month} onChange={setMonth} />}
     >
       {loading ? (
-        <Loading />
+        <MonthLoading />
       ) : (
         <TransactionList
+          key={month}
           header={header}
           groups={[
             groupOf(month, entries.current),

@@ -1,6 +1,6 @@
 import { RunningChart } from '@Components/Comparison/RunningChart';
 import { Deferred } from '@Components/Deferred';
-import { Loading } from '@Components/Loading';
+import { MonthLoading } from '@Components/Money/MonthLoading';
 import { NoEntries } from '@Components/Money/NoEntries';
 import { MonthSwitcher } from '@Components/MonthSwitcher';
 import { Screen } from '@Components/Screen';
@@ -9,10 +9,11 @@ import { useShownMonth } from '@Hooks/useShownMonth';
 import { useTheme } from '@Hooks/useTheme';
 import type { Scope } from '@planner/core/money/entries';
 import { summarizeMonth } from '@planner/core/money/summarizeMonth';
+import { monthOf } from '@planner/core/time/days';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BankLinks } from './Components/BankLinks';
+import { BankAlerts } from './Components/BankAlerts';
 import { DueBills } from './Components/DueBills';
 import { OtherCurrencies } from './Components/OtherCurrencies';
 import { Shortcuts } from './Components/Shortcuts';
@@ -27,7 +28,9 @@ export default function MoneyScreen() {
   const [month, setMonth] = useShownMonth();
   const { ledger, loading } = useLedger(month);
   const summary = useMemo(() => summarizeMonth(ledger), [ledger]);
-  const hasEntries = ledger.transactions.length > 0;
+  // A month that has yet to start is not compared until it has an entry of its own.
+  const isAhead = month > monthOf(ledger.today);
+  const hasEntries = ledger.transactions.some(({ date }) => !isAhead || monthOf(date) === month);
 
   return (
     <Screen
@@ -35,19 +38,19 @@ export default function MoneyScreen() {
       top={<MonthSwitcher value={month} onChange={setMonth} />}
     >
       {loading ? (
-        <Loading />
+        <MonthLoading />
       ) : (
         <>
           {hasEntries ? <Totals summary={summary} /> : <NoEntries month={month} />}
           <Shortcuts month={month} />
           <Deferred>
+            <BankAlerts />
             <DueBills month={month} />
             {hasEntries && <WhatChanged ledger={ledger} />}
-            {summary.expenses.categories.length > 0 && (
+            {hasEntries && summary.expenses.categories.length > 0 && (
               <RunningChart ledger={ledger} scope={SPENDING} tint={colors.primary} />
             )}
             <OtherCurrencies totals={summary.otherCurrencies} />
-            <BankLinks />
           </Deferred>
         </>
       )}

@@ -63,7 +63,7 @@ export default function PremiumScreen() {
         />
       )}
       {isActive && (
-        <Button label={t('premium.openAccounts')} onPress={() => navigation.navigate('Accounts')} />
+        <Button label={t('premium.openAccounts')} onPress={() => navigation.popTo('Accounts')} />
       )}
     </>
   );

@@ -1,8 +1,8 @@
 import { Checkbox } from '@Components/Form/Checkbox';
-import { Loading } from '@Components/Loading';
+import { MonthLoading } from '@Components/Money/MonthLoading';
 import { MonthSwitcher } from '@Components/MonthSwitcher';
 import { listStyles, Screen } from '@Components/Screen';
-import { Inline } from '@Components/Stack';
+import { Inline, Stack } from '@Components/Stack';
 import { useShownMonth } from '@Hooks/useShownMonth';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,14 +26,11 @@ export default function ReportScreen() {
       scrolls={false}
       top={<MonthSwitcher value={month} onChange={setMonth} />}
       footer={
-        <>
-          <Checkbox label={t('report.withEntries')} value={hasEntries} onChange={setHasEntries} />
-          <Inline wrap>
-            <ExportButton way="save" build={build} />
-            <ExportButton way="print" build={build} />
-            <ExportButton way="share" build={build} />
-          </Inline>
-        </>
+        <Inline wrap>
+          <ExportButton way="save" build={build} />
+          <ExportButton way="print" build={build} />
+          <ExportButton way="share" build={build} />
+        </Inline>
       }
     >
       {report ? (
@@ -44,12 +41,21 @@ export default function ReportScreen() {
           data={report.brief.tables}
           initialNumToRender={1}
           maxToRenderPerBatch={1}
-          ListHeaderComponent={<PreviewTotals report={report.brief} />}
+          ListHeaderComponent={
+            <Stack>
+              <PreviewTotals report={report.brief} />
+              <Checkbox
+                label={t('report.withEntries')}
+                value={hasEntries}
+                onChange={setHasEntries}
+              />
+            </Stack>
+          }
           renderItem={({ item }) => <PreviewTable table={item} />}
           contentContainerStyle={listStyles.content}
         />
       ) : (
-        <Loading />
+        <MonthLoading />
       )}
     </Screen>
   );

@@ -1,8 +1,8 @@
 import { AppText } from '@Components/AppText';
 import { Donut } from '@Components/Charts/Donut';
 import { paramsOfScope, useScopeParam } from '@Components/Comparison/scopeParams';
-import { Loading } from '@Components/Loading';
 import { categoryLook, withoutRepeats } from '@Components/Money/categoryLook';
+import { MonthLoading } from '@Components/Money/MonthLoading';
 import { NoEntries } from '@Components/Money/NoEntries';
 import { TransactionList } from '@Components/Money/TransactionList';
 import { useEntryGroup } from '@Components/Money/useEntryGroup';
@@ -55,7 +55,7 @@ export default function SpendingChartScreen() {
   }
 
   function body() {
-    if (loading) return <Loading />;
+    if (loading) return <MonthLoading />;
     if (listsEntries) {
       return (
         <TransactionList showsDates groups={[groupOf(month, entriesOf(ledger, scope).current)]} />

@@ -1,5 +1,5 @@
 import { EmptyState } from '@Components/EmptyState';
-import { Loading } from '@Components/Loading';
+import { MonthLoading } from '@Components/Money/MonthLoading';
 import { Screen } from '@Components/Screen';
 import { useTranslation } from 'react-i18next';
 
@@ -12,7 +12,7 @@ export default function TransactionEditorScreen() {
   if (typeof draft === 'object') return <EntryForm draft={draft} />;
   return (
     <Screen title={t('money.list.title')}>
-      {draft ? <EmptyState drawing="problem" title={t('money.editor.gone')} /> : <Loading />}
+      {draft ? <EmptyState drawing="problem" title={t('money.editor.gone')} /> : <MonthLoading />}
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { EmptyState } from '@Components/EmptyState';
 import { IconButton } from '@Components/IconButton';
-import { Loading } from '@Components/Loading';
+import { MonthLoading } from '@Components/Money/MonthLoading';
 import { NoEntries } from '@Components/Money/NoEntries';
 import { TransactionList } from '@Components/Money/TransactionList';
 import { MonthSwitcher } from '@Components/MonthSwitcher';
@@ -11,7 +11,7 @@ import { useCategoryIndex, useLedger } from '@Hooks/useLedger';
 import { useMoneyFormat } from '@Hooks/useMoneyFormat';
 import { useShownMonth } from '@Hooks/useShownMonth';
 import { currentLanguage } from '@Locales/i18n';
-import { listByDay, transactionMatcher } from '@planner/core/money/monthList';
+import { listByDay, listedEntries, transactionMatcher } from '@planner/core/money/monthList';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -27,9 +27,10 @@ export default function TransactionsScreen() {
 
   const groups = useMemo(() => {
     const context = { categories, language: currentLanguage(), localeTag: format.localeTag };
-    const found = query
-      ? ledger.transactions.filter(transactionMatcher(query, context))
-      : ledger.transactions;
+    const found = listedEntries(
+      ledger.transactions,
+      query ? transactionMatcher(query, context) : undefined,
+    );
     return listByDay(found, ledger.currency).map(({ day, netCents, transactions }) => ({
       title: format.relativeDay(day, ledger.today),
       summary: transactions.length > 1 ? format.moneyChange(netCents) : '',
@@ -60,7 +61,7 @@ export default function TransactionsScreen() {
         </>
       }
     >
-      {loading ? <Loading /> : <TransactionList key={month} groups={groups} empty={empty} />}
+      {loading ? <MonthLoading /> : <TransactionList key={month} groups={groups} empty={empty} />}
     </Screen>
   );
 }

@@ -1,7 +1,8 @@
 import { AppText } from '@Components/AppText';
 import { BANK_MARK_ICONS } from '@Components/Bank/bankMarks';
+import { correct } from '@Components/Bank/corrections';
 import { SideLine } from '@Components/Bank/SideLine';
-import { Loading } from '@Components/Loading';
+import { MonthLoading } from '@Components/Money/MonthLoading';
 import { Row } from '@Components/Row';
 import { Sheet } from '@Components/Sheet';
 import { Stack } from '@Components/Stack';
@@ -19,8 +20,6 @@ import { addMonths, monthOf } from '@planner/core/time/days';
 import { commitEdit } from '@Stores/edits';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
-import { correct } from '../correct';
 
 export function Corrections({ row }: { row: BankRow }) {
   const { t } = useTranslation();
@@ -95,7 +94,7 @@ function MergeChoices({ row, onPick }: { row: BankRow; onPick: (entry: Transacti
     from: addMonths(month, -1),
     to: addMonths(month, 1),
   });
-  if (loading) return <Loading />;
+  if (loading) return <MonthLoading />;
   const choices = mergeChoices(row, rows);
   if (choices.length === 0) return <AppText tone="muted">{t('bank.pair.noChoices')}</AppText>;
   return choices.map((entry) => (

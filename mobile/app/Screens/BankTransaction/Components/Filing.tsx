@@ -1,21 +1,18 @@
+import { correct, refileMerchant } from '@Components/Bank/corrections';
 import { Banner } from '@Components/Banner';
 import { Button } from '@Components/Button';
 import { CategoryBox } from '@Components/Money/CategoryBox';
 import { Segmented } from '@Components/Segmented';
 import { Stack } from '@Components/Stack';
-import { showError, showToast } from '@Components/toast';
+import { showError } from '@Components/toast';
 import { useAction } from '@Hooks/useAction';
 import { useCategoryIndex } from '@Hooks/useLedger';
 import type { BankRow } from '@planner/core/bank/bankRow';
-import { locatorOf } from '@planner/core/bank/rowEdits';
 import type { CategoryKind } from '@planner/core/money/category';
 import { payeeName } from '@planner/core/money/payee';
 import { postingOf } from '@planner/core/money/posting';
-import { commitEdit } from '@Stores/edits';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
-import { correct } from '../correct';
 
 /** The row's category. A choice saves at once, is learned, and can be applied to past rows. */
 export function Filing({ row }: { row: BankRow }) {
@@ -30,12 +27,8 @@ export function Filing({ row }: { row: BankRow }) {
     correct(row, { categoryId }).then(() => setOffersPast(row.bank.merchant !== ''), showError);
   }
   const applyToPast = useAction(async () => {
-    const { length: count } = await commitEdit({
-      action: 'bankRow.refileMerchant',
-      ...locatorOf(row),
-    });
+    await refileMerchant(row, t);
     setOffersPast(false);
-    showToast(count > 0 ? t('bank.row.applied', { count }) : t('bank.row.noneToApply'));
   });
 
   return (

@@ -2,13 +2,14 @@ import { AppText } from '@Components/AppText';
 import { Badge } from '@Components/Badge';
 import { BANK_MARK_ICONS, bankMarksOf } from '@Components/Bank/bankMarks';
 import { IconTile } from '@Components/IconTile';
-import { categoryLook } from '@Components/Money/categoryLook';
+import { Amount } from '@Components/Money/Amount';
+import { transactionLook } from '@Components/Money/categoryLook';
 import { QueuedMark } from '@Components/QueuedMark';
 import { Inline, Stack } from '@Components/Stack';
 import { useCategoryIndex } from '@Hooks/useLedger';
 import { useMoneyFormat } from '@Hooks/useMoneyFormat';
 import { useQueuedIds } from '@Hooks/useReplica';
-import type { BankRow } from '@planner/core/bank/bankRow';
+import { type BankRow, isRealMoney } from '@planner/core/bank/bankRow';
 import { payeeName } from '@planner/core/money/payee';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -16,23 +17,19 @@ import { StyleSheet } from 'react-native';
 export function Heading({ row }: { row: BankRow }) {
   const { t } = useTranslation();
   const format = useMoneyFormat(row.currency);
-  const look = categoryLook(row.categoryId, useCategoryIndex());
+  const look = transactionLook(row, useCategoryIndex());
   const isQueued = useQueuedIds().has(row.id);
   const isMoneyIn = row.type === 'income';
+  const hint = isRealMoney(row) ? row.bank.isPending && 'pendingHint' : 'uncountedHint';
   return (
     <Stack gap="xs" style={styles.heading}>
-      <IconTile large {...look} {...(row.bank.isTransfer && { icon: BANK_MARK_ICONS.transfer })} />
+      <IconTile large {...look} />
       <AppText role="heading" variant="section" centered>
         {payeeName(row) || t('bank.row.title')}
       </AppText>
-      <AppText
-        variant="display"
-        tone={isMoneyIn ? 'success' : 'normal'}
-        tabular
-        maxFontSizeMultiplier={1.3}
-      >
+      <Amount variant="display" tone={isMoneyIn ? 'success' : 'normal'}>
         {format.moneyChange(isMoneyIn ? row.amountCents : -row.amountCents)}
-      </AppText>
+      </Amount>
       <AppText tone="muted">{format.day(row.date, 'medium')}</AppText>
       <Inline wrap gap="xs">
         {bankMarksOf(row).map((mark) => (
@@ -44,9 +41,9 @@ export function Heading({ row }: { row: BankRow }) {
           />
         ))}
       </Inline>
-      {row.bank.isPending && (
+      {hint && (
         <AppText variant="small" tone="muted" centered>
-          {t('bank.row.pendingHint')}
+          {t(`bank.row.${hint}`)}
         </AppText>
       )}
       {isQueued && <QueuedMark />}

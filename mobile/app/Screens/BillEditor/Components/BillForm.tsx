@@ -3,7 +3,7 @@ import { Button } from '@Components/Button';
 import { FieldPair, Labelled } from '@Components/Form/FieldFrame';
 import { DateField, SelectField, TextField } from '@Components/Form/fields';
 import { IconButton } from '@Components/IconButton';
-import { reminderText } from '@Components/Money/BillCard';
+import { reminderText } from '@Components/Money/billWording';
 import { AmountField, CategoryField } from '@Components/Money/moneyFields';
 import { Screen } from '@Components/Screen';
 import { Segmented } from '@Components/Segmented';

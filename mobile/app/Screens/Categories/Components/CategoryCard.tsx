@@ -9,7 +9,9 @@ import type { Option } from '@Components/Segmented';
 import { Inline, Stack } from '@Components/Stack';
 import { SPACE } from '@Constants/Theme';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { PixelRatio, StyleSheet } from 'react-native';
+
+const MIN_NAME_WIDTH = 110;
 
 interface Props {
   name: string;
@@ -26,9 +28,12 @@ export function CategoryCard({ name, icon, tint, isQueued, subcategories, onEdit
   const { t } = useTranslation();
   return (
     <Card tint={tint} style={styles.card}>
-      <Inline gap="xxs">
+      <Inline wrap gap="xxs">
         <IconTile icon={icon} tint={tint} />
-        <Stack fill gap="xxs" style={styles.name}>
+        <Stack
+          gap="xxs"
+          style={[styles.name, { flexBasis: MIN_NAME_WIDTH * PixelRatio.getFontScale() }]}
+        >
           <AppText variant="strong">{name}</AppText>
           {isQueued && <QueuedMark />}
         </Stack>
@@ -52,5 +57,5 @@ export function CategoryCard({ name, icon, tint, isQueued, subcategories, onEdit
 
 const styles = StyleSheet.create({
   card: { padding: SPACE.sm, gap: SPACE.xxs },
-  name: { paddingLeft: SPACE.sm },
+  name: { flexGrow: 1, paddingLeft: SPACE.sm },
 });

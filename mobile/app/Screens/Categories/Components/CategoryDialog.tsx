@@ -1,7 +1,7 @@
 import { Button } from '@Components/Button';
 import { Dialog } from '@Components/Dialog';
 import { SelectField, TextField } from '@Components/Form/fields';
-import { categoryOptions } from '@Components/Money/CategoryBox';
+import { categoryOptions } from '@Components/Money/categoryOptions';
 import { useCategoryIndex } from '@Hooks/useLedger';
 import { useZodForm } from '@Hooks/useZodForm';
 import { currentLanguage } from '@Locales/i18n';
@@ -32,8 +32,7 @@ export function CategoryDialog({ draft, onClose }: { draft: CategoryDraft; onClo
   const [stored] = useState(index.get(id));
   const [isDeleting, setIsDeleting] = useState(false);
   const { control, submit } = useZodForm(categoryFieldsSchema, fieldsOf(draft));
-  const others = [...index.values()].filter((one) => one.kind === kind && one.id !== id);
-  const hasChildren = others.some(({ parentId }) => parentId === id);
+  const hasChildren = categoryOptions(index, kind, id).length > 0;
 
   const save = submit(async (fields) => {
     await commitEdit(
@@ -71,7 +70,7 @@ export function CategoryDialog({ draft, onClose }: { draft: CategoryDraft; onClo
           label={t('money.categories.parent')}
           options={[
             { value: null, label: t('money.categories.noParent') },
-            ...categoryOptions(others.filter(({ parentId }) => parentId === null)),
+            ...categoryOptions(index, kind).filter(({ value }) => value !== id),
           ]}
         />
       )}

@@ -1,12 +1,11 @@
 import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Button';
 import { SelectField } from '@Components/Form/fields';
+import { categoryPathOptions } from '@Components/Money/categoryOptions';
 import { showToast } from '@Components/toast';
 import { useCategoryIndex } from '@Hooks/useLedger';
 import { useZodForm } from '@Hooks/useZodForm';
-import { currentLanguage } from '@Locales/i18n';
 import type { Category } from '@planner/core/money/category';
-import { categoryPath } from '@planner/core/money/categoryNames';
 import { commitEdit } from '@Stores/edits';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -26,10 +25,9 @@ export function DeleteCategoryForm({
 }: Props) {
   const { t } = useTranslation();
   const index = useCategoryIndex();
-  const options = [...index.values()]
-    .filter((one) => one.kind === kind && one.id !== id && one.parentId !== id)
-    .map((one) => ({ value: one.id, label: categoryPath(one.id, index, currentLanguage()) }))
-    .sort((a, b) => a.label.localeCompare(b.label));
+  const options = categoryPathOptions(index, kind).filter(
+    ({ value }) => value !== id && index.get(value)?.parentId !== id,
+  );
   const { control, submit } = useZodForm(schema, { replacementId: parentId });
 
   const remove = submit(async ({ replacementId }) => {

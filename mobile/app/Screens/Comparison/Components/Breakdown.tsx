@@ -1,12 +1,13 @@
 import { AppText } from '@Components/AppText';
 import { Card } from '@Components/Card';
 import { toneOfChange } from '@Components/Comparison/useChangeNews';
+import { Amount } from '@Components/Money/Amount';
+import { AmountLine } from '@Components/Money/AmountLine';
 import { Inline } from '@Components/Stack';
 import { SIZE, SPACE } from '@Constants/Theme';
 import { useMoneyFormat } from '@Hooks/useMoneyFormat';
 import { themedStyles } from '@Hooks/useTheme';
 import type { CategoryKind } from '@planner/core/money/category';
-import { View } from 'react-native';
 
 export interface Part {
   name: string;
@@ -32,24 +33,18 @@ export function Breakdown({ title, parts, kind, currency }: Props) {
         <AppText variant="small" tone="muted">
           {title}
         </AppText>
-        <AppText variant="small" tone="muted" tabular>
+        <Amount variant="small" tone="muted">
           {moneyChange(parts.reduce((sum, { cents }) => sum + cents, 0))}
-        </AppText>
+        </Amount>
       </Inline>
       {parts.map(({ name, detail, cents }, index) => (
-        <Inline key={index} wrap accessible>
-          <View style={styles.text}>
-            <AppText numberOfLines={2}>{name}</AppText>
-            {!!detail && (
-              <AppText variant="small" tone="muted" tabular>
-                {detail}
-              </AppText>
-            )}
-          </View>
-          <AppText variant="strong" tone={toneOfChange(cents, kind)} tabular>
-            {moneyChange(cents)}
-          </AppText>
-        </Inline>
+        <AmountLine
+          key={index}
+          title={name}
+          detail={detail}
+          amount={moneyChange(cents)}
+          tone={toneOfChange(cents, kind)}
+        />
       ))}
     </Card>
   );
@@ -57,5 +52,4 @@ export function Breakdown({ title, parts, kind, currency }: Props) {
 
 const useStyles = themedStyles(({ colors }) => ({
   heading: { paddingBottom: SPACE.sm, borderBottomWidth: SIZE.line, borderColor: colors.border },
-  text: { flexGrow: 1, flexBasis: '50%' },
 }));

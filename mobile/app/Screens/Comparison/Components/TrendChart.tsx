@@ -1,8 +1,10 @@
 import { AppText } from '@Components/AppText';
+import { Button } from '@Components/Button';
 import { Card } from '@Components/Card';
 import { Scrubber } from '@Components/Charts/Scrubber';
 import { toneOfChange } from '@Components/Comparison/useChangeNews';
-import { Loading } from '@Components/Loading';
+import { Amount } from '@Components/Money/Amount';
+import { MonthLoading } from '@Components/Money/MonthLoading';
 import { Section } from '@Components/Section';
 import { Inline } from '@Components/Stack';
 import { readableOn } from '@Constants/colorContrast';
@@ -24,10 +26,11 @@ interface Props {
   month: Month;
   scope: Scope;
   tint: string;
+  onOpen: (month: Month) => void;
 }
 
 /** Twelve months of a scope against its usual month. Touching a bar reads it out. */
-export function TrendChart({ month, scope, tint }: Props) {
+export function TrendChart({ month, scope, tint, onOpen }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
@@ -51,15 +54,13 @@ export function TrendChart({ month, scope, tint }: Props) {
     <Section title={t('money.trend.title')}>
       {loading ? (
         <Card style={styles.waiting}>
-          <Loading />
+          <MonthLoading />
         </Card>
       ) : (
         <Card>
           <Inline wrap spread>
             <AppText variant="strong">{name}</AppText>
-            <AppText variant="strong" tabular>
-              {format.money(chosen.cents)}
-            </AppText>
+            <Amount>{format.money(chosen.cents)}</Amount>
           </Inline>
           {usualCents !== null && (
             <Inline wrap spread>
@@ -109,8 +110,16 @@ export function TrendChart({ month, scope, tint }: Props) {
               >
                 {format.month(its, 'shortMonth').charAt(0).toUpperCase()}
               </AppText>
-            ))}
+            ))}{' '}
           </Inline>
+          {chosen.month !== month && (
+            <Button
+              compact
+              variant="text"
+              label={t('money.trend.open', { month: format.month(chosen.month, 'month') })}
+              onPress={() => onOpen(chosen.month)}
+            />
+          )}
         </Card>
       )}
     </Section>

@@ -7,12 +7,16 @@ import { useAppNavigation } from '@Hooks/useAppNavigation';
 import { themedStyles } from '@Hooks/useTheme';
 import type { Month } from '@planner/core/time/days';
 import { useTranslation } from 'react-i18next';
+import { PixelRatio } from 'react-native';
+
+const MIN_WIDTH = 55;
 
 const SHORTCUTS = [
   { name: 'transactions', icon: 'list', screen: 'Transactions' },
   { name: 'chart', icon: 'pie-chart', screen: 'SpendingChart' },
   { name: 'bills', icon: 'receipt', screen: 'Bills' },
   { name: 'report', icon: 'document-text', screen: 'Report' },
+  { name: 'accounts', icon: 'card', screen: 'Accounts' },
 ] as const;
 
 export function Shortcuts({ month }: { month: Month }) {
@@ -25,8 +29,12 @@ export function Shortcuts({ month }: { month: Month }) {
         <Tappable
           key={name}
           label={t(`money.links.${name}`)}
-          onPress={() => navigation.navigate(screen, { month })}
-          style={styles.shortcut}
+          onPress={() =>
+            screen === 'Accounts'
+              ? navigation.navigate(screen)
+              : navigation.navigate(screen, { month })
+          }
+          style={[styles.shortcut, { flexBasis: MIN_WIDTH * PixelRatio.getFontScale() }]}
         >
           <Icon name={icon} tone="accent" />
           <AppText variant="caption">{t(`money.links.${name}`)}</AppText>
@@ -39,11 +47,11 @@ export function Shortcuts({ month }: { month: Month }) {
 const useStyles = themedStyles(({ colors }) => ({
   shortcut: {
     flexGrow: 1,
-    minWidth: '23%',
+
     alignItems: 'center',
     gap: SPACE.xxs,
     paddingVertical: SPACE.sm,
-    paddingHorizontal: SPACE.xs,
+
     borderRadius: RADIUS.card,
     borderWidth: SIZE.line,
     borderColor: colors.border,

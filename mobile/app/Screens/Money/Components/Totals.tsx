@@ -3,6 +3,7 @@ import { Badge } from '@Components/Badge';
 import { Card } from '@Components/Card';
 import { type Subject, useChangeNews } from '@Components/Comparison/useChangeNews';
 import { Icon } from '@Components/Icon';
+import { Amount, amountWidth } from '@Components/Money/Amount';
 import { Inline, Stack } from '@Components/Stack';
 import { Tappable } from '@Components/Tappable';
 import { RADIUS, SPACE } from '@Constants/Theme';
@@ -13,10 +14,9 @@ import type { CategoryKind } from '@planner/core/money/category';
 import type { MonthFigure, MonthSummary } from '@planner/core/money/monthSummary';
 import { dayInMonth } from '@planner/core/time/days';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { PixelRatio } from 'react-native';
 
-const MIN_SIDE_WIDTH = 160;
-const DIGIT_WIDTH = 13;
+const MIN_SIDE_WIDTH = 145;
 
 function useFigureText(summary: MonthSummary, figure: MonthFigure, subject: Subject) {
   const { t } = useTranslation();
@@ -48,9 +48,7 @@ export function Totals({ summary }: { summary: MonthSummary }) {
             <Badge label={t('money.soFar')} icon="hourglass-outline" tone="accent" />
           )}
         </Inline>
-        <AppText variant="display" tabular maxFontSizeMultiplier={1.3}>
-          {amount}
-        </AppText>
+        <Amount variant="display">{amount}</Amount>
         <Inline gap="xs">
           <Icon name={news.icon} tone={news.tone} size="small" />
           <AppText variant="small" tone={news.tone} style={styles.shrinks}>
@@ -77,9 +75,10 @@ function Side({ summary, kind }: { summary: MonthSummary; kind: CategoryKind }) 
   const title = t(`money.${side}`);
   const { amount, news, before } = useFigureText(summary, summary[side], kind);
   // The two sides stack before an amount would have to break across lines.
-  const { fontScale } = useWindowDimensions();
+
   const flexBasis =
-    fontScale * Math.max(MIN_SIDE_WIDTH, amount.length * DIGIT_WIDTH + 2 * SPACE.sm);
+    PixelRatio.getFontScale() *
+    Math.max(MIN_SIDE_WIDTH, amountWidth(amount, 'section') + 2 * SPACE.sm);
   return (
     <Tappable
       label={title}
@@ -93,9 +92,7 @@ function Side({ summary, kind }: { summary: MonthSummary; kind: CategoryKind }) 
         </AppText>
         <Badge icon={news.icon} tone={news.tone} label={news.percent} />
       </Inline>
-      <AppText variant="section" tabular>
-        {amount}
-      </AppText>
+      <Amount variant="section">{amount}</Amount>
       <AppText variant="caption" tone={news.tone}>
         {news.words}
       </AppText>

@@ -1,5 +1,6 @@
 import { AppText } from '@Components/AppText';
 import { Card } from '@Components/Card';
+import { Amount } from '@Components/Money/Amount';
 import { Inline, Stack } from '@Components/Stack';
 import { RADIUS, SIZE, SPACE } from '@Constants/Theme';
 import { themedStyles } from '@Hooks/useTheme';
@@ -27,17 +28,17 @@ function PreviewRow({
   const variant = VARIANTS[level];
   return (
     <Stack gap="xxs" accessible style={level !== 'line' && styles[level]}>
-      <Inline>
-        <AppText variant={variant} style={styles.name}>
+      <Inline wrap spread gap="xs">
+        <AppText variant={variant} style={styles.title}>
           {first?.text}
         </AppText>
-        <AppText variant={variant} tone={TEXT_TONES[last?.tone ?? 'plain']} tabular>
-          {last?.text}
-        </AppText>
+        <Amount variant={variant} tone={TEXT_TONES[last?.tone ?? 'plain']}>
+          {last?.text ?? ''}
+        </Amount>
       </Inline>
       <Inline wrap gap="xxs">
         {bar !== undefined && (
-          <View style={styles.name}>
+          <View style={styles.track}>
             <View style={[styles.bar, { width: `${bar * 100}%` }]} />
           </View>
         )}
@@ -76,8 +77,9 @@ export function PreviewTable({ table: { title, caption, columns, rows } }: { tab
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  name: { flex: 1 },
-  detail: { marginRight: SPACE.sm },
+  title: { flexShrink: 1 },
+  track: { flex: 1 },
+  detail: { flexShrink: 1, marginRight: SPACE.sm },
   part: { paddingLeft: SPACE.md },
   share: { minWidth: SIZE.touch, textAlign: 'right' },
   total: { paddingTop: SPACE.sm, borderTopWidth: SIZE.line, borderColor: colors.border },

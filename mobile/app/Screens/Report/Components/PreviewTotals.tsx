@@ -1,5 +1,6 @@
 import { AppText } from '@Components/AppText';
 import { Card } from '@Components/Card';
+import { Amount } from '@Components/Money/Amount';
 import { Inline, Stack } from '@Components/Stack';
 import { useTheme } from '@Hooks/useTheme';
 import type { Report } from '@planner/core/report/report';
@@ -13,9 +14,7 @@ export function PreviewTotals({ report }: { report: Report }) {
         <Stack key={label} gap="xxs" accessible>
           <Inline wrap spread>
             <AppText>{label}</AppText>
-            <AppText variant="section" tabular>
-              {amount}
-            </AppText>
+            <Amount variant="section">{amount}</Amount>
           </Inline>
           <Inline wrap spread>
             <AppText variant="caption" tone="muted" tabular>

@@ -29,9 +29,14 @@ export function useEntryForm(draft: EntryDraft) {
   const leave = useUnsavedGuard(form.formState.isDirty);
 
   const save = form.submit(async (values) => {
-    await commitEdit(editOf(draft, values), fixKey);
+    const changes = await commitEdit(editOf(draft, values), fixKey);
     leave();
-    showToast(t(`money.editor.saved.${values.type}`));
+    // The totals then stay as they were, which needs saying.
+    const hasMerged =
+      !draft.stored?.mergedWith &&
+      changes.some(({ row }) => row?.id === id && 'mergedWith' in row && row.mergedWith);
+    if (hasMerged) showToast(t('money.editor.savedAndMerged'), { tone: 'info' });
+    else showToast(t(`money.editor.saved.${values.type}`));
   });
 
   const remove = useAction(async () => {
