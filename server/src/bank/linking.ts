@@ -82,7 +82,7 @@ async function requireRepairable({ book, tx, now }: Changing, ref: LinkRef) {
   return { link, connection, currency };
 }
 
-/** Signs in again on the same link, which keeps its cursor. */
+/** Signs in again on the same link, which keeps its cursor unless its token was lost. */
 export async function repairLink(services: Services, ref: LinkRef, grant: string) {
   const { secretKey } = services;
   const { userId } = ref;
@@ -90,12 +90,16 @@ export async function repairLink(services: Services, ref: LinkRef, grant: string
     requireRepairable(changing, ref),
   );
   const repairLinkId = openToken(secretKey, userId, before.connection.sealedToken);
-  const { linkId } = await signIn(services, {
+  const { linkId, institution } = await signIn(services, {
     userRef: userId,
     grant,
     currency: before.currency,
     repairLinkId,
   });
+  if (linkId !== repairLinkId && institution.id !== before.link.institutionId) {
+    await askAggregator(services, (bank) => bank.removeLink(linkId));
+    throw new Refusal('bankLoginFailed');
+  }
 
   return changeRows(services, { actorId: userId }, async (changing) => {
     const { link, connection } = await requireRepairable(changing, ref);
@@ -103,9 +107,10 @@ export async function repairLink(services: Services, ref: LinkRef, grant: string
       status: link.lastSync === null ? 'importing' : 'ok',
     });
     const sealedToken = sealToken(secretKey, userId, linkId);
+    const cursor = repairLinkId === undefined ? null : connection.cursor;
     await changing.tx
       .update(bankConnections)
-      .set({ sealedToken, version: connection.version + 1, failures: 0 })
+      .set({ sealedToken, cursor, version: connection.version + 1, failures: 0 })
       .where(isConnection(ref));
     await scheduleLinkJob(changing.tx, 'syncBankLink', ref, changing.now);
   });

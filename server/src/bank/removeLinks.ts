@@ -13,7 +13,12 @@ import { bankConnections } from './tables';
 
 async function removeAtAggregator(services: Services, connection: Connection): Promise<void> {
   const token = openToken(services.secretKey, connection.userId, connection.sealedToken);
-  await askAggregator(services, (bank) => bank.removeLink(token));
+  if (token !== undefined && services.aggregator) {
+    await askAggregator(services, (bank) => bank.removeLink(token));
+  } else {
+    // The secret key has changed or the aggregator is gone, and no retry would mend either.
+    services.log.error({ userRef: connection.userId }, 'remove this link at the aggregator');
+  }
   await services.db.statement<unknown>((tx) =>
     tx.delete(bankConnections).where(isConnection(connection)),
   );

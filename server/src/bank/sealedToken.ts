@@ -14,7 +14,8 @@ export function sealToken(secretKey: Buffer, userId: string, token: string): str
   return Buffer.concat([nonce, cipher.getAuthTag(), body]).toString('base64url');
 }
 
-export function openToken(secretKey: Buffer, userId: string, sealed: string): string {
+/** Nothing when the token was sealed under another key. */
+export function openToken(secretKey: Buffer, userId: string, sealed: string): string | undefined {
   const bytes = Buffer.from(sealed, 'base64url');
   const bodyStart = NONCE_BYTES + TAG_BYTES;
   const decipher = createDecipheriv(
@@ -23,5 +24,9 @@ export function openToken(secretKey: Buffer, userId: string, sealed: string): st
     bytes.subarray(0, NONCE_BYTES),
   );
   decipher.setAuthTag(bytes.subarray(NONCE_BYTES, bodyStart));
-  return Buffer.concat([decipher.update(bytes.subarray(bodyStart)), decipher.final()]).toString();
+  try {
+    return Buffer.concat([decipher.update(bytes.subarray(bodyStart)), decipher.final()]).toString();
+  } catch {
+    return undefined;
+  }
 }

@@ -1,3 +1,5 @@
+import { randomBytes } from 'node:crypto';
+
 import type { AggregatorService } from '@planner/core/bank/aggregator';
 import { MINUTE_MS } from '@planner/core/time/days';
 import { eq, sql } from 'drizzle-orm';
@@ -243,4 +245,28 @@ test('a production server has no provider', async () => {
     code: 'noBankProvider',
   });
   await production.stop();
+});
+
+test('after the secret key is lost, reconnecting keeps the rows, and deletion still finishes', async () => {
+  const loseKey = () => randomBytes(32).copy(server.services.secretKey);
+  const id = await linkAndImport();
+  const rowIds = async () => (await user.rows('transactions')).map((row) => row.id).sort();
+  const before = await rowIds();
+
+  loseKey();
+  await user.api.bank.sync();
+  expect(await link()).toMatchObject({ status: 'login_required' });
+  await expect(user.api.bank.repair({ id, grant: 'travel' })).rejects.toMatchObject({
+    code: 'bankLoginFailed',
+  });
+  await user.api.bank.repair({ id, grant: 'empty' });
+  await user.script([put('d', '2026-12-04', -400)]);
+  await user.api.bank.sync();
+  expect(await amounts()).toEqual([100, 200, 300, 400]);
+  expect(await rowIds()).toEqual(expect.arrayContaining(before));
+
+  loseKey();
+  const logged = vi.spyOn(server.services.log, 'error');
+  expect(await user.api.account.delete({ confirmation: 'DELETE' })).toEqual({ isFinished: true });
+  expect(logged).toHaveBeenCalledExactlyOnceWith({ userRef: user.userId }, expect.any(String));
 });

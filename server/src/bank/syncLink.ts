@@ -61,8 +61,15 @@ function progressWriter(services: Services, link: BankLink, connection: Connecti
   };
 }
 
+/** After the secret key has changed, only signing in again gives a token that opens. */
+function requireToken({ secretKey }: Services, { userId, sealedToken }: Connection): string {
+  const token = openToken(secretKey, userId, sealedToken);
+  if (token === undefined) throw new AggregatorError('login_required');
+  return token;
+}
+
 async function importChanges(services: Services, link: BankLink, connection: Connection) {
-  const token = openToken(services.secretKey, connection.userId, connection.sealedToken);
+  const token = requireToken(services, connection);
   const fetchSince = (cursor: string | null) =>
     fetchPages(services, token, cursor, progressWriter(services, link, connection));
 
