@@ -1,7 +1,8 @@
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, afterEach, beforeAll, expect, test, vi } from 'vitest';
 
 import { startTestServer, type TestServer } from '../testing/testServer';
 import { type BankUser, bankUser } from './testing/bankUser';
+import { answerLate } from './testing/lateAnswers';
 import { referenceTotals } from './testing/referenceTotals';
 import { dice, SIMULATED_MONTHS, SimulatedBank } from './testing/simulatedBank';
 import { SimulatedUser } from './testing/simulatedUser';
@@ -29,6 +30,7 @@ let server: TestServer;
 beforeAll(async () => {
   server = await startTestServer({ env: { REQUESTS_PER_MINUTE: '1000000' } });
 });
+afterEach(() => void vi.restoreAllMocks());
 afterAll(() => server.stop());
 
 async function reportedTotals({ api }: BankUser) {
@@ -52,6 +54,8 @@ test.each(Array.from({ length: HISTORIES }, (_, index) => FIRST_SEED + index))(
   async (seed) => {
     const random = dice(seed);
     const user = await bankUser(await server.signUp());
+    const lateness = dice(-seed);
+    answerLate(server.services.aggregator!, () => lateness.roll(1, 15) === 1);
     const bank = new SimulatedBank(server, user, random);
     const person = new SimulatedUser(user, bank, random);
     await bank.open();
