@@ -47,8 +47,6 @@ export async function reassignBankCategory(book: Book, from: string, to: string 
     if (to) book.update('merchantRules', rule, { categoryId: to });
     else book.remove('merchantRules', rule);
   }
-  for (const row of (await book.list('transactions')).filter(isBankRow)) {
-    if (row.bank.suggestedCategoryId === from)
-      updateBankRow(book, row, { suggestedCategoryId: to });
-  }
+  const rows = await book.list('transactions', { where: { bank: { suggestedCategoryId: from } } });
+  for (const row of rows.filter(isBankRow)) updateBankRow(book, row, { suggestedCategoryId: to });
 }

@@ -89,9 +89,10 @@ const refileMerchant = defineEdit(
     const corrected = await requireBankRow(book, edit);
     const { categoryId } = corrected;
     if (!categoryId) throw new Refusal('categoryRequired', { field: 'categoryId' });
-    const refiled = rowsToRefile(await book.list('transactions'), corrected, categoryId).map(
-      (row) =>
-        updateBankRow(book, row, { categorySource: 'learned', isRefund: false }, { categoryId }),
+    const { merchant } = corrected.bank;
+    const rows = await book.list('transactions', { where: { bank: { merchant } } });
+    const refiled = rowsToRefile(rows, corrected, categoryId).map((row) =>
+      updateBankRow(book, row, { categorySource: 'learned', isRefund: false }, { categoryId }),
     );
     // A category changes nothing but where a purchase's refunds are filed.
     await reconcile(

@@ -20,9 +20,10 @@ export const isLinkedTo = ({ assignment }: Assignment, companyId: string): boole
 
 /** Ends a membership in the member's own book. Returns how many assignments that cancelled. */
 export async function unlink(book: Book, membership: Membership, now: number): Promise<number> {
-  const assignments = (await book.list('activities', { where: { seriesId: null } }))
+  const { companyId } = membership;
+  const assignments = (await book.list('activities', { where: { assignment: { companyId } } }))
     .filter(isAssignment)
-    .filter((activity) => isLinkedTo(activity, membership.companyId));
+    .filter((activity) => isLinkedTo(activity, companyId));
   let cancelledCount = 0;
   for (const activity of assignments) {
     const { status, timing } = activity;

@@ -50,9 +50,7 @@ const deleteType = defineEdit(
     const heir = reassignTo === null ? null : await book.require('activityTypes', reassignTo);
 
     const activities = await book.list('activities', { where: { typeId: id } });
-    const marks = (await book.list('occurrenceMarks')).filter(
-      ({ details }) => details?.typeId === id,
-    );
+    const marks = await book.list('occurrenceMarks', { where: { details: { typeId: id } } });
     if (activities.length + marks.length === 0) return;
     if (!heir) throw new Refusal('typeInUse');
 

@@ -1,4 +1,5 @@
 import type { Month } from '../time/days';
+import type { TimeWindow } from '../time/zones';
 import { type Bucket, UNDATED } from './defineTable';
 import type { Row, TableName } from './tables';
 
@@ -8,9 +9,17 @@ export interface MonthSpan {
   to?: Month;
 }
 
+/** Fields that must equal these plain values. Of a field that is an object, its own text fields. */
+export type Where<R> = {
+  [K in keyof R]?: NonNullable<R[K]> extends object
+    ? { [Inner in keyof NonNullable<R[K]>]?: string }
+    : R[K];
+};
+
 export interface RowQuery<T extends TableName> extends MonthSpan {
-  /** Top-level fields that must equal these plain values. */
-  where?: Partial<Row<T>>;
+  where?: Where<Row<T>>;
+  /** Lets a source leave out activities whose own timing has nothing in this window. */
+  near?: T extends 'activities' ? TimeWindow : never;
 }
 
 /** Where one user's stored rows come from: the device cache, or the database. */
@@ -23,7 +32,13 @@ export interface RowSource {
 export const spanHolds = ({ from, to }: MonthSpan, bucket: Bucket): boolean =>
   bucket === UNDATED || ((!from || bucket >= from) && (!to || bucket <= to));
 
-export function whereFilter<R extends object>(where: Partial<R> = {}): (row: R) => boolean {
-  const fields = Object.keys(where) as (keyof R)[];
-  return (row) => fields.every((field) => row[field] === where[field]);
+export function whereFilter(where: object = {}): (row: object | null) => boolean {
+  const tests = Object.entries(where).map(([field, wanted]: [string, unknown]) => {
+    const matches =
+      typeof wanted === 'object' && wanted !== null
+        ? whereFilter(wanted)
+        : (value: unknown) => value === wanted;
+    return (row: object) => matches((row as Record<string, object | null>)[field] ?? null);
+  });
+  return (row) => row !== null && tests.every((test) => test(row));
 }

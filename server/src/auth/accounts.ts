@@ -22,8 +22,9 @@ export async function signUp(
       .onConflictDoNothing()
       .returning();
     if (!user) throw new Refusal('emailTaken', { field: 'email' });
+    const session = await startSession(tx, user, now());
     await changeRowsIn(tx, now(), { actorId: user.id }, ({ book }) => openAccount(book, profile));
-    return startSession(tx, user, now());
+    return session;
   });
 }
 

@@ -71,6 +71,28 @@ test('Busy is clipped to the window and to the moment of joining', async () => {
   expect((await columnOf(team, windowOfDays('2026-12-27', '2026-12-31', ZONE))).busy).toEqual([]);
 });
 
+test('an occurrence moved out of a series that has ended is Busy, and still clashes', async () => {
+  const team = await newTeam();
+  const id = await addActivity(
+    team.worker,
+    timingAt('2026-10-05T09:00', 60, { freq: 'daily', until: '2026-10-09' }),
+  );
+  const changes = { slot: { to: slotAt('2027-02-03T09:00') } };
+  await team.worker.edit({ action: 'activity.updateOccurrence', id, day: '2026-10-06', changes });
+
+  expect((await columnOf(team)).busy).toEqual([busy('2027-02-03T09:00', '2027-02-03T10:00')]);
+  expect(await outcomeOf(addActivity(team.worker, timingAt('2027-02-03T09:30')))).toBe('overlap');
+});
+
+test('the last occurrence of a series is Busy, and clashes, for as long as it lasts', async () => {
+  const team = await newTeam();
+  const rule = { freq: 'daily', interval: 30, until: '2027-01-18' } as const;
+  await addActivity(team.worker, timingAt('2026-12-19T09:00', 14 * 24 * 60, rule));
+
+  expect((await columnOf(team)).busy).toEqual([busy('2027-02-01T00:00', '2027-02-01T09:00')]);
+  expect(await outcomeOf(addActivity(team.worker, timingAt('2027-02-01T08:55')))).toBe('overlap');
+});
+
 test('the company’s own assignments show in full, without the worker’s additions', async () => {
   const team = await newTeam();
   const id = await team.assign(team.memberId, visitAt('2027-02-02T10:00'));

@@ -3,32 +3,19 @@ import type { TeamColumn } from '@planner/core/contract/companies';
 import type { Activity } from '@planner/core/schedule/activity';
 import type { OccurrenceMark } from '@planner/core/schedule/occurrenceMark';
 import { monthsToRead } from '@planner/core/schedule/readSchedule';
-import { MAX_DURATION_MIN, windowOfSlot } from '@planner/core/schedule/timing';
+import { windowOfSlot } from '@planner/core/schedule/timing';
 import { UNDATED } from '@planner/core/sync/defineTable';
-import { DAY_MS, MINUTE_MS, monthOf } from '@planner/core/time/days';
-import { wallTimeFromMs } from '@planner/core/time/wallClock';
 import type { TimeWindow } from '@planner/core/time/zones';
-import { sql } from 'drizzle-orm';
 
-import { queryRows, type Tx } from '../db/database';
-import { visibleTo } from '../schedule/tables';
+import type { Tx } from '../db/database';
+import { type Bind, parameters } from '../db/parameters';
+import { isNear } from '../schedule/nearWindow';
+import { VISIBLE_TO } from '../schedule/tables';
 import { readAssignments } from './storedAssignments';
 import type { TeamMember } from './team';
 
-const DAY_MIN = DAY_MS / MINUTE_MS;
-const START = sql`(timing->>'start' collate "C")`;
-
-/** Single activities that may touch the window. No zone is a whole day from UTC. */
-function isNear({ from, to }: TimeWindow) {
-  const earliest = (durationMin: number) => wallTimeFromMs(from - durationMin * MINUTE_MS - DAY_MS);
-  const latest = wallTimeFromMs(to + DAY_MS);
-  return sql`bucket between ${monthOf(earliest(MAX_DURATION_MIN))} and ${monthOf(latest)}
-    and case when ${START} >= ${earliest(DAY_MIN)} then ${START} <= ${latest}
-      else (timing->'durationMin')::int > ${DAY_MIN} end`;
-}
-
 /** An activity's time as one line of text, which takes half as long as JSON to write and read. */
-const TIME_LINE = sql`concat_ws('|', id, status, timing->>'start', timing->>'timeZone',
+const TIME_LINE = `concat_ws('|', id, status, timing->>'start', timing->>'timeZone',
   timing->>'durationMin', timing->'rule'->>'freq', timing->'rule'->>'interval',
   timing->'rule'->>'weekdays', timing->'rule'->>'until')`;
 
@@ -47,20 +34,23 @@ function activityOfLine(line: string): Activity {
 /** Only times are read, so nothing that a member wrote leaves the database. */
 async function readOtherTime(tx: Tx, companyId: string, userIds: string[], window: TimeWindow) {
   const { from, to } = monthsToRead(window);
-  const isOwn = sql`"userId" = member."userId"`;
-  // For a large team PostgreSQL would compile the query, which takes longer than running it.
-  await tx.execute(sql`set local jit = off`);
-  const rows = await queryRows<{ userId: string; lines: string | null; marks: OccurrenceMark[] }>(
-    tx,
-    sql`select "userId",
-      (select string_agg(${TIME_LINE}, ';') from activities
-        where ${isOwn} and (bucket = ${UNDATED} or ${isNear(window)})
-          and ${visibleTo} is distinct from ${companyId}) as lines,
-      (select coalesce(json_agg(found), '[]') from (
-        select "activityId", day, skipped, moved from occurrence_marks
-        where ${isOwn} and (bucket = ${UNDATED} or bucket between ${from} and ${to})
-          and (skipped or moved is not null)) found) as marks
-      from unnest(${sql.param(userIds)}::text[]) as member("userId")`,
+  const { values, bind } = parameters(companyId);
+  const isOwn = `"userId" = member."userId"`;
+  const rows = await tx.rows<{ userId: string; lines: string | null; marks: OccurrenceMark[] }>(
+    `select "userId", marks, (
+        select string_agg(${TIME_LINE}, ';') from (
+          select id, status, timing from activities
+          where ${isOwn} and ${isNear(window, bind)} and ${VISIBLE_TO} is distinct from $1
+          union all select id, status, timing from activities where ${isOwn} and id = any(moved)
+            and not (${isNear(window, bind)})) near
+      ) as lines
+      from unnest(${bind(userIds)}::text[]) as member("userId"), lateral (
+        select coalesce(json_agg(found), '[]') as marks,
+          array_agg("activityId") filter (where not skipped) as moved
+        from (select "activityId", day, skipped, moved from occurrence_marks
+          where ${isOwn} and (bucket = '${UNDATED}' or bucket between ${bind(from)} and ${bind(to)})
+            and (skipped or moved is not null)) found) changed`,
+    values,
   );
   return new Map(rows.map((row) => [row.userId, row]));
 }
@@ -81,7 +71,8 @@ export async function readTeamSchedule(
     columns.set(id, { id, name, role, busy, assignments: [] });
   }
 
-  const narrowing = sql`status <> 'cancelled' and ${isNear(window)} order by timing->>'start', id`;
+  const narrowing = (bind: Bind) =>
+    `status <> 'cancelled' and ${isNear(window, bind)} order by timing->>'start', id`;
   for (const assignment of await readAssignments(tx, companyId, members, narrowing)) {
     const { from, to } = windowOfSlot(assignment.slot);
     if (from < window.to && window.from < to) {

@@ -20,7 +20,7 @@ export const activityTypes = pgTable(
 );
 
 /** The company that may see an activity. Null for a private one, and for a copy after unlinking. */
-export const visibleTo = sql`(case when assignment->>'readOnly' = 'false' then assignment->>'companyId' end)`;
+export const VISIBLE_TO = `(case when assignment->>'readOnly' = 'false' then assignment->>'companyId' end)`;
 
 export const activities = pgTable(
   'activities',
@@ -43,8 +43,8 @@ export const activities = pgTable(
   (table) => [
     ...syncedKeys(table),
     index('activities_company_index')
-      .on(visibleTo, table.id)
-      .where(sql`${visibleTo} is not null`),
+      .on(sql.raw(VISIBLE_TO), table.id)
+      .where(sql.raw(`${VISIBLE_TO} is not null`)),
   ],
 );
 

@@ -6,8 +6,8 @@ import { Book } from '@planner/core/sync/book';
 import type { Tx } from '../db/database';
 import { ACTING_AS_FIRST_VALUE } from '../db/rowSecurity';
 import type { Services } from '../services';
+import { type LockedUser, statementOfChanges } from './statementOfChanges';
 import { storedRows } from './storedRows';
-import { type LockedUser, writeChanges } from './writeChanges';
 
 export interface Change {
   /** Finance rows of anyone else are out of reach for the rest of the transaction. */
@@ -42,7 +42,11 @@ const FIND_REPLY = 'select "requestHash", reply from replies where "userId" = $1
 const STORE_REPLY = `insert into replies ("userId", key, "requestHash", reply, "createdAt")
   values ($1, $2, $3, $4::json, $5)`;
 
-/** `changeRows`, inside a transaction that is already open. */
+/** Small tables that the commonest rules start from. Reading them with the lock saves round trips. */
+const READ_AHEAD = ['profiles', 'activityTypes'] as const;
+const UNIQUE_VIOLATION = '23505';
+
+/** `changeRows`, as the last step of a transaction that is already open. */
 export async function changeRowsIn<Result>(
   tx: Tx,
   now: number,
@@ -50,14 +54,18 @@ export async function changeRowsIn<Result>(
   work: Work<Result>,
 ): Promise<Changed<Result>> {
   const userIds = [actorId, ...(others ? await others(tx) : [])];
+  const actorsRows = storedRows(tx, actorId);
   // The reply is looked for once the lock is held, when a simultaneous repeat has finished.
   const [locked, [earlier]] = await Promise.all([
     tx.rows<LockedUser>(LOCK_USERS, [actorId, userIds]),
     once
       ? tx.rows<{ requestHash: string; reply: Changed<Result> }>(FIND_REPLY, [actorId, once.key])
       : [],
+    ...READ_AHEAD.map((table) => actorsRows.list(table, {})),
   ]);
-  const books = new Map(locked.map(({ id }) => [id, new Book(storedRows(tx, id))]));
+  const books = new Map(
+    locked.map(({ id }) => [id, new Book(id === actorId ? actorsRows : storedRows(tx, id))]),
+  );
   const bookOf = (userId: string) => {
     const book = books.get(userId);
     if (!book) throw new Refusal('notFound');
@@ -70,16 +78,16 @@ export async function changeRowsIn<Result>(
 
   const result = await work({ tx, now, book: bookOf(actorId), bookOf });
   const reply = { result, cursor: 0 };
-  const writes = locked.map((user) => {
+  const writes = locked.flatMap((user) => {
     const changes = bookOf(user.id).changes();
     if (user.id === actorId) reply.cursor = user.changeSeq + changes.length;
-    return writeChanges(tx, user, changes);
+    return changes.length > 0 ? [statementOfChanges(user, changes)] : [];
   });
-  // All in one round trip, since each is paid for while the users are locked.
-  await Promise.all([
-    ...writes,
-    once && tx.rows(STORE_REPLY, [actorId, once.key, requestHash, JSON.stringify(reply), now]),
-  ]);
+  if (once)
+    writes.push([STORE_REPLY, [actorId, once.key, requestHash, JSON.stringify(reply), now]]);
+  await tx.finish(writes).catch((fault: { code?: string }) => {
+    throw fault.code === UNIQUE_VIOLATION ? new Refusal('alreadyExists') : fault;
+  });
   return reply;
 }
 

@@ -4,7 +4,7 @@ import { type Row, type RowsByTable, TABLE_NAMES, type TableName } from '@planne
 
 import type { SignedInUser } from '../auth/sessions';
 import type { Database } from '../db/database';
-import { transactionAs } from '../db/rowSecurity';
+import { queryAs } from '../db/rowSecurity';
 import { rowsAsJson, tableSql } from './storedTables';
 
 type FeedEntry =
@@ -32,17 +32,14 @@ const CHANGES = `select "table", seq::float8, row from (${unionAll([
   ...TABLE_NAMES.map((table) => changedIn(`'${table}'`, tableSql[table])),
 ])} ${FIRST_PAGE}) page order by seq`;
 
-const queryAs = <Result>(db: Database, { id }: SignedInUser, text: string, ...values: unknown[]) =>
-  transactionAs(db, id, (tx) => tx.rows<Result>(text, [id, ...values]));
-
 export async function readManifest(db: Database, user: SignedInUser) {
-  const buckets = await queryAs<{ bucket: Bucket; rowCount: number }>(db, user, MANIFEST);
+  const buckets = await queryAs<{ bucket: Bucket; rowCount: number }>(db, user.id, MANIFEST);
   // The cursor was read first, so the feed after it covers whatever this list missed.
   return { cursor: user.changeSeq, buckets };
 }
 
 export async function readBuckets(db: Database, user: SignedInUser, buckets: Bucket[]) {
-  const [rows = {}] = await queryAs<RowsByTable>(db, user, BUCKETS, buckets);
+  const [rows = {}] = await queryAs<RowsByTable>(db, user.id, BUCKETS, buckets);
   return { rows };
 }
 
@@ -55,7 +52,7 @@ export async function readChanges(
   const page: FeedPage = { cursor, hasMore: false, mustRestart, removals: [], rows: {} };
   if (mustRestart || cursor === user.changeSeq) return page;
 
-  const entries = await queryAs<FeedEntry>(db, user, CHANGES, cursor);
+  const entries = await queryAs<FeedEntry>(db, user.id, CHANGES, cursor);
   const rows: Partial<Record<TableName, Row[]>> = page.rows;
   for (const entry of entries) {
     if (entry.table === null) page.removals.push(entry.row);

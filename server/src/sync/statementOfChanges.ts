@@ -1,11 +1,11 @@
 import { Refusal } from '@planner/core/refusals/refusal';
 import type { RowChange } from '@planner/core/sync/rowChange';
 
-import type { Tx } from '../db/database';
+import type { Statement } from '../db/database';
 import { parameters } from '../db/parameters';
 import { tableSql } from './storedTables';
 
-export const MAX_ROWS_PER_USER = 500_000;
+const MAX_ROWS_PER_USER = 500_000;
 
 export interface LockedUser {
   id: string;
@@ -13,13 +13,8 @@ export interface LockedUser {
   rowCount: number;
 }
 
-/** Stores one locked user's changes, each at its own feed position. */
-export async function writeChanges(
-  tx: Tx,
-  user: LockedUser,
-  changes: readonly RowChange[],
-): Promise<void> {
-  if (changes.length === 0) return;
+/** What stores one locked user's changes, each at its own feed position. */
+export function statementOfChanges(user: LockedUser, changes: readonly RowChange[]): Statement {
   let seq = user.changeSeq;
   const stamp = ({ bucket, id }: RowChange) => ({ userId: user.id, id, bucket, seq: ++seq });
   const stamped = (puts: RowChange[]) => puts.map((put) => ({ ...put.row, ...stamp(put) }));
@@ -27,7 +22,6 @@ export async function writeChanges(
   const recordset = (table: string, records: object[]) =>
     `json_populate_recordset(null::${table}, ${bind(JSON.stringify(records))}::json)`;
   const steps: string[] = [];
-  const insertedCounts = ['0'];
   let newRows = 0;
   let deletedRows = 0;
 
@@ -56,12 +50,7 @@ export async function writeChanges(
       );
     }
     if (inserted.length > 0) {
-      step(
-        'inserted',
-        `insert into ${name} select * from ${recordset(name, stamped(inserted))}
-          on conflict do nothing returning 1`,
-      );
-      insertedCounts.push(`(select count(*) from "${table} inserted")`);
+      step('inserted', `insert into ${name} select * from ${recordset(name, stamped(inserted))}`);
     }
     if (updated.length > 0) {
       step(
@@ -78,11 +67,6 @@ export async function writeChanges(
   if (rowCount > user.rowCount && rowCount > MAX_ROWS_PER_USER) {
     throw new Refusal('accountFull', { limit: MAX_ROWS_PER_USER });
   }
-  const [written] = await tx.rows<{ inserted: number }>(
-    `with ${steps.join(', ')}
-      update users set "changeSeq" = ${bind(seq)}, "rowCount" = ${bind(rowCount)} where id = $1
-      returning (${insertedCounts.join(' + ')})::int as inserted`,
-    values,
-  );
-  if (written?.inserted !== newRows) throw new Refusal('alreadyExists');
+  const counts = `"changeSeq" = ${bind(seq)}, "rowCount" = ${bind(rowCount)}`;
+  return [`with ${steps.join(', ')} update users set ${counts} where id = $1`, values];
 }

@@ -1,4 +1,4 @@
-import type { Database, Tx } from '../../db/database';
+import { type Database, inOrder, type Tx } from '../../db/database';
 
 /** Runs everything in one open transaction, so that `undo` can go back to the last `mark`. */
 export async function undoableDatabase(real: Database) {
@@ -7,13 +7,14 @@ export async function undoableDatabase(real: Database) {
   const tx = await new Promise<Tx>((opened) => {
     finished = real.transaction((tx) => new Promise<void>((done) => ((finish = done), opened(tx))));
   });
+  const uncommitted: Tx = Object.assign(Object.create(tx), { finish: inOrder(tx.rows) });
 
   let queue: Promise<unknown> = Promise.resolve();
   function nested<T>(work: (tx: Tx) => PromiseLike<T>): Promise<T> {
     const result = queue.then(async () => {
       await tx.rows('savepoint nested');
       try {
-        return await work(tx);
+        return await work(uncommitted);
       } catch (fault) {
         await tx.rows('rollback to nested');
         throw fault;
