@@ -9,7 +9,7 @@ import StartFailedScreen from '@Screens/StartFailed/StartFailedScreen';
 import { appFrame } from '@Services/appFrame';
 import { reportCrash, startCrashReports } from '@Services/crashReports';
 import { usePreferences } from '@Stores/preferences';
-import { restoreSession, useSession } from '@Stores/session';
+import { startSession, useSession } from '@Stores/session';
 import { useFonts } from 'expo-font';
 import { useEffect } from 'react';
 import { ErrorBoundary, useErrorBoundary } from 'react-error-boundary';
@@ -24,11 +24,7 @@ function RoutesWhenReady() {
   const isStarting = useSession((state) => state.status === 'starting');
   const { showBoundary } = useErrorBoundary();
 
-  useEffect(() => {
-    const { serverUrl } = usePreferences.getState();
-    if (serverUrl) useSession.setState({ serverUrl });
-    restoreSession().catch(showBoundary);
-  }, [showBoundary]);
+  useEffect(() => void startSession().catch(showBoundary), [showBoundary]);
 
   return !isStarting && (hasFonts || fontError) ? <Routes /> : null;
 }

@@ -8,7 +8,7 @@ import { dayAt, instantOf, type TimeWindow } from '../time/zones';
 
 /** Android keeps at most 50 triggers for an app, and iOS 64. */
 export const MAX_REMINDERS = 50;
-export const ROOM_FOR_BILLS = 10;
+const ROOM_FOR_BILLS = 10;
 const BILL_REMINDER_TIME = '09:00';
 /** The system can deliver late. Until then a reminder stays wanted, so that it is not cancelled. */
 const LATE_DELIVERY_MS = HOUR_MS;

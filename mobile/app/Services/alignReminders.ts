@@ -40,6 +40,9 @@ function contentOf(
   };
 }
 
+/** Stopping an Android app by force cancels its alarms, yet they are still listed as scheduled. */
+const setSinceLaunch = new Set<string>();
+
 /** Leaves the device holding the wanted reminders and no others, touching only what differs. */
 export async function alignReminders(
   device: ReminderDevice,
@@ -56,6 +59,9 @@ export async function alignReminders(
   if (outdated.length > 0) await device.cancel(outdated);
   for (const reminder of reminders) {
     const isAhead = reminder.at > viewer.now() + 1000;
-    if (isAhead && !scheduledIds.includes(reminder.id)) await device.schedule(reminder);
+    const isSet = scheduledIds.includes(reminder.id) && setSinceLaunch.has(reminder.id);
+    if (!isAhead || isSet) continue;
+    await device.schedule(reminder);
+    setSinceLaunch.add(reminder.id);
   }
 }

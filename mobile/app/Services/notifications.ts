@@ -15,6 +15,8 @@ import { preferenceStorage } from './preferenceStorage';
 import type { ReminderDevice, ReminderTarget } from './reminderDevice';
 
 const CHANNEL_ID = 'reminders';
+/** Copied by plugins/withNotificationIcon.js. Android would draw the launcher's as a white disc. */
+const SMALL_ICON = 'notification';
 /** Android reports "denied" before the first question too, so the app remembers having asked. */
 const ASKED_KEY = 'asked-for-notifications';
 
@@ -35,12 +37,15 @@ export const reminderDevice: ReminderDevice = {
   async access() {
     const { authorizationStatus } = await notifee.getNotificationSettings();
     const isGranted = authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+    // Android's "Turn off" on a notification silences its channel and leaves the permission.
+    const isSilenced = isGranted && (await notifee.isChannelBlocked(CHANNEL_ID));
+    const whileGranted = isSilenced ? 'denied' : 'granted';
     const wasAsked =
       Platform.OS === 'android'
         ? await preferenceStorage.getItem(ASKED_KEY)
         : authorizationStatus !== AuthorizationStatus.NOT_DETERMINED;
     return {
-      permission: isGranted ? 'granted' : wasAsked ? 'denied' : 'notAsked',
+      permission: isGranted ? whileGranted : wasAsked ? 'denied' : 'notAsked',
       lacksExactAlarms: await lacksExactAlarms(),
       isBatteryRestricted: await notifee.isBatteryOptimizationEnabled(),
     };
@@ -75,7 +80,7 @@ export const reminderDevice: ReminderDevice = {
         title: asText(title),
         body: asText(body),
         data: { target: JSON.stringify(target) },
-        android: { channelId: CHANNEL_ID, pressAction: { id: 'default' } },
+        android: { channelId: CHANNEL_ID, smallIcon: SMALL_ICON, pressAction: { id: 'default' } },
         ios: { sound: 'default' },
       },
       { type: TriggerType.TIMESTAMP, timestamp: at, alarmManager: { type } },

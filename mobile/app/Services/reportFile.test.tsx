@@ -9,7 +9,10 @@ jest.mock('expo-print', () => ({ printAsync: jest.fn(), printToFileAsync: jest.f
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'file:///cache' },
-  Directory: { pickDirectoryAsync: jest.fn() },
+  Directory: Object.assign(
+    jest.fn((...parts) => ({ create() {}, toString: () => parts.join('/') })),
+    { pickDirectoryAsync: jest.fn() },
+  ),
   File: jest.fn((...parts) => ({
     uri: parts.join('/'),
     name: parts.at(-1),
@@ -29,7 +32,7 @@ const report = {
   notice: null,
   tables: [],
 };
-const url = 'file:///cache/report-2027-03.pdf';
+const url = 'file:///cache/reports/report-2027-03.pdf';
 const isIos = Platform.OS === 'ios';
 const rejection = (code) => Object.assign(new Error(code), { code });
 

@@ -1,10 +1,12 @@
 import { PAGE_MARGIN } from '@planner/core/report/paper';
 import type { Report } from '@planner/core/report/report';
 import { reportHtml } from '@planner/core/report/reportHtml';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { Platform } from 'react-native';
 import Share from 'react-native-share';
+
+import { reportFolder } from './reportFolder';
 
 /** `handedOver` means that a system sheet took the report, and tells the user the rest itself. */
 export type ReportOutcome = 'saved' | 'handedOver' | 'cancelled';
@@ -28,7 +30,9 @@ async function writePdf(report: Report): Promise<File> {
     textZoom: 100,
   });
   // expo-print names its file with a random id, which is what the receiver would see.
-  const named = new File(Paths.cache, report.fileName);
+  const folder = reportFolder();
+  folder.create({ idempotent: true });
+  const named = new File(folder, report.fileName);
   await new File(uri).move(named, { overwrite: true });
   return named;
 }

@@ -2,26 +2,38 @@ import { createMMKV } from 'react-native-mmkv';
 
 import { newId } from './ids';
 import type { KeyValueStore } from './keyValueStore';
+import { localLock } from './localLock';
 import { readSecret, writeSecret } from './secrets';
 
 const KEY_NAME = 'storage-key';
 
-async function loadEncryptionKey(): Promise<string> {
-  const stored = await readSecret(KEY_NAME);
-  if (stored) return stored;
-  // 32 characters, the most that MMKV takes.
-  const created = newId();
-  await writeSecret(KEY_NAME, created);
-  return created;
+interface StorageKey {
+  /** 32 characters, the most that MMKV takes. */
+  encryptionKey: string;
+  /**
+   * Part of each file's name. An iPhone's backup restores the files without their key, and MMKV
+   * would add new entries behind ones that it cannot read.
+   */
+  keyId: string;
 }
 
-let encryptionKey: Promise<string> | undefined;
+const inTurn = localLock();
+
+const storageKey = (): Promise<StorageKey> =>
+  inTurn(async () => {
+    const stored = await readSecret(KEY_NAME);
+    if (stored) return JSON.parse(stored) as StorageKey;
+    const created = { encryptionKey: newId(), keyId: newId().slice(0, 8) };
+    await writeSecret(KEY_NAME, JSON.stringify(created));
+    return created;
+  });
 
 /** An encrypted store whose key lives in the system's keychain. */
 export async function openStore(name: string): Promise<KeyValueStore> {
+  const { encryptionKey, keyId } = await storageKey();
   const mmkv = createMMKV({
-    id: name,
-    encryptionKey: await (encryptionKey ??= loadEncryptionKey()),
+    id: `${name}.${keyId}`,
+    encryptionKey,
     encryptionType: 'AES-256',
     recoveryStrategy: 'recover-on-error',
   });

@@ -1,4 +1,5 @@
 import type { ThemeMode } from '@Constants/Theme';
+import { i18n } from '@Locales/i18n';
 import type { Language } from '@planner/core/account/language';
 import type { CalendarView } from '@planner/core/calendar/periods';
 import { deviceLocale } from '@Services/deviceLocale';
@@ -12,6 +13,8 @@ interface Preferences {
   locale: Language;
   region: string;
   hasSeenIntro: boolean;
+  /** The app asks by itself only once to show notifications. */
+  hasOfferedReminders?: boolean;
   /** The address that was last typed on the sign-in screen. */
   serverUrl?: string;
   calendarView: CalendarView;
@@ -27,3 +30,11 @@ export const usePreferences = create<Preferences>()(
     { name: 'device', version: 1, storage: createJSONStorage(() => preferenceStorage) },
   ),
 );
+
+// Here rather than in a component, since reminders are also worded when there is no screen.
+function followLanguage({ locale }: Preferences): void {
+  if (locale !== i18n.language) void i18n.changeLanguage(locale);
+}
+
+followLanguage(usePreferences.getState());
+usePreferences.subscribe(followLanguage);

@@ -5,13 +5,12 @@ import { deviceLocale } from '@Services/deviceLocale';
 import { localLock } from '@Services/localLock';
 import { reminderDevice } from '@Services/notifications';
 import type { ReminderAccess, ReminderTarget } from '@Services/reminderDevice';
-import { onSyncOccasion } from '@Services/syncOccasions';
+import { isInForeground, onSyncOccasion } from '@Services/syncOccasions';
 import { create } from 'zustand';
 
 import { readBook } from './edits';
 import { usePreferences } from './preferences';
-import type { ReplicaState } from './replica/replica';
-import { restoreSession, useSession } from './session';
+import { startSession, useSession } from './session';
 
 /** Keeps the work out of the tap that caused it, and folds a burst of changes into one refill. */
 const REFILL_DELAY_MS = 600;
@@ -26,7 +25,6 @@ export const useReminders = create<RemindersState>(() => ({ access: null, tapped
 
 const inTurn = localLock();
 let refillTimer: ReturnType<typeof setTimeout> | undefined;
-let hasJustSetOne = false;
 
 async function readAccess(): Promise<ReminderAccess> {
   const access = await reminderDevice.access();
@@ -44,8 +42,7 @@ const refillReminders = (): Promise<void> =>
     const { timeZone } = deviceLocale();
     const wanted = isSignedIn ? await wantedReminders(readBook(), Date.now(), timeZone) : [];
     const { permission, lacksExactAlarms } = await readAccess();
-    if (hasJustSetOne && wanted.length > 0 && permission === 'notAsked') void allowReminders();
-    hasJustSetOne = false;
+    if (wanted.length > 0 && permission === 'notAsked') offerRemindersOnce();
 
     if (!isSignedIn) await reminderDevice.dismissAll();
     await alignReminders(reminderDevice, permission === 'granted' ? wanted : [], {
@@ -66,11 +63,11 @@ export async function allowReminders(): Promise<void> {
   await refillReminders();
 }
 
-function onRowsChanged({ outbox }: ReplicaState): void {
-  hasJustSetOne ||= outbox.some(({ changes }) =>
-    changes.some(({ table, row }) => row && (table === 'activities' || table === 'bills')),
-  );
-  refillSoon();
+/** The first reminder may also come from an accepted assignment, or from another device. */
+function offerRemindersOnce(): void {
+  if (usePreferences.getState().hasOfferedReminders || !isInForeground()) return;
+  usePreferences.setState({ hasOfferedReminders: true });
+  void allowReminders();
 }
 
 /** Call it as the app's code loads: Android delivers to it in the background, with no screen. */
@@ -78,12 +75,12 @@ export function startReminders(): void {
   reminderDevice.listen({
     onTap: (tapped) => useReminders.setState({ tapped }),
     async onDelivered() {
-      if (useSession.getState().status === 'starting') await restoreSession();
+      await startSession();
       await refillReminders();
     },
   });
   useSession.subscribe(({ replica }, previous) => {
-    if (replica !== previous.replica) replica?.state.subscribe(onRowsChanged);
+    if (replica !== previous.replica) replica?.state.subscribe(refillSoon);
     refillSoon();
   });
   usePreferences.subscribe(refillSoon);

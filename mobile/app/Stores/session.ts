@@ -5,12 +5,14 @@ import { type ApiConnection, createApiClient } from '@Services/apiClient';
 import { onSecretChangedElsewhere, sharedLock } from '@Services/appCopies';
 import { newId } from '@Services/ids';
 import { localLock } from '@Services/localLock';
+import { clearReportFolder } from '@Services/reportFolder';
 import { readSecret, writeSecret } from '@Services/secrets';
 import { defaultServerUrl } from '@Services/serverAddress';
 import { openStore } from '@Services/storage';
 import { create } from 'zustand';
 
 import { startAutoSync } from './autoSync';
+import { usePreferences } from './preferences';
 import { Replica } from './replica/replica';
 
 const SESSION_SECRET = 'session';
@@ -31,7 +33,7 @@ interface SessionState {
 export const useSession = create<SessionState>(() => ({
   status: 'starting',
   session: null,
-  serverUrl: defaultServerUrl(),
+  serverUrl: usePreferences.getState().serverUrl ?? defaultServerUrl(),
   replica: null,
   endedBy: null,
 }));
@@ -70,14 +72,21 @@ async function activate(session: StoredSession | null): Promise<void> {
   stopAutoSync = startAutoSync(replica);
 }
 
-/** Opens the session that this device has stored, if any. It needs no connection. */
-export const restoreSession = (): Promise<void> =>
+async function activateStored(): Promise<void> {
+  const stored = await readSecret(SESSION_SECRET);
+  await activate(stored ? (JSON.parse(stored) as StoredSession) : null);
+}
+
+/**
+ * Opens the session that this device has stored, if any. It needs no connection, and does nothing
+ * when a reminder has already started the app in the background.
+ */
+export const startSession = (): Promise<void> =>
   inTurn(async () => {
-    const stored = await readSecret(SESSION_SECRET);
-    await activate(stored ? (JSON.parse(stored) as StoredSession) : null);
+    if (useSession.getState().status === 'starting') await activateStored();
   });
 
-onSecretChangedElsewhere(SESSION_SECRET, () => void restoreSession());
+onSecretChangedElsewhere(SESSION_SECRET, () => void inTurn(activateStored));
 
 /** Takes the reply to a sign-up, sign-in or password reset. */
 export const beginSession = (session: Session): Promise<void> =>
@@ -106,6 +115,7 @@ export const endSession = ({ token, keepOutbox, refusal }: Ending = {}): Promise
     const [cacheStore, outboxStore] = await openStoresOf(session);
     await cacheStore.clear();
     if (!keepOutbox) await outboxStore.clear();
+    clearReportFolder();
   });
 
 export async function signOut(): Promise<void> {

@@ -1,0 +1,2 @@
+/** A browser keeps no copy of a report. */
+export function clearReportFolder(): void {}
