@@ -1,8 +1,8 @@
 import { readableOn } from '@Constants/colorContrast';
 import { RADIUS, SIZE, SPACE, TYPE } from '@Constants/Theme';
 import { themedStyles, useTheme } from '@Hooks/useTheme';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
@@ -36,6 +36,10 @@ export function Labelled({
   children,
 }: FieldProps & { children: ReactNode }) {
   const styles = useFieldStyles();
+  // Only a browser reads an alert out by itself.
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(`${label}: ${error}`);
+  }, [label, error]);
   return (
     <Stack gap="xs" style={half && styles.half}>
       {!hidesLabel && (
@@ -50,7 +54,6 @@ export function Labelled({
           variant={error ? 'small' : 'caption'}
           tone={error ? 'danger' : 'muted'}
           role={error ? 'alert' : undefined}
-          aria-live={error ? 'polite' : undefined}
         >
           {error ?? hint}
         </AppText>
@@ -89,7 +92,7 @@ export function FieldPair({ children }: { children: ReactNode }) {
   return <View style={useFieldStyles().pair}>{children}</View>;
 }
 
-const MIN_HALF_WIDTH = 160;
+const MIN_HALF_WIDTH = 150;
 
 export const useFieldStyles = themedStyles(({ colors }) => ({
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },

@@ -13,7 +13,8 @@ export function OptionPicker({ labels, value, onChange, ...field }: OptionPicker
   return (
     <FieldFrame {...field}>
       <Picker
-        aria-label={field.label}
+        // Android's picker drops `aria-label`.
+        accessibilityLabel={field.label}
         prompt={field.label}
         selectedValue={value}
         onValueChange={(_, index) => onChange(index)}

@@ -74,25 +74,18 @@ export function SelectField<Value, Values extends FieldValues, Output>({
   );
 }
 
-export function DateField<Values extends FieldValues, Output>({
-  control,
-  name,
-  onChange,
-  ...rest
-}: Bound<DateTimeBoxProps, Values, Output>) {
-  const { input } = useBinding({ control, name }, onChange);
-  return <DateTimeBox mode="date" icon="calendar-outline" {...rest} {...input} />;
-}
+const wallClockField = (preset: Pick<DateTimeBoxProps, 'mode' | 'icon'>) =>
+  function WallClockField<Values extends FieldValues, Output>({
+    control,
+    name,
+    onChange,
+    ...rest
+  }: Bound<DateTimeBoxProps, Values, Output>) {
+    return <DateTimeBox {...preset} {...rest} {...useBinding({ control, name }, onChange).input} />;
+  };
 
-export function TimeField<Values extends FieldValues, Output>({
-  control,
-  name,
-  onChange,
-  ...rest
-}: Bound<DateTimeBoxProps, Values, Output>) {
-  const { input } = useBinding({ control, name }, onChange);
-  return <DateTimeBox mode="time" icon="time-outline" {...rest} {...input} />;
-}
+export const DateField = wallClockField({ mode: 'date', icon: 'calendar-outline' });
+export const TimeField = wallClockField({ mode: 'time', icon: 'time-outline' });
 
 export function CheckField<Values extends FieldValues, Output>({
   control,

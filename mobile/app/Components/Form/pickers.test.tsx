@@ -34,6 +34,24 @@ test.each([
   },
 );
 
+test.each([
+  ['today where the phone is', {}, '2027-01-05'],
+  ['its first allowed day', { min: '2027-03-01' }, '2027-03-01'],
+  ['its last allowed day', { min: '', max: '2011-01-05' }, '2011-01-05'],
+  ['its first day when the limits cross', { min: '2027-03-01', max: '2027-02-01' }, '2027-03-01'],
+])('an empty date opens on %s', async (_, limits, day) => {
+  const now = jest.spyOn(Date, 'now').mockReturnValue(Date.parse('2027-01-06T02:00:00Z'));
+  const field = { label: 'Until', value: '', onChange() {}, ...limits };
+  await renderScreen(() => <DateTimeBox mode="date" {...field} />);
+  if (Platform.OS === 'ios') press(/^Until/);
+  const options =
+    Platform.OS === 'ios'
+      ? screen.UNSAFE_getByType(DateTimePicker).props
+      : pick(/^Until/, `${day}T12:00:00Z`);
+  expect(options.value.toISOString()).toContain(day);
+  now.mockRestore();
+});
+
 test('a select gives back its own values, null included', async () => {
   const onChange = jest.fn();
   const options = [
@@ -42,6 +60,7 @@ test('a select gives back its own values, null included', async () => {
   ];
   await renderScreen(() => <SelectBox label="Reminder" value={15} {...{ options, onChange }} />);
   if (Platform.OS === 'ios') press('Reminder, 15 min');
+  expect(screen.UNSAFE_getByType(Picker).props.accessibilityLabel).toBe('Reminder');
   act(() => screen.UNSAFE_getByType(Picker).props.onValueChange(0, 0));
   if (Platform.OS === 'ios') press('Done');
   expect(onChange.mock.calls).toEqual([[null]]);

@@ -1,5 +1,7 @@
 import { FIRST_DAY, LAST_DAY } from '@planner/core/time/days';
 import { formatClock, formatDay } from '@planner/core/time/format';
+import { dayAt } from '@planner/core/time/zones';
+import { deviceLocale } from '@Services/deviceLocale';
 
 import type { InputProps } from './FieldFrame';
 
@@ -16,14 +18,20 @@ const toDate = (day: string, time = '12:00') => new Date(`${day}T${time}:00Z`);
 /** What the phones' pickers need in order to show a field, and to read a choice back. */
 export function pickerSetup({ mode, value, min, max }: DateTimeBoxProps, localeTag: string) {
   if (mode === 'date') {
+    const first = min || FIRST_DAY;
+    // iOS's picker throws when its limits cross, as they can while a form is half filled.
+    const last = max && max < first ? first : max || LAST_DAY;
+    // Its wheels also snap to the limits without reporting it, so the day starts inside them.
+    const wanted = value || dayAt(Date.now(), deviceLocale().timeZone);
+    const opening = wanted < first ? first : wanted > last ? last : wanted;
     return {
       options: {
         mode,
         timeZoneName: 'UTC',
-        minimumDate: toDate(min ?? FIRST_DAY, '00:00'),
-        maximumDate: toDate(max ?? LAST_DAY, '23:59'),
+        minimumDate: toDate(first, '00:00'),
+        maximumDate: toDate(last, '23:59'),
       },
-      date: value ? toDate(value) : new Date(),
+      date: toDate(opening),
       text: value ? formatDay(value, localeTag) : undefined,
       read: (date: Date) => date.toISOString().slice(0, 10),
     };
