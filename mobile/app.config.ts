@@ -2,7 +2,7 @@ import { dirname, join } from 'node:path';
 
 import type { ExpoConfig } from 'expo/config';
 
-const APP_ID = 'com.example.planner';
+const APP_ID = process.env.APP_ID ?? 'com.example.planner';
 const BRAND = '#405DF0';
 const BACKGROUND = '#303334';
 
@@ -20,7 +20,11 @@ const config: ExpoConfig = {
   backgroundColor: BACKGROUND,
   userInterfaceStyle: 'automatic',
   locales: { es: './assets/es.json' },
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    infoPlist: { NSLocalNetworkUsageDescription: 'Connects to a server on your own network.' },
+  },
   android: {
     package: APP_ID,
     adaptiveIcon: {
@@ -37,6 +41,9 @@ const config: ExpoConfig = {
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.USE_BIOMETRIC',
       'android.permission.USE_FINGERPRINT',
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.FOREGROUND_SERVICE',
+      'android.permission.BROADCAST_CLOSE_SYSTEM_DIALOGS',
     ],
   },
   web: { output: 'single', name: 'Planner', favicon: './assets/favicon.png' },
@@ -47,7 +54,8 @@ const config: ExpoConfig = {
         ios: { enableSceneSupport: true },
         android: {
           extraMavenRepos: [notifeeLibraries],
-          usesCleartextTraffic: process.env.EXPO_PUBLIC_SERVER_URL?.startsWith('http://'),
+          // Android cannot limit this to the local network, so `serverUrlSchema` does.
+          usesCleartextTraffic: true,
         },
       },
     ],
@@ -69,6 +77,8 @@ const config: ExpoConfig = {
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 240, backgroundColor: BRAND }],
     '@maplibre/maplibre-react-native',
     '@react-native-community/datetimepicker',
+    './plugins/withColdStartShortcut',
+    './plugins/withNotificationIcon',
   ],
 };
 

@@ -1,4 +1,4 @@
-// Draws the launcher, splash and browser icons into assets/: `node mobile/scripts/drawIcons.mjs`.
+// Draws the launcher, splash, notification and browser icons into assets/: `node mobile/scripts/drawIcons.mjs`.
 import { chromium } from '@playwright/test';
 
 import { appPath } from './expo.mjs';
@@ -13,6 +13,7 @@ const ICONS = {
   icon: { shape: MARK, size: 1024, scale: 1.1, cornerRadius: 0 },
   favicon: { shape: MARK, size: 96, scale: 1.25, cornerRadius: 22 },
   mark: { shape: MARK, size: 1024, scale: 0.75 },
+  notification: { shape: MARK, size: 96, scale: 1.45 },
   add: { shape: PLUS, size: 432, scale: 0.75 },
 };
 

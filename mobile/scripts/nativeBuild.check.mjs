@@ -4,6 +4,7 @@ import { existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'no
 import { after, before, describe, test } from 'node:test';
 
 import { appPath, expo } from './expo.mjs';
+import { libraryManifests } from './libraryManifests.mjs';
 
 const PLATFORMS = ['ios', 'android'];
 const EXPORT_DIR = '.cache/native-export';
@@ -39,26 +40,50 @@ describe('prebuild', () => {
     writeFileSync(appPath('package.json'), packageJson);
   });
 
-  test('Android asks only for the permissions that the app uses', () => {
+  test('Android asks only for the permissions that the app uses, its libraries included', () => {
     const manifest = read('android/app/src/main/AndroidManifest.xml');
-    const asked = /<uses-permission android:name="android\.permission\.(\w+)"(?![^>]*"remove")/g;
-    assert.deepEqual(matches(manifest, asked), [
+    const listed = matches(
+      [manifest, ...libraryManifests()].join(),
+      /<uses-permission\s+android:name="[\w.]+\.(\w+)"/g,
+    );
+    const removed = matches(manifest, /\.(\w+)" tools:node="remove"/g);
+    const merged = [...new Set(listed)].filter((name) => !removed.includes(name));
+    assert.deepEqual(merged, [
       'ACCESS_COARSE_LOCATION',
       'ACCESS_FINE_LOCATION',
+      'ACCESS_NETWORK_STATE',
+      'ACCESS_NOTIFICATION_POLICY',
       'INTERNET',
       'POST_NOTIFICATIONS',
       'RECEIVE_BOOT_COMPLETED',
       'SCHEDULE_EXACT_ALARM',
       'VIBRATE',
+      'WAKE_LOCK',
     ]);
     assert.match(manifest, /android:allowBackup="false"/);
   });
 
-  test('iOS asks only for location while in use, in both languages', () => {
+  test('iOS asks only for the local network and for location while in use, in both languages', () => {
     const plist = read('ios/Planner/Info.plist');
-    assert.deepEqual(matches(plist, /<key>NS(\w+)UsageDescription</g), ['LocationWhenInUse']);
-    assert.match(read('ios/Planner/Supporting/es.lproj/InfoPlist.strings'), /LocationWhenInUse/);
-    assert.match(plist, /UIApplicationSceneManifest/);
+    for (const texts of [plist, read('ios/Planner/Supporting/es.lproj/InfoPlist.strings')]) {
+      assert.deepEqual(matches(texts, /NS(\w+)UsageDescription/g), [
+        'LocalNetwork',
+        'LocationWhenInUse',
+      ]);
+    }
+  });
+
+  test('both can reach a server on the local network over plain HTTP', () => {
+    assert.match(read('ios/Planner/Info.plist'), /NSAllowsLocalNetworking<\/key>\s*<true/);
+    assert.match(read('android/app/src/main/AndroidManifest.xml'), /usesCleartextTraffic="true"/);
+  });
+
+  test('iOS starts with scenes, and passes on the shortcut that started it', () => {
+    assert.match(read('ios/Planner/Info.plist'), /UIApplicationSceneManifest/);
+    assert.match(
+      read('ios/Planner/AppDelegate.swift'),
+      /import ExpoQuickActions[^]*performActionFor/,
+    );
   });
 
   test('Gradle can find the reminder library', () => {
@@ -66,12 +91,13 @@ describe('prebuild', () => {
     assert.ok(existsSync(url));
   });
 
-  test('the launcher, shortcut and splash images are in place', () => {
+  test('the launcher, shortcut, splash and notification images are in place', () => {
     const resources = 'android/app/src/main/res';
     const launcherImages = readdirSync(appPath(`${resources}/mipmap-xxhdpi`)).join();
     assert.match(launcherImages, /ic_launcher_foreground/);
     assert.match(launcherImages, /add_foreground/);
     assert.match(readdirSync(appPath(`${resources}/drawable-xxhdpi`)).join(), /splashscreen_logo/);
+    assert.ok(existsSync(appPath(`${resources}/drawable-xxxhdpi/notification.png`)));
     assert.match(read('ios/Planner/Images.xcassets/AppIcon.appiconset/Contents.json'), /\.png/);
   });
 });
