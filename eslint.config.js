@@ -13,6 +13,49 @@ const forbidImports = (files, regex, message) => ({
   rules: { 'no-restricted-imports': ['error', { patterns: [{ regex, message }] }] },
 });
 
+/** Code that runs on a phone. The browser's PDF writer is reached only from a `.web` file. */
+const ON_PHONES = {
+  files: ['core/src/**', 'mobile/{App.tsx,index.ts}', 'mobile/app/**'],
+  ignores: [...TESTS, '**/*.web.{ts,tsx}', 'mobile/app/Services/reportPdf/**'],
+};
+
+const NOT_IN_HERMES = 'Hermes lacks this on iOS, Android or both.';
+const BROWSER_GLOBALS = [
+  'window',
+  'document',
+  'navigator',
+  'location',
+  'history',
+  'localStorage',
+  'indexedDB',
+  'crypto',
+  'addEventListener',
+  'matchMedia',
+];
+const HERMES_LACKS = [
+  ...[
+    'DisplayNames',
+    'DurationFormat',
+    'ListFormat',
+    'Locale',
+    'RelativeTimeFormat',
+    'Segmenter',
+    'supportedValuesOf',
+  ].map((property) => ({ object: 'Intl', property })),
+  ...['formatRange', 'formatToParts', 'throwIfAborted', 'toSorted'].map((property) => ({
+    property,
+  })),
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Iterator' },
+];
+
+/** The libraries that need a phone, and the files that wrap them for the rest of the app. */
+const DEVICE_LIBRARIES =
+  /^(@notifee|@sentry|@maplibre|@react-native-(community|picker)|react-native-(mmkv|share)|expo-(?!clipboard))/;
+const DEVICE_WRAPPERS = ['mobile/app/Services/**', 'mobile/app/Components/{Form,Map}/**'];
+
 const SERVER_IMPORT = '^@planner/server|^(\\.\\./)+server/';
 
 /** A layer of the app may not import the layers above it. */
@@ -75,6 +118,33 @@ export default defineConfig(
           selector:
             "CallExpression[callee.object.name='Date'][callee.property.name='now'], NewExpression[callee.name='Date'][arguments.length=0], CallExpression[callee.object.name='Math'][callee.property.name='random']",
           message: 'The clock and ids are passed in.',
+        },
+      ],
+    },
+  },
+  {
+    ...ON_PHONES,
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...BROWSER_GLOBALS.map((name) => ({ name, message: 'Only a .web file may use this.' })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...HERMES_LACKS.map((member) => ({ ...member, message: NOT_IN_HERMES })),
+      ],
+    },
+  },
+  {
+    files: ['mobile/app/**'],
+    ignores: [...TESTS, ...DEVICE_WRAPPERS],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `ImportDeclaration[source.value=${DEVICE_LIBRARIES}], ImportSpecifier[imported.name='Platform']`,
+          message:
+            'A device capability is a file in Services, with a .web twin where the browser differs.',
         },
       ],
     },
