@@ -1,5 +1,6 @@
 import { type ColorName, TYPE } from '@Constants/Theme';
 import { useTheme } from '@Hooks/useTheme';
+import { remembered } from '@planner/core/text/remembered';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 const TONE_COLORS = {
@@ -14,6 +15,9 @@ const TONE_COLORS = {
 export type Tone = keyof typeof TONE_COLORS;
 
 export const useToneColor = (tone: Tone = 'normal') => useTheme().colors[TONE_COLORS[tone]];
+
+/** Registered once for each colour, since an inline style is worked out again on every render. */
+export const inkStyle = remembered((color: string) => StyleSheet.create({ ink: { color } }).ink);
 
 interface Props extends TextProps {
   variant?: keyof typeof TYPE;
@@ -40,7 +44,7 @@ export function AppText({
       {...rest}
       style={[
         variants[variant],
-        { color: color ?? toneColor },
+        inkStyle(color ?? toneColor),
         centered && styles.centered,
         tabular && styles.tabular,
         style,

@@ -1,10 +1,10 @@
 import { useAction } from '@Hooks/useAction';
+import { useTranslation } from '@Hooks/useTranslation';
 import { useZodForm } from '@Hooks/useZodForm';
 import { type Coordinates, formatCoordinates } from '@planner/core/route/coordinates';
 import { pastedCoordinatesSchema } from '@planner/core/route/pastedCoordinates';
 import { placeAddress } from '@Stores/places';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { AppText } from './AppText';

@@ -2,9 +2,10 @@ import { RADIUS, SIZE, SPACE } from '@Constants/Theme';
 import { useCloseOnNavigation } from '@Hooks/useCloseOnNavigation';
 import { themedStyles } from '@Hooks/useTheme';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
+import { ModalLayer } from './Overlay/ModalLayer';
 
 interface Props {
   title: string;
@@ -27,13 +28,7 @@ export function Dialog({ title, onClose, scrolls = true, children }: Props) {
     </View>
   );
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <ModalLayer label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
         <View
           style={StyleSheet.absoluteFill}
@@ -48,7 +43,7 @@ export function Dialog({ title, onClose, scrolls = true, children }: Props) {
           )}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </ModalLayer>
   );
 }
 

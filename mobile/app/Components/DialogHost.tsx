@@ -1,6 +1,6 @@
+import { useTranslation } from '@Hooks/useTranslation';
 import { useDialogs } from '@Stores/dialogs';
 import { useEffect, useId } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from './AppText';
 import { Button } from './Button';

@@ -1,5 +1,5 @@
+import { useTranslation } from '@Hooks/useTranslation';
 import { errorMessage } from '@Locales/errorMessage';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from './EmptyState';
 

@@ -1,8 +1,9 @@
 import { FONTS, ICON_SIZE } from '@Constants/Theme';
+import { remembered } from '@planner/core/text/remembered';
 import glyphs from '@react-native-vector-icons/ionicons/glyphmaps/Ionicons.json';
 import { StyleSheet, Text } from 'react-native';
 
-import { type Tone, useToneColor } from './AppText';
+import { inkStyle, type Tone, useToneColor } from './AppText';
 
 export type IconName = keyof typeof glyphs;
 
@@ -16,16 +17,20 @@ interface Props {
 /** Always decoration: the control or text beside it carries the meaning. */
 export function Icon({ name, size = 'medium', tone, color }: Props) {
   const toneColor = useToneColor(tone);
-  const fontSize = ICON_SIZE[size];
   return (
     <Text
       aria-hidden
       allowFontScaling={false}
-      style={[styles.glyph, { fontSize, width: fontSize, color: color ?? toneColor }]}
+      style={[glyphStyle(size), inkStyle(color ?? toneColor)]}
     >
       {String.fromCodePoint(glyphs[name])}
     </Text>
   );
 }
 
-const styles = StyleSheet.create({ glyph: { fontFamily: FONTS.icons, userSelect: 'none' } });
+const glyphStyle = remembered((size: keyof typeof ICON_SIZE) => {
+  const fontSize = ICON_SIZE[size];
+  return StyleSheet.create({
+    glyph: { fontFamily: FONTS.icons, fontSize, width: fontSize, userSelect: 'none' },
+  }).glyph;
+});

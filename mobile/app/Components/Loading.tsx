@@ -1,6 +1,6 @@
 import { SPACE } from '@Constants/Theme';
 import { useTheme } from '@Hooks/useTheme';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@Hooks/useTranslation';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';

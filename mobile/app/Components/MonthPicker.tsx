@@ -1,9 +1,9 @@
 import { RADIUS, SIZE } from '@Constants/Theme';
 import { capitalize, useFormat } from '@Hooks/useFormat';
 import { themedStyles, useTheme } from '@Hooks/useTheme';
+import { useTranslation } from '@Hooks/useTranslation';
 import { FIRST_DAY, LAST_DAY, type Month, monthsBetween } from '@planner/core/time/days';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from './AppText';
 import { Button } from './Button';

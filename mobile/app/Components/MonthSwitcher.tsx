@@ -1,8 +1,8 @@
 import { SIZE, SPACE } from '@Constants/Theme';
 import { capitalize, useFormat } from '@Hooks/useFormat';
+import { useTranslation } from '@Hooks/useTranslation';
 import { addMonths, FIRST_DAY, LAST_DAY, type Month, monthOf } from '@planner/core/time/days';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from './AppText';
@@ -36,7 +36,7 @@ export function MonthSwitcher({
         onPress={() => setIsPicking(true)}
         style={styles.name}
       >
-        <AppText variant="section" centered style={styles.text}>
+        <AppText variant="section" centered maxFontSizeMultiplier={1.4} style={styles.text}>
           {name}
         </AppText>
         <Icon name="chevron-down" size="small" tone="muted" />

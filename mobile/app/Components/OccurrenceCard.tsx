@@ -3,11 +3,11 @@ import { useAppNavigation } from '@Hooks/useAppNavigation';
 import { useNow } from '@Hooks/useNow';
 import { useScheduleText } from '@Hooks/useScheduleText';
 import { useToggleDone } from '@Hooks/useToggleDone';
+import { useTranslation } from '@Hooks/useTranslation';
 import { isConfirmed } from '@planner/core/schedule/activity';
 import type { Occurrence } from '@planner/core/schedule/occurrences';
 import { repeats } from '@planner/core/schedule/timing';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from './AppText';

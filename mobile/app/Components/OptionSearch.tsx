@@ -1,6 +1,6 @@
+import { useTranslation } from '@Hooks/useTranslation';
 import { textMatcher } from '@planner/core/text/userText';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { AppText } from './AppText';

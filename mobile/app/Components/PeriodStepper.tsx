@@ -1,7 +1,7 @@
 import { usePeriodText } from '@Hooks/usePeriodText';
+import { useTranslation } from '@Hooks/useTranslation';
 import type { Period, PeriodUnit } from '@planner/core/calendar/periods';
 import type { Day } from '@planner/core/time/days';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';

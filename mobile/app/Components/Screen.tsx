@@ -1,10 +1,10 @@
 import { SIZE, SPACE } from '@Constants/Theme';
 import { useFocusedFieldInView } from '@Hooks/useFocusedFieldInView';
 import { themedStyles } from '@Hooks/useTheme';
+import { useTranslation } from '@Hooks/useTranslation';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, type Ref, useContext } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 

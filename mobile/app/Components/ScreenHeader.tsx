@@ -54,6 +54,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: SPACE.sm,
+    paddingVertical: SPACE.xs,
   },
   title: { flexShrink: 1, paddingHorizontal: SPACE.xs },
   side: { flex: 1, flexDirection: 'row' },

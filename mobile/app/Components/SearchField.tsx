@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@Hooks/useTranslation';
 
 import { TextBox, type TextBoxProps } from './Form/TextBox';
 import { IconButton } from './IconButton';

@@ -6,15 +6,16 @@ import BottomSheet, {
 import { useCloseOnNavigation } from '@Hooks/useCloseOnNavigation';
 import type { SheetControl } from '@Hooks/useSheet';
 import { themedStyles } from '@Hooks/useTheme';
+import { useTranslation } from '@Hooks/useTranslation';
 import { type ReactNode, useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
 import { DialogHost } from './DialogHost';
 import { IconButton } from './IconButton';
+import { ModalLayer } from './Overlay/ModalLayer';
 import { Inline } from './Stack';
 
 const SLIDE = { duration: 200 };
@@ -44,15 +45,8 @@ function OpenSheet({ control, title, children }: Props) {
     return () => clearTimeout(timer);
   }, [phase, onClosed]);
 
-  // The modal gives Back and Escape to the sheet, and keeps a screen reader's focus inside it.
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={close}
-    >
+    <ModalLayer label={title} onClose={close}>
       <GestureHandlerRootView style={styles.backdrop}>
         <View
           style={StyleSheet.absoluteFill}
@@ -92,7 +86,7 @@ function OpenSheet({ control, title, children }: Props) {
         </KeyboardAvoidingView>
         <DialogHost />
       </GestureHandlerRootView>
-    </Modal>
+    </ModalLayer>
   );
 }
 

@@ -1,4 +1,5 @@
 import { SPACE } from '@Constants/Theme';
+import { remembered } from '@planner/core/text/remembered';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 interface Props extends ViewProps {
@@ -9,7 +10,7 @@ interface Props extends ViewProps {
 
 /** Children one under another. */
 export function Stack({ gap = 'sm', fill, style, ...rest }: Props) {
-  return <View {...rest} style={[{ gap: SPACE[gap] }, fill && styles.fill, style]} />;
+  return <View {...rest} style={[gapStyle(gap), fill && styles.fill, style]} />;
 }
 
 /** Children side by side, centred on one line. */
@@ -23,6 +24,10 @@ export function Inline({
     <Stack {...rest} style={[styles.inline, wrap && styles.wrap, spread && styles.spread, style]} />
   );
 }
+
+const gapStyle = remembered(
+  (gap: keyof typeof SPACE) => StyleSheet.create({ spaced: { gap: SPACE[gap] } }).spaced,
+);
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },

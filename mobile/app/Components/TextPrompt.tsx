@@ -1,5 +1,5 @@
+import { useTranslation } from '@Hooks/useTranslation';
 import { useZodForm } from '@Hooks/useZodForm';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { Button } from './Button';

@@ -1,7 +1,7 @@
 import { RADIUS, SIZE, SPACE } from '@Constants/Theme';
 import { themedStyles, useTheme } from '@Hooks/useTheme';
+import { useTranslation } from '@Hooks/useTranslation';
 import { usePreferences } from '@Stores/preferences';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from './Icon';

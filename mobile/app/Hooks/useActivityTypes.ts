@@ -1,10 +1,9 @@
-import { languageOf } from '@planner/core/account/language';
 import type { ActivityType } from '@planner/core/schedule/activityType';
 import { sortTypes, TYPE_COLORS, typeName } from '@planner/core/schedule/defaultTypes';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useRows } from './useRows';
+import { useTranslation } from './useTranslation';
 
 /** A type with its name in the user's language. */
 export type NamedType = ActivityType & { name: string };
@@ -14,7 +13,7 @@ const MISSING_TYPE: NamedType = { id: '', name: '', color: TYPE_COLORS.grey, kin
 
 export function useActivityTypes() {
   const { rows } = useRows('activityTypes');
-  const language = languageOf(useTranslation().i18n.language);
+  const { language } = useTranslation();
   return useMemo(() => {
     const types = sortTypes(rows).map((type): NamedType => ({
       ...type,

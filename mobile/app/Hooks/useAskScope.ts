@@ -3,9 +3,9 @@ import type { Occurrence } from '@planner/core/schedule/occurrences';
 import { repeats } from '@planner/core/schedule/timing';
 import { choose } from '@Stores/dialogs';
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useScheduleText } from './useScheduleText';
+import { useTranslation } from './useTranslation';
 
 /** Asks "this occurrence or all future" of a series. Gives null when the user cancels. */
 export function useAskScope() {

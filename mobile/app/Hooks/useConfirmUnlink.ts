@@ -2,9 +2,9 @@ import type { TeamAssignment } from '@planner/core/companies/assignment';
 import { isCancelledByUnlinking } from '@planner/core/companies/unlink';
 import { windowOfSlot } from '@planner/core/schedule/timing';
 import { confirm } from '@Stores/dialogs';
-import { useTranslation } from 'react-i18next';
 
 import { useScheduleText } from './useScheduleText';
+import { useTranslation } from './useTranslation';
 
 const MOST_LISTED = 20;
 

@@ -16,11 +16,11 @@ import { newId } from '@Services/ids';
 import { choose } from '@Stores/dialogs';
 import { commitEdit, readBook } from '@Stores/edits';
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAskScope } from './useAskScope';
 import { findConflict } from './useConflict';
 import { useScheduleText } from './useScheduleText';
+import { useTranslation } from './useTranslation';
 
 interface WayOut {
   label: string;

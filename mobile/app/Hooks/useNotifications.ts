@@ -7,13 +7,13 @@ import { api } from '@Stores/api';
 import { commitEdit, currentReplica } from '@Stores/edits';
 import { localPush } from '@Stores/localPush';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppNavigation } from './useAppNavigation';
 import { useIsOnline } from './useReplica';
 import { useRows } from './useRows';
 import { useScheduleText } from './useScheduleText';
 import { useTeamRefresh } from './useTeam';
+import { useTranslation } from './useTranslation';
 
 /** What companies and their members have told the user, newest first. */
 export function useNotifications() {

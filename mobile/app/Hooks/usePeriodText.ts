@@ -1,8 +1,8 @@
 import { type Period, type PeriodUnit, stepDay } from '@planner/core/calendar/periods';
 import { type Day, monthOf } from '@planner/core/time/days';
-import { useTranslation } from 'react-i18next';
 
 import { capitalize, useFormat } from './useFormat';
+import { useTranslation } from './useTranslation';
 
 const NEAR = [
   ['last', -1],

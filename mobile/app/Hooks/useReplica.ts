@@ -1,11 +1,36 @@
+import { NavigationContext } from '@react-navigation/native';
 import { currentReplica } from '@Stores/edits';
 import type { OutboxEntry } from '@Stores/replica/outboxEntry';
 import type { ReplicaState } from '@Stores/replica/replica';
-import { useStore } from 'zustand';
+import { useCallback, useContext, useSyncExternalStore } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
-export const useReplicaState = <Slice>(select: (state: ReplicaState) => Slice): Slice =>
-  useStore(currentReplica().state, useShallow(select));
+const COVERED_DELAY_MS = 400;
+
+/** A screen that is covered by another hears of a change late, so that the one on top goes first. */
+export function useReplicaState<Slice>(select: (state: ReplicaState) => Slice): Slice {
+  const { state } = currentReplica();
+  const screen = useContext(NavigationContext);
+  const subscribe = useCallback(
+    (notify: () => void) => {
+      let timer: ReturnType<typeof setTimeout> | undefined;
+      const stopOnFocus = screen?.addListener('focus', notify);
+      const stopOnChange = state.subscribe(() => {
+        clearTimeout(timer);
+        if (screen?.isFocused() === false) timer = setTimeout(notify, COVERED_DELAY_MS);
+        else notify();
+      });
+      return () => {
+        clearTimeout(timer);
+        stopOnFocus?.();
+        stopOnChange();
+      };
+    },
+    [state, screen],
+  );
+  const selectShallow = useShallow(select);
+  return useSyncExternalStore(subscribe, () => selectShallow(state.getState()));
+}
 
 /** False after a sync that could not reach the server. */
 export const useIsOnline = (): boolean =>

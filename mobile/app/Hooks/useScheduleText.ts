@@ -2,10 +2,10 @@ import type { Rule } from '@planner/core/schedule/timing';
 import { addDays, type Day, MINUTE_MS } from '@planner/core/time/days';
 import { dayAt, minuteOfDayAt, type TimeWindow } from '@planner/core/time/zones';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { capitalize, useFormat } from './useFormat';
 import { useProfile } from './useProfile';
+import { useTranslation } from './useTranslation';
 
 const DAY_MIN = 24 * 60;
 const A_MONDAY = '2024-01-01';

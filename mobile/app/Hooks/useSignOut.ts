@@ -1,9 +1,9 @@
 import { confirm } from '@Stores/dialogs';
 import { currentReplica } from '@Stores/edits';
 import { signOut } from '@Stores/session';
-import { useTranslation } from 'react-i18next';
 
 import { useAction } from './useAction';
+import { useTranslation } from './useTranslation';
 
 /** Asks first, and says how many edits would be lost. */
 export function useSignOut(): () => void {

@@ -1,8 +1,8 @@
 import type { Tone } from '@Components/AppText';
 import type { IconName } from '@Components/Icon';
-import { useTranslation } from 'react-i18next';
 
 import { useIsOnline, useReplicaState } from './useReplica';
+import { useTranslation } from './useTranslation';
 
 interface SyncStatus {
   text: string;

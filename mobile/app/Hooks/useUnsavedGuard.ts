@@ -1,7 +1,8 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { confirm } from '@Stores/dialogs';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
+
+import { useTranslation } from './useTranslation';
 
 /**
  * Asks before the screen closes with unsaved input. After a save, call the returned function to

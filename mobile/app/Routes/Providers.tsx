@@ -6,11 +6,11 @@ import { usePreferences } from '@Stores/preferences';
 import { useSession } from '@Stores/session';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { SlowCallSpinner } from './Components/SlowCallSpinner';
+import { TranslationProvider } from './Components/TranslationProvider';
 
 // A failed read says so at once and offers "Try again", rather than waiting for a connection.
 // What was read is kept until the session ends.
@@ -39,14 +39,14 @@ export function Providers({ children }: { children: ReactNode }) {
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.background }}>
       <SafeAreaProvider>
-        <I18nextProvider i18n={i18n}>
+        <TranslationProvider>
           <ThemeContext value={theme}>
             <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
             <SlowCallSpinner />
             <DialogHost />
             <ToastHost />
           </ThemeContext>
-        </I18nextProvider>
+        </TranslationProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -3,6 +3,7 @@ import { useAnnounceNotifications } from '@Hooks/useNotifications';
 import { useOpenTappedReminder } from '@Hooks/useOpenTappedReminder';
 import { useProfileIfAny } from '@Hooks/useProfile';
 import { useTheme } from '@Hooks/useTheme';
+import { useTranslation } from '@Hooks/useTranslation';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
@@ -12,7 +13,6 @@ import { navigationRef } from '@Services/navigationRef';
 import { usePreferences } from '@Stores/preferences';
 import { useSession } from '@Stores/session';
 import { useEffect, useLayoutEffect, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { signedOutRoutes } from './account';
 import { screenLayout } from './Components/ScreenBoundary';

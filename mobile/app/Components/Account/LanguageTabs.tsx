@@ -1,6 +1,6 @@
+import { useTranslation } from '@Hooks/useTranslation';
 import type { Language } from '@planner/core/account/language';
 import { usePreferences } from '@Stores/preferences';
-import { useTranslation } from 'react-i18next';
 
 import { Segmented } from '../Segmented';
 

@@ -1,6 +1,6 @@
+import { useTranslation } from '@Hooks/useTranslation';
 import { usePreferences } from '@Stores/preferences';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { OptionSearch } from '../OptionSearch';
 import { Row } from '../Row';

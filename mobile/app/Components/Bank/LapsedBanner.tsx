@@ -1,5 +1,5 @@
 import { useAppNavigation } from '@Hooks/useAppNavigation';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@Hooks/useTranslation';
 
 import { Banner } from '../Banner';
 

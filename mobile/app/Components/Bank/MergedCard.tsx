@@ -3,12 +3,12 @@ import { useAppNavigation } from '@Hooks/useAppNavigation';
 import { useIsPremium, useTransaction } from '@Hooks/useBankRows';
 import { useMoneyFormat } from '@Hooks/useMoneyFormat';
 import { useTheme } from '@Hooks/useTheme';
+import { useTranslation } from '@Hooks/useTranslation';
 import { locatorOf } from '@planner/core/bank/rowEdits';
 import type { BankPair } from '@planner/core/bank/transactionDetails';
 import type { Transaction } from '@planner/core/money/transaction';
 import { monthOf } from '@planner/core/time/days';
 import { commitEdit } from '@Stores/edits';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../AppText';
 import { Button } from '../Button';

@@ -2,11 +2,11 @@ import { showPaidToast } from '@Components/Money/billWording';
 import { useAction } from '@Hooks/useAction';
 import { useAppNavigation } from '@Hooks/useAppNavigation';
 import { useTransaction } from '@Hooks/useBankRows';
+import { useTranslation } from '@Hooks/useTranslation';
 import { locatorOf } from '@planner/core/bank/rowEdits';
 import type { RowRef } from '@planner/core/bank/transactionDetails';
 import type { BillInstance } from '@planner/core/money/bill';
 import { commitEdit } from '@Stores/edits';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../Button';

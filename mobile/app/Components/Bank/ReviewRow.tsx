@@ -1,6 +1,6 @@
 import { useAppNavigation } from '@Hooks/useAppNavigation';
 import { useReviewLists } from '@Hooks/useBankRows';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@Hooks/useTranslation';
 
 import { Row } from '../Row';
 

@@ -1,10 +1,10 @@
 import { EmptyState } from '@Components/EmptyState';
 import { ErrorState } from '@Components/ErrorState';
 import { Loading } from '@Components/Loading';
+import { useTranslation } from '@Hooks/useTranslation';
 import { Refusal } from '@planner/core/refusals/refusal';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 interface Props<Data> {
   query: UseQueryResult<Data>;

@@ -4,6 +4,7 @@ import { DateTimeBox } from '@Components/Form/DateTimeBox';
 import { FieldPair } from '@Components/Form/FieldFrame';
 import { fieldErrorText } from '@Components/Form/fields';
 import { Stack } from '@Components/Stack';
+import { useTranslation } from '@Hooks/useTranslation';
 import { type Slot, slotOfWindow, windowOfSlot } from '@planner/core/schedule/timing';
 import { addDays } from '@planner/core/time/days';
 import { dayOfWall, wallTimeSchema } from '@planner/core/time/wallClock';
@@ -16,7 +17,6 @@ import {
   type FieldValues,
   useController,
 } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 interface Props<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;

@@ -1,6 +1,6 @@
 import { Badge } from '@Components/Badge';
 import { useTheme } from '@Hooks/useTheme';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@Hooks/useTranslation';
 
 import { type ShownStatus, STATUS_LOOKS } from './statusLooks';
 

@@ -1,6 +1,6 @@
 import { useFormat } from '@Hooks/useFormat';
+import { useTranslation } from '@Hooks/useTranslation';
 import type { Month } from '@planner/core/time/days';
-import { useTranslation } from 'react-i18next';
 
 import { Segmented } from '../Segmented';
 

@@ -1,3 +1,4 @@
+import { useTranslation } from '@Hooks/useTranslation';
 import { currentLanguage } from '@Locales/i18n';
 import { indexCategories } from '@planner/core/money/category';
 import type { Scope } from '@planner/core/money/entries';
@@ -6,7 +7,6 @@ import type { MonthSummary } from '@planner/core/money/monthSummary';
 import { linesOfScope, narrowScope, scopeName } from '@planner/core/money/scopeLines';
 import type { MonthLedger } from '@planner/core/money/summarizeMonth';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../AppText';
 import { categoryLook } from '../Money/categoryLook';

@@ -4,13 +4,13 @@ import { SIZE } from '@Constants/Theme';
 import { capitalize } from '@Hooks/useFormat';
 import { useMoneyFormat } from '@Hooks/useMoneyFormat';
 import { useTheme } from '@Hooks/useTheme';
+import { useTranslation } from '@Hooks/useTranslation';
 import type { Scope } from '@planner/core/money/entries';
 import { formatWholeMoney } from '@planner/core/money/format';
 import { runningTotalsOf } from '@planner/core/money/runningTotals';
 import type { MonthLedger } from '@planner/core/money/summarizeMonth';
 import { addMonths, dayOfMonth, lastDayOf } from '@planner/core/time/days';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 

@@ -1,8 +1,8 @@
 import { useMoneyFormat } from '@Hooks/useMoneyFormat';
+import { useTranslation } from '@Hooks/useTranslation';
 import type { CategoryKind } from '@planner/core/money/category';
 import type { Comparison } from '@planner/core/money/comparison';
 import { formatPercentChange } from '@planner/core/money/format';
-import { useTranslation } from 'react-i18next';
 
 import type { Tone } from '../AppText';
 import type { IconName } from '../Icon';

@@ -1,10 +1,10 @@
 import { useMoneyFormat } from '@Hooks/useMoneyFormat';
+import { useTranslation } from '@Hooks/useTranslation';
 import type { CategoryKind } from '@planner/core/money/category';
 import type { MonthSummary, SubcategoryLine } from '@planner/core/money/monthSummary';
 import { moversOf } from '@planner/core/money/movers';
 import type { ScopeLines } from '@planner/core/money/scopeLines';
 import { dayInMonth } from '@planner/core/time/days';
-import { useTranslation } from 'react-i18next';
 
 interface Subject extends ScopeLines {
   summary: MonthSummary;

@@ -1,7 +1,7 @@
 import { useMoneyFormat } from '@Hooks/useMoneyFormat';
+import { useTranslation } from '@Hooks/useTranslation';
 import type { Reason } from '@planner/core/money/mainReason';
 import type { MonthSummary } from '@planner/core/money/monthSummary';
-import { useTranslation } from 'react-i18next';
 
 export function useReasonText({ previousMonth, currency }: MonthSummary) {
   const { t } = useTranslation();

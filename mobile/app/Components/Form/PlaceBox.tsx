@@ -3,10 +3,10 @@ import { Chip } from '@Components/Chip';
 import { CoordinatesDialog } from '@Components/CoordinatesDialog';
 import { Inline, Stack } from '@Components/Stack';
 import { useRows } from '@Hooks/useRows';
+import { useTranslation } from '@Hooks/useTranslation';
 import { type Coordinates, formatCoordinates } from '@planner/core/route/coordinates';
 import { type Addressed, coordinatesOf, suggestedPlaces } from '@planner/core/route/place';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { TextBox } from './TextBox';

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@Hooks/useTranslation';
 
 import type { Option } from '../Segmented';
 import type { InputProps } from './FieldFrame';

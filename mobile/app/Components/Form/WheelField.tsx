@@ -1,5 +1,5 @@
+import { useTranslation } from '@Hooks/useTranslation';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../Button';
 import { Dialog } from '../Dialog';

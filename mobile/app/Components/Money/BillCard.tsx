@@ -6,12 +6,12 @@ import { useAppNavigation } from '@Hooks/useAppNavigation';
 import { useCategoryIndex } from '@Hooks/useLedger';
 import { useMoneyFormat } from '@Hooks/useMoneyFormat';
 import { useQueuedIds } from '@Hooks/useReplica';
+import { useTranslation } from '@Hooks/useTranslation';
 import type { Bill, BillInstance } from '@planner/core/money/bill';
 import { type Day } from '@planner/core/time/days';
 import { confirm } from '@Stores/dialogs';
 import { commitEdit } from '@Stores/edits';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Badge } from '../Badge';

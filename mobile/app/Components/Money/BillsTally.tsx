@@ -1,8 +1,8 @@
 import { useFormat } from '@Hooks/useFormat';
+import { useTranslation } from '@Hooks/useTranslation';
 import type { BillInstance } from '@planner/core/money/bill';
 import { leftToPay } from '@planner/core/money/billSchedule';
 import { formatMoney } from '@planner/core/money/format';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../AppText';
 

@@ -1,6 +1,6 @@
 import { useCategoryIndex } from '@Hooks/useLedger';
+import { useTranslation } from '@Hooks/useTranslation';
 import type { CategoryKind } from '@planner/core/money/category';
-import { useTranslation } from 'react-i18next';
 
 import { FieldPair, type InputProps } from '../Form/FieldFrame';
 import { SelectBox } from '../Form/SelectBox';

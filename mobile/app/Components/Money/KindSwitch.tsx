@@ -1,5 +1,5 @@
+import { useTranslation } from '@Hooks/useTranslation';
 import type { CategoryKind } from '@planner/core/money/category';
-import { useTranslation } from 'react-i18next';
 
 import { Segmented } from '../Segmented';
 

@@ -1,12 +1,12 @@
 import { useAction } from '@Hooks/useAction';
 import { useAmountForm } from '@Hooks/useAmountForm';
+import { useTranslation } from '@Hooks/useTranslation';
 import type { BillInstance } from '@planner/core/money/bill';
 import { paymentSchema } from '@planner/core/money/billFields';
 import type { Day } from '@planner/core/time/days';
 import { newId } from '@Services/ids';
 import { commitEdit } from '@Stores/edits';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../Button';
 import { Dialog } from '../Dialog';

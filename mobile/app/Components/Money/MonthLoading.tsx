@@ -1,7 +1,7 @@
 import { EmptyState } from '@Components/EmptyState';
 import { Loading } from '@Components/Loading';
 import { useIsOnline } from '@Hooks/useReplica';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@Hooks/useTranslation';
 
 /** Stands in for months that are being read, or that a new device has yet to fetch. */
 export function MonthLoading() {

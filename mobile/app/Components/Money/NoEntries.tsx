@@ -1,7 +1,7 @@
 import { useAppNavigation } from '@Hooks/useAppNavigation';
 import { useFormat } from '@Hooks/useFormat';
+import { useTranslation } from '@Hooks/useTranslation';
 import type { Month } from '@planner/core/time/days';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../EmptyState';
 

@@ -1,5 +1,6 @@
 import { useAppNavigation } from '@Hooks/useAppNavigation';
 import { useMoneyFormat } from '@Hooks/useMoneyFormat';
+import { useTranslation } from '@Hooks/useTranslation';
 import { currentLanguage } from '@Locales/i18n';
 import type { CategoryIndex } from '@planner/core/money/category';
 import { categoryName, categoryPath } from '@planner/core/money/categoryNames';
@@ -8,7 +9,6 @@ import { postingOf } from '@planner/core/money/posting';
 import { countedCents, type Transaction } from '@planner/core/money/transaction';
 import { monthOf } from '@planner/core/time/days';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { bankMarksOf } from '../Bank/bankMarks';
 import { IconTile } from '../IconTile';

@@ -1,9 +1,9 @@
 import { SPACE } from '@Constants/Theme';
 import { useFormat } from '@Hooks/useFormat';
+import { useTranslation } from '@Hooks/useTranslation';
 import { amountText, MAX_AMOUNT_LENGTH } from '@planner/core/money/amount';
 import type { CategoryKind } from '@planner/core/money/category';
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '../AppText';

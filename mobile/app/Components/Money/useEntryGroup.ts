@@ -1,10 +1,10 @@
 import { capitalize } from '@Hooks/useFormat';
 import { useMoneyFormat } from '@Hooks/useMoneyFormat';
+import { useTranslation } from '@Hooks/useTranslation';
 import { type Entry, totalOf } from '@planner/core/money/entries';
 import { newestFirst } from '@planner/core/money/monthList';
 import { namedByBank } from '@planner/core/money/payee';
 import type { Month } from '@planner/core/time/days';
-import { useTranslation } from 'react-i18next';
 
 import type { TransactionGroup } from './TransactionList';
 

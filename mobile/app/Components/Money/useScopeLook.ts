@@ -1,10 +1,10 @@
 import { useCategoryIndex } from '@Hooks/useLedger';
 import { useTheme } from '@Hooks/useTheme';
+import { useTranslation } from '@Hooks/useTranslation';
 import { currentLanguage } from '@Locales/i18n';
 import { categoryPath } from '@planner/core/money/categoryNames';
 import type { Scope } from '@planner/core/money/entries';
 import { innermostId, scopeName } from '@planner/core/money/scopeLines';
-import { useTranslation } from 'react-i18next';
 
 import { categoryLook } from './categoryLook';
 

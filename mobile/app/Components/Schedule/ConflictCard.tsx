@@ -10,12 +10,12 @@ import { capitalize } from '@Hooks/useFormat';
 import { useProfile } from '@Hooks/useProfile';
 import { useScheduleText } from '@Hooks/useScheduleText';
 import { themedStyles, useTheme } from '@Hooks/useTheme';
+import { useTranslation } from '@Hooks/useTranslation';
 import type { Clash } from '@planner/core/schedule/clashes';
 import type { Conflict } from '@planner/core/schedule/draft';
 import { repeats, type Timing, windowOfSlot } from '@planner/core/schedule/timing';
 import { type Day, MINUTE_MS } from '@planner/core/time/days';
 import { dayAt } from '@planner/core/time/zones';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 const CLASHES_SHOWN = 3;

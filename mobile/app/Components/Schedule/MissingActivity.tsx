@@ -1,7 +1,7 @@
 import { EmptyState } from '@Components/EmptyState';
 import { Loading } from '@Components/Loading';
 import { Screen } from '@Components/Screen';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@Hooks/useTranslation';
 
 /** Stands in for a screen whose activity is still being read, or no longer exists. */
 export function MissingActivity({ isLoading }: { isLoading: boolean }) {

@@ -1,6 +1,6 @@
 import { Badge } from '@Components/Badge';
+import { useTranslation } from '@Hooks/useTranslation';
 import type { Occurrence } from '@planner/core/schedule/occurrences';
-import { useTranslation } from 'react-i18next';
 
 /** The company that assigned an occurrence, and where it stands. */
 export function OccurrenceBadges({ occurrence: { activity, done } }: { occurrence: Occurrence }) {

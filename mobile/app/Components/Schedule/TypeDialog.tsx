@@ -8,6 +8,7 @@ import { Tappable } from '@Components/Tappable';
 import { textOn } from '@Constants/colorContrast';
 import { RADIUS, SIZE } from '@Constants/Theme';
 import { type NamedType, useActivityTypes } from '@Hooks/useActivityTypes';
+import { useTranslation } from '@Hooks/useTranslation';
 import { useZodForm } from '@Hooks/useZodForm';
 import { typeFieldsSchema } from '@planner/core/schedule/activityType';
 import { TYPE_COLORS } from '@planner/core/schedule/defaultTypes';
@@ -15,7 +16,6 @@ import { diffFields } from '@planner/core/sync/fieldChanges';
 import { newId } from '@Services/ids';
 import { commitEdit } from '@Stores/edits';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 

@@ -8,9 +8,9 @@ import { useToday } from '@Hooks/useNow';
 import { useRows } from '@Hooks/useRows';
 import type { SheetControl } from '@Hooks/useSheet';
 import { themedStyles } from '@Hooks/useTheme';
+import { useTranslation } from '@Hooks/useTranslation';
 import { isAdmin } from '@planner/core/companies/membership';
 import type { Day } from '@planner/core/time/days';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 interface Props {

@@ -2,12 +2,12 @@ import { Button } from '@Components/Button';
 import { EmptyState } from '@Components/EmptyState';
 import { Loading } from '@Components/Loading';
 import { Screen } from '@Components/Screen';
+import { useTranslation } from '@Hooks/useTranslation';
 import { daySchema, monthSchema } from '@planner/core/time/days';
 import { useNavigation } from '@react-navigation/native';
 import { reportCrash } from '@Services/crashReports';
 import { type ReactElement, Suspense } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 /** A link can hold anything, so params with these names are checked for every screen. */

@@ -4,10 +4,10 @@ import { Tappable } from '@Components/Tappable';
 import { RADIUS, SIZE, SPACE } from '@Constants/Theme';
 import { useSheet } from '@Hooks/useSheet';
 import { themedStyles, useTheme } from '@Hooks/useTheme';
+import { useTranslation } from '@Hooks/useTranslation';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { offerAddShortcut } from '@Services/launcherShortcut';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 

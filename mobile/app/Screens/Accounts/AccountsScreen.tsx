@@ -15,10 +15,10 @@ import { useIsOnline } from '@Hooks/useReplica';
 import { useRows } from '@Hooks/useRows';
 import { useSheet } from '@Hooks/useSheet';
 import { useTheme } from '@Hooks/useTheme';
+import { useTranslation } from '@Hooks/useTranslation';
 import { accountsByLink } from '@planner/core/bank/overview';
 import { api } from '@Stores/api';
 import { useQuery } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { RefreshControl, ScrollView } from 'react-native';
 
 import { AccountLine } from './Components/AccountLine';

@@ -16,11 +16,11 @@ import { useIsQueued } from '@Hooks/useOccurrences';
 import { useScheduleText } from '@Hooks/useScheduleText';
 import { useStoredOccurrence } from '@Hooks/useStoredOccurrence';
 import { useToggleDone } from '@Hooks/useToggleDone';
+import { useTranslation } from '@Hooks/useTranslation';
 import { isAssignment } from '@planner/core/companies/assignment';
 import { holdsItsSlot } from '@planner/core/schedule/activity';
 import { type Occurrence, occurrenceOn } from '@planner/core/schedule/occurrences';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AssignmentPanel } from './Components/AssignmentPanel';

@@ -7,11 +7,11 @@ import { Screen } from '@Components/Screen';
 import { Stack } from '@Components/Stack';
 import { useActivityTypes } from '@Hooks/useActivityTypes';
 import { useScheduleText } from '@Hooks/useScheduleText';
+import { useTranslation } from '@Hooks/useTranslation';
 import { hasAddress } from '@planner/core/schedule/activityType';
 import { isOneOfSeries } from '@planner/core/schedule/draft';
 import { repeats } from '@planner/core/schedule/timing';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, type ScrollView } from 'react-native';
 
 import { CheckStatus } from './Components/CheckStatus';

@@ -6,11 +6,11 @@ import { useNow } from '@Hooks/useNow';
 import { useProfile } from '@Hooks/useProfile';
 import { useRows } from '@Hooks/useRows';
 import { useTeamAssignment } from '@Hooks/useTeam';
+import { useTranslation } from '@Hooks/useTranslation';
 import { isAdmin } from '@planner/core/companies/membership';
 import { slotOfWindow, windowOfSlot } from '@planner/core/schedule/timing';
 import { addDays } from '@planner/core/time/days';
 import { dayAt } from '@planner/core/time/zones';
-import { useTranslation } from 'react-i18next';
 
 import { AssignmentForm } from './Components/AssignmentForm';
 

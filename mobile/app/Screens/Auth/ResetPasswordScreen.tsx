@@ -5,12 +5,12 @@ import { TextField } from '@Components/Form/fields';
 import { Screen } from '@Components/Screen';
 import { showToast } from '@Components/toast';
 import { useAppNavigation } from '@Hooks/useAppNavigation';
+import { useTranslation } from '@Hooks/useTranslation';
 import { useZodForm } from '@Hooks/useZodForm';
 import { resetRequestSchema, resetSchema } from '@planner/core/account/credentials';
 import { api } from '@Stores/api';
 import { beginSession } from '@Stores/session';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmailField, PasswordField } from './Components/credentialFields';
 import { requireServer } from './Components/ServerRow';

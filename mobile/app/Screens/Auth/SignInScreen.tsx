@@ -7,12 +7,12 @@ import { Screen } from '@Components/Screen';
 import { Stack } from '@Components/Stack';
 import { SPACE } from '@Constants/Theme';
 import { useAppNavigation } from '@Hooks/useAppNavigation';
+import { useTranslation } from '@Hooks/useTranslation';
 import { useZodForm } from '@Hooks/useZodForm';
 import { errorMessage } from '@Locales/errorMessage';
 import { signInSchema } from '@planner/core/account/credentials';
 import { api } from '@Stores/api';
 import { beginSession, useSession } from '@Stores/session';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { EmailField, PasswordField } from './Components/credentialFields';

@@ -7,7 +7,7 @@ import { DateField, TextField } from '@Components/Form/fields';
 import { Screen } from '@Components/Screen';
 import { Stack } from '@Components/Stack';
 import { useAppNavigation } from '@Hooks/useAppNavigation';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@Hooks/useTranslation';
 
 import { EmailField, PasswordField } from './Components/credentialFields';
 import { ServerRow } from './Components/ServerRow';

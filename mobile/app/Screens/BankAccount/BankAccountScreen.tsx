@@ -12,13 +12,13 @@ import { useMoneyFormat } from '@Hooks/useMoneyFormat';
 import { useToday } from '@Hooks/useNow';
 import { useRows } from '@Hooks/useRows';
 import { useShownMonth } from '@Hooks/useShownMonth';
+import { useTranslation } from '@Hooks/useTranslation';
 import type { BankAccount } from '@planner/core/bank/link';
 import { categoryKindSchema } from '@planner/core/money/category';
 import { listByDay } from '@planner/core/money/monthList';
 import { api } from '@Stores/api';
 import { confirm } from '@Stores/dialogs';
 import { syncNow } from '@Stores/edits';
-import { useTranslation } from 'react-i18next';
 
 export default function BankAccountScreen() {
   const { t } = useTranslation();

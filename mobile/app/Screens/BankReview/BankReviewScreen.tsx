@@ -15,12 +15,12 @@ import { useFirstValue } from '@Hooks/useFirstValue';
 import { useFormat } from '@Hooks/useFormat';
 import { useCategoryIndex } from '@Hooks/useLedger';
 import { useQueuedIds, useReplicaState } from '@Hooks/useReplica';
+import { useTranslation } from '@Hooks/useTranslation';
 import type { ReviewList } from '@planner/core/bank/review';
 import { locatorOf, MAX_PAIRS_PER_REVIEW } from '@planner/core/bank/rowEdits';
 import { addMonths } from '@planner/core/time/days';
 import { commitEdit, currentReplica } from '@Stores/edits';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { QuickFiling } from './Components/QuickFiling';

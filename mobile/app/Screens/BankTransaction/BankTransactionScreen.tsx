@@ -6,9 +6,9 @@ import { Screen } from '@Components/Screen';
 import { useParams } from '@Hooks/useAppNavigation';
 import { useIsPremium, useTransaction } from '@Hooks/useBankRows';
 import { useShownMonth } from '@Hooks/useShownMonth';
+import { useTranslation } from '@Hooks/useTranslation';
 import { isBankRow, isRealMoney } from '@planner/core/bank/bankRow';
 import { addMonths } from '@planner/core/time/days';
-import { useTranslation } from 'react-i18next';
 
 import { Corrections } from './Components/Corrections';
 import { Facts } from './Components/Facts';

@@ -1,6 +1,6 @@
 import { EmptyState } from '@Components/EmptyState';
 import { Screen } from '@Components/Screen';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@Hooks/useTranslation';
 
 import { BillForm } from './Components/BillForm';
 import { useBillDraft } from './hooks/useBillDraft';

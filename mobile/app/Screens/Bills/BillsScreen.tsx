@@ -11,10 +11,10 @@ import { useAppNavigation } from '@Hooks/useAppNavigation';
 import { useDueBills } from '@Hooks/useDueBills';
 import { useFormat } from '@Hooks/useFormat';
 import { useShownMonth } from '@Hooks/useShownMonth';
+import { useTranslation } from '@Hooks/useTranslation';
 import type { Bill } from '@planner/core/money/bill';
 import { nextDueDate } from '@planner/core/money/billSchedule';
 import { formatMoney } from '@planner/core/money/format';
-import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
 export default function BillsScreen() {

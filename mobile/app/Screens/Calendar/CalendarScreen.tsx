@@ -7,11 +7,11 @@ import { SIZE, SPACE } from '@Constants/Theme';
 import { useAppNavigation } from '@Hooks/useAppNavigation';
 import { useProfile } from '@Hooks/useProfile';
 import { themedStyles, useTheme } from '@Hooks/useTheme';
+import { useTranslation } from '@Hooks/useTranslation';
 import { isFiltering, NO_FILTER } from '@planner/core/calendar/filter';
 import { CALENDAR_VIEWS, type CalendarView, stepDay } from '@planner/core/calendar/periods';
 import { windowOfDays } from '@planner/core/time/zones';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CalendarNotice } from './Components/CalendarNotice';

@@ -6,11 +6,11 @@ import { listStyles, Screen } from '@Components/Screen';
 import { useParams } from '@Hooks/useAppNavigation';
 import { useCategoryIndex } from '@Hooks/useLedger';
 import { useQueuedIds, useRefusedEdit } from '@Hooks/useReplica';
+import { useTranslation } from '@Hooks/useTranslation';
 import type { CategoryKind } from '@planner/core/money/category';
 import { newId } from '@Services/ids';
 import { rowsOfEntry } from '@Stores/replica/outboxEntry';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
 import { CategoryCard } from './Components/CategoryCard';

@@ -5,9 +5,9 @@ import { Section } from '@Components/Section';
 import { useToday } from '@Hooks/useNow';
 import { useProfile } from '@Hooks/useProfile';
 import { useRows } from '@Hooks/useRows';
+import { useTranslation } from '@Hooks/useTranslation';
 import { mayUseCompanies } from '@planner/core/companies/membership';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CodeForm } from './Components/CodeForm';
 import { CompanyCard } from './Components/CompanyCard';

@@ -5,8 +5,8 @@ import { Segmented } from '@Components/Segmented';
 import { useAppNavigation, useParams } from '@Hooks/useAppNavigation';
 import { useToday } from '@Hooks/useNow';
 import { useRows } from '@Hooks/useRows';
+import { useTranslation } from '@Hooks/useTranslation';
 import { isAdmin } from '@planner/core/companies/membership';
-import { useTranslation } from 'react-i18next';
 
 import { AssignmentList } from './Components/AssignmentList';
 import { InviteButton } from './Components/InviteButton';

@@ -16,10 +16,10 @@ import { Stack } from '@Components/Stack';
 import { useAppNavigation, useParams } from '@Hooks/useAppNavigation';
 import { useLedger } from '@Hooks/useLedger';
 import { useShownMonth } from '@Hooks/useShownMonth';
+import { useTranslation } from '@Hooks/useTranslation';
 import { entriesOf } from '@planner/core/money/entries';
 import { linesOfScope } from '@planner/core/money/scopeLines';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { TrendChart } from './Components/TrendChart';
 import { WhyItChanged } from './Components/WhyItChanged';

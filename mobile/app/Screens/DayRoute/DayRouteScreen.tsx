@@ -9,12 +9,12 @@ import { useOccurrences } from '@Hooks/useOccurrences';
 import { useProfile } from '@Hooks/useProfile';
 import { useRows } from '@Hooks/useRows';
 import { themedStyles } from '@Hooks/useTheme';
+import { useTranslation } from '@Hooks/useTranslation';
 import { USUAL_START_MIN } from '@planner/core/calendar/drag';
 import { stepDay } from '@planner/core/calendar/periods';
 import { stopsOf } from '@planner/core/route/stops';
 import { wallTimeOn } from '@planner/core/time/wallClock';
 import { windowOfDays } from '@planner/core/time/zones';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { RouteView } from './Components/RouteView';

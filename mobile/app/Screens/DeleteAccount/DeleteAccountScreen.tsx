@@ -7,12 +7,12 @@ import { Screen } from '@Components/Screen';
 import { Section } from '@Components/Section';
 import { Inline, Stack } from '@Components/Stack';
 import { showToast } from '@Components/toast';
+import { useTranslation } from '@Hooks/useTranslation';
 import { useZodForm } from '@Hooks/useZodForm';
 import { DELETION_WORD, deletionSchema } from '@planner/core/account/deletion';
 import { Refusal } from '@planner/core/refusals/refusal';
 import { api } from '@Stores/api';
 import { endSession } from '@Stores/session';
-import { useTranslation } from 'react-i18next';
 
 const CONSEQUENCES = [
   { name: 'banks', icon: 'card-outline' },

@@ -4,8 +4,8 @@ import { Loading } from '@Components/Loading';
 import { Screen } from '@Components/Screen';
 import { useReplicaState } from '@Hooks/useReplica';
 import { useSignOut } from '@Hooks/useSignOut';
+import { useTranslation } from '@Hooks/useTranslation';
 import { syncNow } from '@Stores/edits';
-import { useTranslation } from 'react-i18next';
 
 /** Shown until a new device has the profile. History then goes on loading behind the tabs. */
 export default function FirstSyncScreen() {

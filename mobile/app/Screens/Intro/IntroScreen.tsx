@@ -7,9 +7,9 @@ import { Inline } from '@Components/Stack';
 import { RADIUS, SIZE, SPACE } from '@Constants/Theme';
 import { useAppNavigation } from '@Hooks/useAppNavigation';
 import { themedStyles } from '@Hooks/useTheme';
+import { useTranslation } from '@Hooks/useTranslation';
 import { usePreferences } from '@Stores/preferences';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 const PAGES = ['calendar', 'company', 'wallet'] as const;

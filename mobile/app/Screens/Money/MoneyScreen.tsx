@@ -7,11 +7,11 @@ import { Screen } from '@Components/Screen';
 import { useLedger } from '@Hooks/useLedger';
 import { useShownMonth } from '@Hooks/useShownMonth';
 import { useTheme } from '@Hooks/useTheme';
+import { useTranslation } from '@Hooks/useTranslation';
 import type { Scope } from '@planner/core/money/entries';
 import { summarizeMonth } from '@planner/core/money/summarizeMonth';
 import { monthOf } from '@planner/core/time/days';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { BankAlerts } from './Components/BankAlerts';
 import { DueBills } from './Components/DueBills';

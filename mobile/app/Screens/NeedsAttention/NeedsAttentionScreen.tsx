@@ -6,9 +6,9 @@ import { Section } from '@Components/Section';
 import { Stack } from '@Components/Stack';
 import { useAction } from '@Hooks/useAction';
 import { useIsOnline, useReplicaState } from '@Hooks/useReplica';
+import { useTranslation } from '@Hooks/useTranslation';
 import { errorMessage } from '@Locales/errorMessage';
 import { syncNow } from '@Stores/edits';
-import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
 import { EntryCard } from './Components/EntryCard';

@@ -10,11 +10,11 @@ import { useAppNavigation } from '@Hooks/useAppNavigation';
 import { useFormat } from '@Hooks/useFormat';
 import { useNow } from '@Hooks/useNow';
 import { useProfile } from '@Hooks/useProfile';
+import { useTranslation } from '@Hooks/useTranslation';
 import { isPremium } from '@planner/core/account/profile';
 import { percentSaved, type PlanId } from '@planner/core/billing/plans';
 import { dayAt } from '@planner/core/time/zones';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Benefits } from './Components/Benefits';
 import { PlanCard } from './Components/PlanCard';

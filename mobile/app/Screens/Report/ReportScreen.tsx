@@ -4,8 +4,8 @@ import { MonthSwitcher } from '@Components/MonthSwitcher';
 import { listStyles, Screen } from '@Components/Screen';
 import { Inline, Stack } from '@Components/Stack';
 import { useShownMonth } from '@Hooks/useShownMonth';
+import { useTranslation } from '@Hooks/useTranslation';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
 import { ExportButton } from './Components/ExportButton';

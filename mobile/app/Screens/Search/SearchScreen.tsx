@@ -7,10 +7,10 @@ import { SearchField } from '@Components/SearchField';
 import { useActivityTypes } from '@Hooks/useActivityTypes';
 import { useNow, useToday } from '@Hooks/useNow';
 import { useIsQueued, useScheduleRows } from '@Hooks/useOccurrences';
+import { useTranslation } from '@Hooks/useTranslation';
 import { type Occurrence, occurrenceKey } from '@planner/core/schedule/occurrences';
 import { searchSchedule } from '@planner/core/schedule/search';
 import { useDeferredValue, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
 export default function SearchScreen() {

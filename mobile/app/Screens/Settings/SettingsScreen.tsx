@@ -6,9 +6,9 @@ import { useFormat } from '@Hooks/useFormat';
 import { useProfile } from '@Hooks/useProfile';
 import { useSignOut } from '@Hooks/useSignOut';
 import { useSyncStatus } from '@Hooks/useSyncStatus';
+import { useTranslation } from '@Hooks/useTranslation';
 import { isPremium } from '@planner/core/account/profile';
 import { dayAt } from '@planner/core/time/zones';
-import { useTranslation } from 'react-i18next';
 
 import { NotificationRows } from './Components/NotificationRows';
 import { PreferenceRows } from './Components/PreferenceRows';

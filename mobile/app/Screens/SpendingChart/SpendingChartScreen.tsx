@@ -15,6 +15,7 @@ import { useAppNavigation } from '@Hooks/useAppNavigation';
 import { useCategoryIndex, useLedger } from '@Hooks/useLedger';
 import { useMoneyFormat } from '@Hooks/useMoneyFormat';
 import { useShownMonth } from '@Hooks/useShownMonth';
+import { useTranslation } from '@Hooks/useTranslation';
 import { currentLanguage } from '@Locales/i18n';
 import { entriesOf } from '@planner/core/money/entries';
 import type { SubcategoryLine } from '@planner/core/money/monthSummary';
@@ -22,7 +23,6 @@ import { linesOfScope, narrowScope, scopeName } from '@planner/core/money/scopeL
 import { spendingShares } from '@planner/core/money/spendingShares';
 import { summarizeMonth } from '@planner/core/money/summarizeMonth';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 /** Categories, then one's subcategories, then its entries. Each level is a screen, so Back goes up. */
 export default function SpendingChartScreen() {

@@ -1,8 +1,8 @@
 import { EmptyState } from '@Components/EmptyState';
+import { useTranslation } from '@Hooks/useTranslation';
 import { appFrame } from '@Services/appFrame';
 import { useEffect } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
-import { useTranslation } from 'react-i18next';
 
 /** For a failure outside any screen, such as storage that will not open. */
 export default function StartFailedScreen({ resetErrorBoundary }: FallbackProps) {

@@ -7,6 +7,7 @@ import { useParams } from '@Hooks/useAppNavigation';
 import { useToday } from '@Hooks/useNow';
 import { useScheduleRows } from '@Hooks/useOccurrences';
 import { useProfile } from '@Hooks/useProfile';
+import { useTranslation } from '@Hooks/useTranslation';
 import {
   firstWeekdayOf,
   PERIOD_UNITS,
@@ -18,7 +19,6 @@ import { monthsToRead } from '@planner/core/schedule/readSchedule';
 import { periodStats } from '@planner/core/stats/periodStats';
 import { windowOfDays } from '@planner/core/time/zones';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { StatsSummary } from './Components/StatsSummary';
 

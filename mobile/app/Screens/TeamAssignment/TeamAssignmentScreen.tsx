@@ -12,9 +12,9 @@ import { useParams } from '@Hooks/useAppNavigation';
 import { useScheduleText } from '@Hooks/useScheduleText';
 import { useTeamAssignment } from '@Hooks/useTeam';
 import { useTheme } from '@Hooks/useTheme';
+import { useTranslation } from '@Hooks/useTranslation';
 import type { TeamAssignment } from '@planner/core/companies/assignment';
 import { windowOfSlot } from '@planner/core/schedule/timing';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AdminActions } from './Components/AdminActions';

@@ -1,7 +1,7 @@
 import { EmptyState } from '@Components/EmptyState';
 import { MonthLoading } from '@Components/Money/MonthLoading';
 import { Screen } from '@Components/Screen';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@Hooks/useTranslation';
 
 import { EntryForm } from './Components/EntryForm';
 import { useEntryDraft } from './hooks/useEntryDraft';

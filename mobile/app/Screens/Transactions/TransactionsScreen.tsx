@@ -10,10 +10,10 @@ import { useAppNavigation } from '@Hooks/useAppNavigation';
 import { useCategoryIndex, useLedger } from '@Hooks/useLedger';
 import { useMoneyFormat } from '@Hooks/useMoneyFormat';
 import { useShownMonth } from '@Hooks/useShownMonth';
+import { useTranslation } from '@Hooks/useTranslation';
 import { currentLanguage } from '@Locales/i18n';
 import { listByDay, listedEntries, transactionMatcher } from '@planner/core/money/monthList';
 import { useDeferredValue, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 export default function TransactionsScreen() {
   const { t } = useTranslation();

@@ -14,12 +14,12 @@ import { SPACE } from '@Constants/Theme';
 import { useAction } from '@Hooks/useAction';
 import { type NamedType, useActivityTypes } from '@Hooks/useActivityTypes';
 import { useQueuedIds } from '@Hooks/useReplica';
+import { useTranslation } from '@Hooks/useTranslation';
 import { Refusal } from '@planner/core/refusals/refusal';
 import { hasAddress } from '@planner/core/schedule/activityType';
 import { choose, confirm } from '@Stores/dialogs';
 import { commitEdit, previewEdit } from '@Stores/edits';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 const deletion = (id: string, reassignTo: string | null) =>

@@ -2,7 +2,7 @@ import { UpdateRow } from '@Components/Companies/UpdateRow';
 import { EmptyState } from '@Components/EmptyState';
 import { listStyles, Screen } from '@Components/Screen';
 import { useNotifications } from '@Hooks/useNotifications';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@Hooks/useTranslation';
 import { FlatList } from 'react-native';
 
 export default function UpdatesScreen() {

@@ -128,7 +128,8 @@ export class Cache {
       this.loaded.set(shelf, rows);
       this.unsaved.add(shelf);
     }
-    const shelves = [...new Set([...this.index.shelves, ...contents.keys()])];
+    const added = [...contents.keys()].filter((shelf) => !this.index.shelves.includes(shelf));
+    const shelves = added.length > 0 ? [...this.index.shelves, ...added] : this.index.shelves;
     this.index = { ...this.index, ...patch, shelves };
     const saved = { ...this.index, revision: this.index.revision + 1 };
     try {

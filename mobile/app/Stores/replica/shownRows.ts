@@ -8,6 +8,7 @@ import {
   whereFilter,
 } from '@planner/core/sync/rowSource';
 import type { Row, TableName } from '@planner/core/sync/tables';
+import { remembered } from '@planner/core/text/remembered';
 import type { Month } from '@planner/core/time/days';
 import { shallow } from 'zustand/vanilla/shallow';
 
@@ -22,9 +23,18 @@ interface Overlaid {
   rows: readonly Row[];
 }
 
+/** Every screen asks for its shelves on each change, and ten years make hundreds of them. */
+function listingOf(cached: readonly Shelf[], unsent: readonly Shelf[]) {
+  const within = remembered((table: TableName, from?: Month, to?: Month) =>
+    [...cached, ...unsent].filter((shelf) => isShelfIn(shelf, table, { from, to })).sort(),
+  );
+  return { cached, unsent, within };
+}
+
 /** What the user sees: the cache, with unsent edits laid over it. */
 export class ShownRows implements RowSource {
   private overlay = { entries: [] as readonly OutboxEntry[], byShelf: groupByShelf([]) };
+  private listing = listingOf([], []);
   private readonly overlaid = new Map<Shelf, Overlaid>();
 
   constructor(
@@ -82,8 +92,12 @@ export class ShownRows implements RowSource {
   }
 
   private shelvesIn(table: TableName, span: MonthSpan): Shelf[] {
-    const shelves = [...this.cache.index.shelves, ...this.unsentChanges().keys()];
-    return [...new Set(shelves.filter((shelf) => isShelfIn(shelf, table, span)))].sort();
+    const cached = this.cache.index.shelves;
+    const unsent = [...this.unsentChanges().keys()].filter((shelf) => !cached.includes(shelf));
+    if (cached !== this.listing.cached || !shallow(unsent, this.listing.unsent)) {
+      this.listing = listingOf(cached, unsent);
+    }
+    return this.listing.within(table, span.from, span.to);
   }
 
   private rowsOn(shelf: Shelf): readonly Row[] | undefined {

@@ -3,8 +3,8 @@ import { Icon } from '@Components/Icon';
 import { AmountLine } from '@Components/Money/AmountLine';
 import { useAppNavigation } from '@Hooks/useAppNavigation';
 import { useMoneyFormat } from '@Hooks/useMoneyFormat';
+import { useTranslation } from '@Hooks/useTranslation';
 import type { BankAccount } from '@planner/core/bank/link';
-import { useTranslation } from 'react-i18next';
 
 export function AccountLine({ account }: { account: BankAccount }) {
   const { t } = useTranslation();

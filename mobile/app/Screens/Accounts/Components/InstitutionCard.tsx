@@ -9,10 +9,10 @@ import { Inline, Stack } from '@Components/Stack';
 import { useFormat } from '@Hooks/useFormat';
 import { useToday } from '@Hooks/useNow';
 import { useProfile } from '@Hooks/useProfile';
+import { useTranslation } from '@Hooks/useTranslation';
 import type { BankAccount, BankLink } from '@planner/core/bank/link';
 import { dayAt, minuteOfDayAt } from '@planner/core/time/zones';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useLinkActions } from '../hooks/useBankActions';
 import { AccountLine } from './AccountLine';

@@ -5,6 +5,7 @@ import { Loading } from '@Components/Loading';
 import { Sheet } from '@Components/Sheet';
 import { useIsOnline } from '@Hooks/useReplica';
 import type { SheetControl } from '@Hooks/useSheet';
+import { useTranslation } from '@Hooks/useTranslation';
 import { errorMessage } from '@Locales/errorMessage';
 import {
   SAMPLE_BANK_NAMES,
@@ -15,7 +16,6 @@ import { newId } from '@Services/ids';
 import { api } from '@Stores/api';
 import { syncNow } from '@Stores/edits';
 import { useMutation } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 
 const SAMPLE_ICONS = { everyday: 'business', travel: 'globe', empty: 'flask' } as const;
 

@@ -5,11 +5,11 @@ import { useCategoryIndex } from '@Hooks/useLedger';
 import { useToday } from '@Hooks/useNow';
 import { useProfile } from '@Hooks/useProfile';
 import { useRows } from '@Hooks/useRows';
+import { useTranslation } from '@Hooks/useTranslation';
 import type { BankAccount } from '@planner/core/bank/link';
 import { overviewOf } from '@planner/core/bank/overview';
 import { formatMoney } from '@planner/core/money/format';
 import { monthOf } from '@planner/core/time/days';
-import { useTranslation } from 'react-i18next';
 
 /** Assets, debts, income and spending across all linked accounts, one card a currency. */
 export function Overview({ accounts }: { accounts: readonly BankAccount[] }) {

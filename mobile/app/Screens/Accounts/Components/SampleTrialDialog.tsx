@@ -6,6 +6,7 @@ import { AmountField } from '@Components/Money/moneyFields';
 import { useAction } from '@Hooks/useAction';
 import { useFormat } from '@Hooks/useFormat';
 import { useToday } from '@Hooks/useNow';
+import { useTranslation } from '@Hooks/useTranslation';
 import { useZodForm } from '@Hooks/useZodForm';
 import type { BankLink } from '@planner/core/bank/link';
 import {
@@ -18,7 +19,6 @@ import { daySchema } from '@planner/core/time/days';
 import { newId } from '@Services/ids';
 import { api } from '@Stores/api';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { syncBanks } from '../hooks/useBankActions';

@@ -1,10 +1,10 @@
 import { showToast } from '@Components/toast';
 import { useAction } from '@Hooks/useAction';
+import { useTranslation } from '@Hooks/useTranslation';
 import type { BankLink } from '@planner/core/bank/link';
 import { api } from '@Stores/api';
 import { choose } from '@Stores/dialogs';
 import { syncNow } from '@Stores/edits';
-import { useTranslation } from 'react-i18next';
 
 export async function syncBanks(): Promise<void> {
   await api.bank.sync();

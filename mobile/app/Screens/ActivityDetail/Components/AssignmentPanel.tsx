@@ -6,12 +6,12 @@ import { showToast } from '@Components/toast';
 import { useAction } from '@Hooks/useAction';
 import { useScheduleText } from '@Hooks/useScheduleText';
 import { useCompanyAction } from '@Hooks/useTeam';
+import { useTranslation } from '@Hooks/useTranslation';
 import { acceptanceOf } from '@planner/core/companies/answer';
 import type { Answer, Assignment } from '@planner/core/companies/assignment';
 import { allowsStep } from '@planner/core/companies/assignmentStatus';
 import { windowOfSlot } from '@planner/core/schedule/timing';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useObstacle } from '../hooks/useObstacle';

@@ -2,9 +2,9 @@ import { Button } from '@Components/Button';
 import { besideField } from '@Components/Companies/besideField';
 import { Dialog } from '@Components/Dialog';
 import { TextField } from '@Components/Form/fields';
+import { useTranslation } from '@Hooks/useTranslation';
 import { useZodForm } from '@Hooks/useZodForm';
 import { type Answer, declineSchema } from '@planner/core/companies/assignment';
-import { useTranslation } from 'react-i18next';
 
 interface Props {
   send: (answer: Answer) => Promise<void>;

@@ -10,6 +10,7 @@ import { useConflict } from '@Hooks/useConflict';
 import { useToday } from '@Hooks/useNow';
 import { useProfile } from '@Hooks/useProfile';
 import { useScheduleText } from '@Hooks/useScheduleText';
+import { useTranslation } from '@Hooks/useTranslation';
 import { detailsOf } from '@planner/core/schedule/activity';
 import { editOfDraft } from '@planner/core/schedule/draft';
 import type { Occurrence } from '@planner/core/schedule/occurrences';
@@ -25,7 +26,6 @@ import { dayOfWall } from '@planner/core/time/wallClock';
 import { newId } from '@Services/ids';
 import { commitEdit } from '@Stores/edits';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 interface Props {
   occurrence: Occurrence;

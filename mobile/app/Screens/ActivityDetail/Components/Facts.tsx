@@ -6,10 +6,10 @@ import { readableOn } from '@Constants/colorContrast';
 import { SPACE } from '@Constants/Theme';
 import { useScheduleText } from '@Hooks/useScheduleText';
 import { useTheme } from '@Hooks/useTheme';
+import { useTranslation } from '@Hooks/useTranslation';
 import { type Occurrence, slotOn } from '@planner/core/schedule/occurrences';
 import { repeats, windowOfSlot } from '@planner/core/schedule/timing';
 import { MINUTE_MS } from '@planner/core/time/days';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 type Fact = [icon: IconName, label: string, value: string | null, aside?: string | null];

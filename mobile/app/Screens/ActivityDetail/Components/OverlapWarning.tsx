@@ -1,8 +1,8 @@
 import { Banner } from '@Components/Banner';
 import { useOccurrences } from '@Hooks/useOccurrences';
 import { useScheduleText } from '@Hooks/useScheduleText';
+import { useTranslation } from '@Hooks/useTranslation';
 import { type Occurrence, occurrenceKey } from '@planner/core/schedule/occurrences';
-import { useTranslation } from 'react-i18next';
 
 /** For a time that an assignment was delivered onto, or that two series first share years on. */
 export function OverlapWarning({ occurrence }: { occurrence: Occurrence }) {

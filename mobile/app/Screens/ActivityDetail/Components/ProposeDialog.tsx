@@ -4,11 +4,11 @@ import { besideField } from '@Components/Companies/besideField';
 import { SlotField } from '@Components/Companies/SlotField';
 import { Dialog } from '@Components/Dialog';
 import { useProfile } from '@Hooks/useProfile';
+import { useTranslation } from '@Hooks/useTranslation';
 import { useZodForm } from '@Hooks/useZodForm';
 import { proposalOf } from '@planner/core/companies/answer';
 import type { Answer, Assignment } from '@planner/core/companies/assignment';
 import { slotOfWindow, slotSchema, windowOfSlot } from '@planner/core/schedule/timing';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { useObstacle } from '../hooks/useObstacle';

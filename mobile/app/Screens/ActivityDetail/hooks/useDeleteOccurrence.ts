@@ -2,11 +2,11 @@ import { showToast } from '@Components/toast';
 import { useAction } from '@Hooks/useAction';
 import { useAppNavigation } from '@Hooks/useAppNavigation';
 import { useAskScope } from '@Hooks/useAskScope';
+import { useTranslation } from '@Hooks/useTranslation';
 import type { Occurrence } from '@planner/core/schedule/occurrences';
 import { undoOf } from '@planner/core/schedule/restoreActivity';
 import { confirm } from '@Stores/dialogs';
 import { commitEdit, readBook } from '@Stores/edits';
-import { useTranslation } from 'react-i18next';
 
 /** Deletes and offers Undo. It asks for confirmation only where there can be no Undo. */
 export function useDeleteOccurrence(occurrence: Occurrence) {

@@ -1,10 +1,10 @@
 import { useToday } from '@Hooks/useNow';
 import { useScheduleRows } from '@Hooks/useOccurrences';
 import { useScheduleText } from '@Hooks/useScheduleText';
+import { useTranslation } from '@Hooks/useTranslation';
 import { type Candidate, clashesIn } from '@planner/core/schedule/clashes';
 import { monthsToRead } from '@planner/core/schedule/readSchedule';
 import { windowOfSlot } from '@planner/core/schedule/timing';
-import { useTranslation } from 'react-i18next';
 
 /** Names the first activity in the way of a single time, or gives null when it is free. */
 export function useObstacle(candidate: Candidate): string | null {

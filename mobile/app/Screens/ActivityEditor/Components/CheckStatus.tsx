@@ -2,8 +2,8 @@ import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Button';
 import { Icon } from '@Components/Icon';
 import { Inline, Stack } from '@Components/Stack';
+import { useTranslation } from '@Hooks/useTranslation';
 import type { Conflict } from '@planner/core/schedule/draft';
-import { useTranslation } from 'react-i18next';
 
 interface Props {
   conflict: Conflict | null;

@@ -4,9 +4,9 @@ import { SelectBox } from '@Components/Form/SelectBox';
 import { TypeDialog } from '@Components/Schedule/TypeDialog';
 import { type NamedType, useActivityTypes } from '@Hooks/useActivityTypes';
 import { useScheduleText } from '@Hooks/useScheduleText';
+import { useTranslation } from '@Hooks/useTranslation';
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import type { ActivityForm } from '../activityForm';
 

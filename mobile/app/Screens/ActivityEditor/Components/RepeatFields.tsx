@@ -5,11 +5,11 @@ import { CheckField, DateField, TextField } from '@Components/Form/fields';
 import { Segmented } from '@Components/Segmented';
 import { Stack } from '@Components/Stack';
 import { useScheduleText } from '@Hooks/useScheduleText';
+import { useTranslation } from '@Hooks/useTranslation';
 import { nextDates } from '@planner/core/schedule/recurrence';
 import type { Timing } from '@planner/core/schedule/timing';
 import { dayOfWall } from '@planner/core/time/wallClock';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import type { ActivityForm } from '../activityForm';
 import type { TimingInput } from '../hooks/useTimingInput';

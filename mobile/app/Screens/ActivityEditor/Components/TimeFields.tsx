@@ -4,9 +4,9 @@ import { FieldPair } from '@Components/Form/FieldFrame';
 import { DateField, TimeField } from '@Components/Form/fields';
 import { Inline, Stack } from '@Components/Stack';
 import { useScheduleText, zoneCity } from '@Hooks/useScheduleText';
+import { useTranslation } from '@Hooks/useTranslation';
 import { type Timing, windowOfSlot } from '@planner/core/schedule/timing';
 import { wallTimeAt } from '@planner/core/time/zones';
-import { useTranslation } from 'react-i18next';
 
 import type { ActivityForm } from '../activityForm';
 import type { TimingInput } from '../hooks/useTimingInput';

@@ -9,9 +9,9 @@ import { capitalize, useFormat } from '@Hooks/useFormat';
 import { useProfile } from '@Hooks/useProfile';
 import { dayOnWeekday } from '@Hooks/useScheduleText';
 import { themedStyles } from '@Hooks/useTheme';
+import { useTranslation } from '@Hooks/useTranslation';
 import { firstWeekdayOf } from '@planner/core/calendar/periods';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import type { ActivityForm } from '../activityForm';
 

@@ -2,6 +2,7 @@ import { showToast } from '@Components/toast';
 import { useAppNavigation } from '@Hooks/useAppNavigation';
 import { findConflict, useConflict } from '@Hooks/useConflict';
 import { useProfile } from '@Hooks/useProfile';
+import { useTranslation } from '@Hooks/useTranslation';
 import { useUnsavedGuard } from '@Hooks/useUnsavedGuard';
 import { useZodForm } from '@Hooks/useZodForm';
 import { Refusal } from '@planner/core/refusals/refusal';
@@ -14,7 +15,6 @@ import { confirm } from '@Stores/dialogs';
 import { commitEdit, previewEdit } from '@Stores/edits';
 import { useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { activityFormSchema, TIMING_FIELDS, timingOf, valuesOf } from '../activityForm';
 import type { EditorStart } from './useEditorStart';

@@ -7,6 +7,7 @@ import { Screen } from '@Components/Screen';
 import { Segmented } from '@Components/Segmented';
 import { showToast } from '@Components/toast';
 import { useCompanyAction } from '@Hooks/useTeam';
+import { useTranslation } from '@Hooks/useTranslation';
 import { useUnsavedGuard } from '@Hooks/useUnsavedGuard';
 import { useZodForm } from '@Hooks/useZodForm';
 import { assignmentFieldsSchema, assignmentKindSchema } from '@planner/core/companies/assignment';
@@ -15,7 +16,6 @@ import type { Membership } from '@planner/core/companies/membership';
 import { Refusal } from '@planner/core/refusals/refusal';
 import { slotSchema } from '@planner/core/schedule/timing';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { BusyWarning } from './BusyWarning';

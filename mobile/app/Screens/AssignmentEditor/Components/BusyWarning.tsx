@@ -1,7 +1,7 @@
 import { Banner } from '@Components/Banner';
 import { useTeamSchedule } from '@Hooks/useTeam';
+import { useTranslation } from '@Hooks/useTranslation';
 import { type Slot, windowOfSlot } from '@planner/core/schedule/timing';
-import { useTranslation } from 'react-i18next';
 
 interface Props {
   companyId: string;

@@ -2,9 +2,9 @@ import type { InputProps } from '@Components/Form/FieldFrame';
 import { FieldOpener } from '@Components/Form/FieldOpener';
 import { OptionSearch } from '@Components/OptionSearch';
 import { useMembers } from '@Hooks/useTeam';
+import { useTranslation } from '@Hooks/useTranslation';
 import { errorMessage } from '@Locales/errorMessage';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 type Props = Omit<InputProps<string>, 'label'> & { companyId: string };
 

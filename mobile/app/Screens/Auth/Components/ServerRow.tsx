@@ -1,12 +1,12 @@
 import { Row } from '@Components/Row';
 import { TextPrompt } from '@Components/TextPrompt';
+import { useTranslation } from '@Hooks/useTranslation';
 import { serverUrlSchema } from '@planner/core/account/serverUrl';
 import { Refusal } from '@planner/core/refusals/refusal';
 import { CAN_CHOOSE_SERVER } from '@Services/serverAddress';
 import { usePreferences } from '@Stores/preferences';
 import { useSession } from '@Stores/session';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 export function requireServer(): void {
   if (!useSession.getState().serverUrl) throw new Refusal('serverUrlRequired');

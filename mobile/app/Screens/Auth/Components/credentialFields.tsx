@@ -1,8 +1,8 @@
 import { TextField } from '@Components/Form/fields';
 import { IconButton } from '@Components/IconButton';
+import { useTranslation } from '@Hooks/useTranslation';
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 type Props<Values extends FieldValues, Output> = Omit<
   Parameters<typeof TextField<Values, Output>>[0],

@@ -1,5 +1,6 @@
 import { currencyOfRegion } from '@Components/Account/placeOptions';
 import { useFormat } from '@Hooks/useFormat';
+import { useTranslation } from '@Hooks/useTranslation';
 import { useZodForm } from '@Hooks/useZodForm';
 import { ageOn } from '@planner/core/account/age';
 import { signUpSchema } from '@planner/core/account/credentials';
@@ -11,7 +12,6 @@ import { confirm } from '@Stores/dialogs';
 import { usePreferences } from '@Stores/preferences';
 import { beginSession } from '@Stores/session';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { requireServer } from '../Components/ServerRow';
 

@@ -3,12 +3,12 @@ import { SelectBox } from '@Components/Form/SelectBox';
 import { categoryPathOptions } from '@Components/Money/categoryOptions';
 import { showToast } from '@Components/toast';
 import { useAction } from '@Hooks/useAction';
+import { useTranslation } from '@Hooks/useTranslation';
 import { currentLanguage } from '@Locales/i18n';
 import type { BankRow } from '@planner/core/bank/bankRow';
 import type { CategoryIndex } from '@planner/core/money/category';
 import { categoryPath } from '@planner/core/money/categoryNames';
 import { payeeName } from '@planner/core/money/payee';
-import { useTranslation } from 'react-i18next';
 
 /** Files a row from the list. The choice is learned, and can be applied to the merchant's other rows. */
 export function QuickFiling({ row, categories }: { row: BankRow; categories: CategoryIndex }) {

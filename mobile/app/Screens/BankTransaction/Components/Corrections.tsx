@@ -11,6 +11,7 @@ import { showToast } from '@Components/toast';
 import { useAction } from '@Hooks/useAction';
 import { useRows } from '@Hooks/useRows';
 import { useSheet } from '@Hooks/useSheet';
+import { useTranslation } from '@Hooks/useTranslation';
 import type { BankRow } from '@planner/core/bank/bankRow';
 import { mergeChoices } from '@planner/core/bank/review';
 import { locatorOf, type RowWord } from '@planner/core/bank/rowEdits';
@@ -19,7 +20,6 @@ import { transactionFieldsSchema } from '@planner/core/money/transactionFields';
 import { addMonths, monthOf } from '@planner/core/time/days';
 import { commitEdit } from '@Stores/edits';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 export function Corrections({ row }: { row: BankRow }) {
   const { t } = useTranslation();

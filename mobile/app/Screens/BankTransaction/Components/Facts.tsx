@@ -5,10 +5,10 @@ import { Stack } from '@Components/Stack';
 import { useCategoryIndex } from '@Hooks/useLedger';
 import { useMoneyFormat } from '@Hooks/useMoneyFormat';
 import { useRows } from '@Hooks/useRows';
+import { useTranslation } from '@Hooks/useTranslation';
 import { currentLanguage } from '@Locales/i18n';
 import type { BankRow } from '@planner/core/bank/bankRow';
 import { categoryPath } from '@planner/core/money/categoryNames';
-import { useTranslation } from 'react-i18next';
 
 interface Props {
   row: BankRow;

@@ -7,12 +7,12 @@ import { Stack } from '@Components/Stack';
 import { showError } from '@Components/toast';
 import { useAction } from '@Hooks/useAction';
 import { useCategoryIndex } from '@Hooks/useLedger';
+import { useTranslation } from '@Hooks/useTranslation';
 import type { BankRow } from '@planner/core/bank/bankRow';
 import type { CategoryKind } from '@planner/core/money/category';
 import { payeeName } from '@planner/core/money/payee';
 import { postingOf } from '@planner/core/money/posting';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 /** The row's category. A choice saves at once, is learned, and can be applied to past rows. */
 export function Filing({ row }: { row: BankRow }) {

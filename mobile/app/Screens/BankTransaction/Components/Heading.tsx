@@ -9,9 +9,9 @@ import { Inline, Stack } from '@Components/Stack';
 import { useCategoryIndex } from '@Hooks/useLedger';
 import { useMoneyFormat } from '@Hooks/useMoneyFormat';
 import { useQueuedIds } from '@Hooks/useReplica';
+import { useTranslation } from '@Hooks/useTranslation';
 import { type BankRow, isRealMoney } from '@planner/core/bank/bankRow';
 import { payeeName } from '@planner/core/money/payee';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 export function Heading({ row }: { row: BankRow }) {

@@ -2,10 +2,10 @@ import { SideLine } from '@Components/Bank/SideLine';
 import { Card } from '@Components/Card';
 import { useAppNavigation } from '@Hooks/useAppNavigation';
 import { useTransaction } from '@Hooks/useBankRows';
+import { useTranslation } from '@Hooks/useTranslation';
 import type { BankRow } from '@planner/core/bank/bankRow';
 import { locatorOf } from '@planner/core/bank/rowEdits';
 import type { RowRef } from '@planner/core/bank/transactionDetails';
-import { useTranslation } from 'react-i18next';
 
 /** The purchase that a refund was taken for, or the refunds of a purchase. */
 export function Refunds({ row: { bank } }: { row: BankRow }) {

@@ -8,10 +8,10 @@ import { AmountField, CategoryField } from '@Components/Money/moneyFields';
 import { Screen } from '@Components/Screen';
 import { Segmented } from '@Components/Segmented';
 import { useProfile } from '@Hooks/useProfile';
+import { useTranslation } from '@Hooks/useTranslation';
 import { billRepeatSchema } from '@planner/core/money/bill';
 import { dueDaysFor } from '@planner/core/money/billFields';
 import { dayOfMonth } from '@planner/core/time/days';
-import { useTranslation } from 'react-i18next';
 
 import type { BillDraft } from '../hooks/useBillDraft';
 import { useBillForm } from '../hooks/useBillForm';

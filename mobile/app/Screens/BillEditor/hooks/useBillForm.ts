@@ -1,13 +1,13 @@
 import { showToast } from '@Components/toast';
 import { useAction } from '@Hooks/useAction';
 import { useAmountForm } from '@Hooks/useAmountForm';
+import { useTranslation } from '@Hooks/useTranslation';
 import { useUnsavedGuard } from '@Hooks/useUnsavedGuard';
 import { type BillFields, billFieldsOf, billFieldsSchema } from '@planner/core/money/billFields';
 import type { Edit } from '@planner/core/sync/edits';
 import { diffFields } from '@planner/core/sync/fieldChanges';
 import { confirm } from '@Stores/dialogs';
 import { commitEdit } from '@Stores/edits';
-import { useTranslation } from 'react-i18next';
 
 import type { BillDraft } from './useBillDraft';
 

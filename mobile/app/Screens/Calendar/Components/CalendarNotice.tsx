@@ -1,7 +1,7 @@
 import { AppText } from '@Components/AppText';
 import { EmptyState } from '@Components/EmptyState';
 import { Loading } from '@Components/Loading';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@Hooks/useTranslation';
 
 interface Props {
   loading: boolean;

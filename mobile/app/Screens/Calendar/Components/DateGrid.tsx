@@ -4,8 +4,8 @@ import { GRID_TEXT_SCALE, useGridMetrics } from '@Components/TimeGrid/metrics';
 import { RADIUS, SIZE, SPACE } from '@Constants/Theme';
 import { capitalize, useFormat } from '@Hooks/useFormat';
 import { themedStyles, useTheme } from '@Hooks/useTheme';
+import { useTranslation } from '@Hooks/useTranslation';
 import { type Day, dayOfMonth, type Month, monthOf } from '@planner/core/time/days';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { CalendarDay, CalendarDays } from '../hooks/useCalendarDays';

@@ -6,10 +6,10 @@ import { OPACITY, RADIUS, SIZE, SPACE } from '@Constants/Theme';
 import { useProfile } from '@Hooks/useProfile';
 import { useScheduleText } from '@Hooks/useScheduleText';
 import { themedStyles, useTheme } from '@Hooks/useTheme';
+import { useTranslation } from '@Hooks/useTranslation';
 import { segmentsByDay, type Span } from '@planner/core/calendar/segments';
 import { type Occurrence, occurrenceKey } from '@planner/core/schedule/occurrences';
 import type { Day } from '@planner/core/time/days';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { CalendarDays } from '../hooks/useCalendarDays';

@@ -2,13 +2,13 @@ import { Chip } from '@Components/Chip';
 import { SPACE } from '@Constants/Theme';
 import { useActivityTypes } from '@Hooks/useActivityTypes';
 import { useRows } from '@Hooks/useRows';
+import { useTranslation } from '@Hooks/useTranslation';
 import {
   type CalendarFilter,
   isFiltering,
   NO_FILTER,
   toggleFilter,
 } from '@planner/core/calendar/filter';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 interface Props {

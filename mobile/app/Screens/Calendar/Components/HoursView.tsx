@@ -7,13 +7,13 @@ import { SIZE } from '@Constants/Theme';
 import { useAppNavigation } from '@Hooks/useAppNavigation';
 import { useFormat } from '@Hooks/useFormat';
 import { useProfile } from '@Hooks/useProfile';
+import { useTranslation } from '@Hooks/useTranslation';
 import { daysOf, type Period } from '@planner/core/calendar/periods';
 import { segmentsByDay } from '@planner/core/calendar/segments';
 import type { Occurrence } from '@planner/core/schedule/occurrences';
 import type { Day } from '@planner/core/time/days';
 import { wallTimeOn } from '@planner/core/time/wallClock';
 import { minuteOfDayAt } from '@planner/core/time/zones';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useBlockLook } from '../hooks/useBlockLook';

@@ -6,12 +6,12 @@ import { listStyles } from '@Components/Screen';
 import { Inline, Stack } from '@Components/Stack';
 import { useAppNavigation } from '@Hooks/useAppNavigation';
 import { useFormat } from '@Hooks/useFormat';
+import { useTranslation } from '@Hooks/useTranslation';
 import { USUAL_START_MIN } from '@planner/core/calendar/drag';
 import { type Occurrence, occurrenceKey } from '@planner/core/schedule/occurrences';
 import { monthOf } from '@planner/core/time/days';
 import { wallTimeOn } from '@planner/core/time/wallClock';
 import { type ReactElement, useDeferredValue } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
 import type { CalendarDays } from '../hooks/useCalendarDays';

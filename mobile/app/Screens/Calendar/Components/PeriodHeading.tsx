@@ -8,9 +8,9 @@ import { RADIUS, SIZE, SPACE } from '@Constants/Theme';
 import { useFormat } from '@Hooks/useFormat';
 import { usePeriodText } from '@Hooks/usePeriodText';
 import { themedStyles } from '@Hooks/useTheme';
+import { useTranslation } from '@Hooks/useTranslation';
 import { dayInMonth, dayOfMonth, monthOf } from '@planner/core/time/days';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { CalendarPlace } from '../hooks/useCalendarPlace';

@@ -2,9 +2,9 @@ import type { IconName } from '@Components/Icon';
 import type { BlockLook } from '@Components/TimeGrid/GridBlock';
 import { useFormat } from '@Hooks/useFormat';
 import { useScheduleText } from '@Hooks/useScheduleText';
+import { useTranslation } from '@Hooks/useTranslation';
 import type { Occurrence } from '@planner/core/schedule/occurrences';
 import type { Day } from '@planner/core/time/days';
-import { useTranslation } from 'react-i18next';
 
 import type { CalendarDays } from './useCalendarDays';
 

@@ -8,7 +8,7 @@ import { QueuedMark } from '@Components/QueuedMark';
 import type { Option } from '@Components/Segmented';
 import { Inline, Stack } from '@Components/Stack';
 import { SPACE } from '@Constants/Theme';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@Hooks/useTranslation';
 import { PixelRatio, StyleSheet } from 'react-native';
 
 const MIN_NAME_WIDTH = 110;

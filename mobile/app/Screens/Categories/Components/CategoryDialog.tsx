@@ -3,6 +3,7 @@ import { Dialog } from '@Components/Dialog';
 import { SelectField, TextField } from '@Components/Form/fields';
 import { categoryOptions } from '@Components/Money/categoryOptions';
 import { useCategoryIndex } from '@Hooks/useLedger';
+import { useTranslation } from '@Hooks/useTranslation';
 import { useZodForm } from '@Hooks/useZodForm';
 import { currentLanguage } from '@Locales/i18n';
 import {
@@ -14,7 +15,6 @@ import { categoryName } from '@planner/core/money/categoryNames';
 import { diffFields } from '@planner/core/sync/fieldChanges';
 import { commitEdit } from '@Stores/edits';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { DeleteCategoryForm } from './DeleteCategoryForm';
 

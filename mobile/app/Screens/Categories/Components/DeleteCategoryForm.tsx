@@ -4,10 +4,10 @@ import { SelectField } from '@Components/Form/fields';
 import { categoryPathOptions } from '@Components/Money/categoryOptions';
 import { showToast } from '@Components/toast';
 import { useCategoryIndex } from '@Hooks/useLedger';
+import { useTranslation } from '@Hooks/useTranslation';
 import { useZodForm } from '@Hooks/useZodForm';
 import type { Category } from '@planner/core/money/category';
 import { commitEdit } from '@Stores/edits';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 const schema = z.object({ replacementId: z.string().nullable() });

@@ -3,9 +3,9 @@ import { besideField } from '@Components/Companies/besideField';
 import { TextField } from '@Components/Form/fields';
 import { showToast } from '@Components/toast';
 import { useCompanyAction } from '@Hooks/useTeam';
+import { useTranslation } from '@Hooks/useTranslation';
 import { useZodForm } from '@Hooks/useZodForm';
 import { typedCodeSchema } from '@planner/core/companies/inviteCode';
-import { useTranslation } from 'react-i18next';
 
 export function CodeForm() {
   const { t } = useTranslation();

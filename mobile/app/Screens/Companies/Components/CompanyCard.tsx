@@ -5,12 +5,12 @@ import { useAction } from '@Hooks/useAction';
 import { useAppNavigation } from '@Hooks/useAppNavigation';
 import { useConfirmUnlink } from '@Hooks/useConfirmUnlink';
 import { useCompanyAction } from '@Hooks/useTeam';
+import { useTranslation } from '@Hooks/useTranslation';
 import { isAssignment } from '@planner/core/companies/assignment';
 import { isAdmin, type Membership } from '@planner/core/companies/membership';
 import { isLinkedTo } from '@planner/core/companies/unlink';
 import { monthsToRead } from '@planner/core/schedule/readSchedule';
 import { readBook } from '@Stores/edits';
-import { useTranslation } from 'react-i18next';
 
 export function CompanyCard({ membership }: { membership: Membership }) {
   const { t } = useTranslation();

@@ -4,9 +4,9 @@ import { Dialog } from '@Components/Dialog';
 import { TextField } from '@Components/Form/fields';
 import { useAppNavigation } from '@Hooks/useAppNavigation';
 import { useCompanyAction } from '@Hooks/useTeam';
+import { useTranslation } from '@Hooks/useTranslation';
 import { useZodForm } from '@Hooks/useZodForm';
 import { companyFieldsSchema } from '@planner/core/companies/membership';
-import { useTranslation } from 'react-i18next';
 
 export function CreateCompanyDialog({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();

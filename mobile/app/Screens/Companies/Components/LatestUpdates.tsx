@@ -3,7 +3,7 @@ import { UpdateRow } from '@Components/Companies/UpdateRow';
 import { Section } from '@Components/Section';
 import { useAppNavigation } from '@Hooks/useAppNavigation';
 import { useNotifications } from '@Hooks/useNotifications';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@Hooks/useTranslation';
 
 const SHOWN = 3;
 

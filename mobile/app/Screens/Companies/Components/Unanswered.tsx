@@ -4,11 +4,11 @@ import { Section } from '@Components/Section';
 import { useActivityTypes } from '@Hooks/useActivityTypes';
 import { useNow } from '@Hooks/useNow';
 import { useRows } from '@Hooks/useRows';
+import { useTranslation } from '@Hooks/useTranslation';
 import { occurrencesIn } from '@planner/core/schedule/occurrences';
 import { monthsToRead } from '@planner/core/schedule/readSchedule';
 import { LAST_DAY } from '@planner/core/time/days';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 const PAGE = 3;
 

@@ -11,9 +11,9 @@ import { useAppNavigation } from '@Hooks/useAppNavigation';
 import { useScheduleText } from '@Hooks/useScheduleText';
 import { useMembers, useTeamAssignments } from '@Hooks/useTeam';
 import { useTheme } from '@Hooks/useTheme';
+import { useTranslation } from '@Hooks/useTranslation';
 import type { TeamAssignment } from '@planner/core/companies/assignment';
 import { windowOfSlot } from '@planner/core/schedule/timing';
-import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
 /** The server sends proposals and unanswered assignments first. */

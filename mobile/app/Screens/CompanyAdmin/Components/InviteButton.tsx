@@ -4,13 +4,13 @@ import { Card } from '@Components/Card';
 import { Dialog } from '@Components/Dialog';
 import { useAction } from '@Hooks/useAction';
 import { useScheduleText } from '@Hooks/useScheduleText';
+import { useTranslation } from '@Hooks/useTranslation';
 import { formatInviteCode } from '@planner/core/companies/inviteCode';
 import { type Role, roleSchema } from '@planner/core/companies/membership';
 import { sendCompanyAction } from '@Stores/companyActions';
 import { choose } from '@Stores/dialogs';
 import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 interface Invite {
   code: string;

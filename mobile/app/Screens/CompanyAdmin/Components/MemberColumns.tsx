@@ -5,10 +5,10 @@ import { GRID_TEXT_SCALE, useGridMetrics } from '@Components/TimeGrid/metrics';
 import { SPACE } from '@Constants/Theme';
 import { useFormat } from '@Hooks/useFormat';
 import { useToday } from '@Hooks/useNow';
+import { useTranslation } from '@Hooks/useTranslation';
 import type { TeamColumn } from '@planner/core/contract/companies';
 import { type Day, dayOfMonth } from '@planner/core/time/days';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, type FlatListProps, StyleSheet, View } from 'react-native';
 
 import type { ColumnScroll } from '../hooks/useColumnScroll';

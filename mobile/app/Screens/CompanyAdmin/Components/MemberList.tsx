@@ -5,8 +5,8 @@ import { Row } from '@Components/Row';
 import { listStyles } from '@Components/Screen';
 import { Stack } from '@Components/Stack';
 import { useMembers } from '@Hooks/useTeam';
+import { useTranslation } from '@Hooks/useTranslation';
 import { isAdmin, type Membership } from '@planner/core/companies/membership';
-import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
 import { useMemberActions } from '../hooks/useMemberActions';

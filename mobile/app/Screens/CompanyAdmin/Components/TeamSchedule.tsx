@@ -8,11 +8,11 @@ import { SPACE } from '@Constants/Theme';
 import { useAppNavigation } from '@Hooks/useAppNavigation';
 import { useProfile } from '@Hooks/useProfile';
 import { useTeamSchedule } from '@Hooks/useTeam';
+import { useTranslation } from '@Hooks/useTranslation';
 import { firstWeekdayOf, periodOf, stepDay } from '@planner/core/calendar/periods';
 import { type Day, daySchema } from '@planner/core/time/days';
 import { windowOfDays } from '@planner/core/time/zones';
 import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useColumnScroll } from '../hooks/useColumnScroll';

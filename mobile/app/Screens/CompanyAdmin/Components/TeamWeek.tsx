@@ -6,12 +6,12 @@ import { SIZE, SPACE } from '@Constants/Theme';
 import { useFormat } from '@Hooks/useFormat';
 import { useProfile } from '@Hooks/useProfile';
 import { themedStyles } from '@Hooks/useTheme';
+import { useTranslation } from '@Hooks/useTranslation';
 import { daysOf, type Period } from '@planner/core/calendar/periods';
 import { itemsByDay, segmentsByDay } from '@planner/core/calendar/segments';
 import type { TeamColumn } from '@planner/core/contract/companies';
 import type { Day } from '@planner/core/time/days';
 import { memo, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { ColumnScroll } from '../hooks/useColumnScroll';

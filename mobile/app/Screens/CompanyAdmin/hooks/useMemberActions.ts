@@ -3,10 +3,10 @@ import { useAction } from '@Hooks/useAction';
 import { useAppNavigation } from '@Hooks/useAppNavigation';
 import { useConfirmUnlink } from '@Hooks/useConfirmUnlink';
 import { useCompanyAction } from '@Hooks/useTeam';
+import { useTranslation } from '@Hooks/useTranslation';
 import { type Member, type Membership, roleSchema } from '@planner/core/companies/membership';
 import { api } from '@Stores/api';
 import { choose, confirm } from '@Stores/dialogs';
-import { useTranslation } from 'react-i18next';
 
 export function useMemberActions({ companyId, companyName: company, id: ownId }: Membership) {
   const { t } = useTranslation();

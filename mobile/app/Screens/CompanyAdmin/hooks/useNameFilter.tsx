@@ -1,7 +1,7 @@
 import { SearchField } from '@Components/SearchField';
+import { useTranslation } from '@Hooks/useTranslation';
 import { textMatcher } from '@planner/core/text/userText';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 const SEARCH_FROM = 7;
 

@@ -3,13 +3,13 @@ import type { BlockLook } from '@Components/TimeGrid/GridBlock';
 import { useAppNavigation } from '@Hooks/useAppNavigation';
 import { useScheduleText } from '@Hooks/useScheduleText';
 import { useTheme } from '@Hooks/useTheme';
+import { useTranslation } from '@Hooks/useTranslation';
 import type { Span } from '@planner/core/calendar/segments';
 import type { TeamAssignment } from '@planner/core/companies/assignment';
 import type { TeamColumn } from '@planner/core/contract/companies';
 import { windowOfSlot } from '@planner/core/schedule/timing';
 import { DAY_MS } from '@planner/core/time/days';
 import type { WallTime } from '@planner/core/time/wallClock';
-import { useTranslation } from 'react-i18next';
 
 const HALF_DAY_MS = DAY_MS / 2;
 

@@ -13,11 +13,11 @@ import { capitalize } from '@Hooks/useFormat';
 import { useLedger } from '@Hooks/useLedger';
 import { useMoneyFormat } from '@Hooks/useMoneyFormat';
 import { themedStyles, useTheme } from '@Hooks/useTheme';
+import { useTranslation } from '@Hooks/useTranslation';
 import type { Scope } from '@planner/core/money/entries';
 import { TREND_MONTHS, trendOf, trendStart } from '@planner/core/money/trend';
 import { type Month, monthOf } from '@planner/core/time/days';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 const HEIGHT = 110;

@@ -2,12 +2,12 @@ import { AppText } from '@Components/AppText';
 import { Banner } from '@Components/Banner';
 import { Section } from '@Components/Section';
 import { useMoneyFormat } from '@Hooks/useMoneyFormat';
+import { useTranslation } from '@Hooks/useTranslation';
 import type { CategoryKind } from '@planner/core/money/category';
 import type { EntriesByMonth } from '@planner/core/money/entries';
 import { explainChange } from '@planner/core/money/explainChange';
 import type { MonthSummary } from '@planner/core/money/monthSummary';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Breakdown, type Part } from './Breakdown';
 

@@ -7,12 +7,12 @@ import { ICON_SIZE, RADIUS, SIZE, SPACE } from '@Constants/Theme';
 import { useAction } from '@Hooks/useAction';
 import { useActivityTypes } from '@Hooks/useActivityTypes';
 import { themedStyles, useTheme } from '@Hooks/useTheme';
+import { useTranslation } from '@Hooks/useTranslation';
 import type { Coordinates } from '@planner/core/route/coordinates';
 import { boundsAround } from '@planner/core/route/mapBounds';
 import type { Stop } from '@planner/core/route/stops';
 import { occurrenceKey } from '@planner/core/schedule/occurrences';
 import { lazy, Suspense, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { MyPosition } from '../hooks/useMyPosition';

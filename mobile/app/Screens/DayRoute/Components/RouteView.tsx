@@ -5,12 +5,12 @@ import { showToast } from '@Components/toast';
 import { RADIUS, SIZE, SPACE } from '@Constants/Theme';
 import { useAction } from '@Hooks/useAction';
 import { themedStyles } from '@Hooks/useTheme';
+import { useTranslation } from '@Hooks/useTranslation';
 import { type Coordinates, roundCoordinates } from '@planner/core/route/coordinates';
 import { coordinatesOf, type Place } from '@planner/core/route/place';
 import type { Stop } from '@planner/core/route/stops';
 import { placeAddress } from '@Stores/places';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useMyPosition } from '../hooks/useMyPosition';

@@ -3,8 +3,8 @@ import type { MapViewState } from '@Components/Map/mapProps';
 import { SIZE, SPACE } from '@Constants/Theme';
 import { useFormat } from '@Hooks/useFormat';
 import { themedStyles } from '@Hooks/useTheme';
+import { useTranslation } from '@Hooks/useTranslation';
 import { scaleBarAt } from '@planner/core/route/distance';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 const WIDEST = 100;

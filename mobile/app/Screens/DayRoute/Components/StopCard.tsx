@@ -9,10 +9,10 @@ import { SPACE } from '@Constants/Theme';
 import { useAppNavigation } from '@Hooks/useAppNavigation';
 import { useFormat } from '@Hooks/useFormat';
 import { useScheduleText } from '@Hooks/useScheduleText';
+import { useTranslation } from '@Hooks/useTranslation';
 import { formatDistance } from '@planner/core/route/distance';
 import type { Stop } from '@planner/core/route/stops';
 import { isConfirmed } from '@planner/core/schedule/activity';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useDirections } from '../hooks/useDirections';

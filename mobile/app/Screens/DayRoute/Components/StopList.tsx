@@ -5,10 +5,10 @@ import { SPACE } from '@Constants/Theme';
 import { useActivityTypes } from '@Hooks/useActivityTypes';
 import { useFormat } from '@Hooks/useFormat';
 import { useNow } from '@Hooks/useNow';
+import { useTranslation } from '@Hooks/useTranslation';
 import { formatDistance } from '@planner/core/route/distance';
 import { nextStop, routeMetres, type Stop } from '@planner/core/route/stops';
 import { occurrenceKey } from '@planner/core/schedule/occurrences';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { useDirections } from '../hooks/useDirections';

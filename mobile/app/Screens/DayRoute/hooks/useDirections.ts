@@ -1,7 +1,7 @@
 import { showToast } from '@Components/toast';
+import { useTranslation } from '@Hooks/useTranslation';
 import { destinationOf, type Stop } from '@planner/core/route/stops';
 import { openDirections } from '@Services/directions';
-import { useTranslation } from 'react-i18next';
 
 /** A button's label and action for handing a stop to the maps app, if it has somewhere to go. */
 export function useDirections(stop: Stop | undefined) {

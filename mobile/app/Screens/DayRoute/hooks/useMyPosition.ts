@@ -1,8 +1,8 @@
 import { showToast } from '@Components/toast';
+import { useTranslation } from '@Hooks/useTranslation';
 import type { Coordinates } from '@planner/core/route/coordinates';
 import { currentPosition } from '@Services/location';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 /** Where the user is, if that was already allowed. `locate` asks, and says why when it cannot tell. */
 export function useMyPosition() {

@@ -3,7 +3,7 @@ import { Row } from '@Components/Row';
 import { useAppNavigation } from '@Hooks/useAppNavigation';
 import { useIsPremium } from '@Hooks/useBankRows';
 import { useRows } from '@Hooks/useRows';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@Hooks/useTranslation';
 
 /** What keeps the totals from being right: a bank that has stopped syncing, and rows to review. */
 export function BankAlerts() {

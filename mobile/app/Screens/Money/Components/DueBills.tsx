@@ -5,8 +5,8 @@ import { Section } from '@Components/Section';
 import { useAppNavigation } from '@Hooks/useAppNavigation';
 import { useDueBills } from '@Hooks/useDueBills';
 import { useFormat } from '@Hooks/useFormat';
+import { useTranslation } from '@Hooks/useTranslation';
 import { type Month, monthOf } from '@planner/core/time/days';
-import { useTranslation } from 'react-i18next';
 
 const MAX_SHOWN = 3;
 

@@ -2,9 +2,9 @@ import { AppText } from '@Components/AppText';
 import { Row } from '@Components/Row';
 import { Section } from '@Components/Section';
 import { useFormat } from '@Hooks/useFormat';
+import { useTranslation } from '@Hooks/useTranslation';
 import { formatMoney } from '@planner/core/money/format';
 import type { MonthSummary } from '@planner/core/money/monthSummary';
-import { useTranslation } from 'react-i18next';
 
 export function OtherCurrencies({ totals }: { totals: MonthSummary['otherCurrencies'] }) {
   const { t } = useTranslation();

@@ -5,8 +5,8 @@ import { Tappable } from '@Components/Tappable';
 import { RADIUS, SIZE, SPACE } from '@Constants/Theme';
 import { useAppNavigation } from '@Hooks/useAppNavigation';
 import { themedStyles } from '@Hooks/useTheme';
+import { useTranslation } from '@Hooks/useTranslation';
 import type { Month } from '@planner/core/time/days';
-import { useTranslation } from 'react-i18next';
 import { PixelRatio } from 'react-native';
 
 const MIN_WIDTH = 55;

@@ -10,10 +10,10 @@ import { RADIUS, SPACE } from '@Constants/Theme';
 import { useAppNavigation } from '@Hooks/useAppNavigation';
 import { useMoneyFormat } from '@Hooks/useMoneyFormat';
 import { themedStyles, useTheme } from '@Hooks/useTheme';
+import { useTranslation } from '@Hooks/useTranslation';
 import type { CategoryKind } from '@planner/core/money/category';
 import type { MonthFigure, MonthSummary } from '@planner/core/money/monthSummary';
 import { dayInMonth } from '@planner/core/time/days';
-import { useTranslation } from 'react-i18next';
 import { PixelRatio } from 'react-native';
 
 const MIN_SIDE_WIDTH = 145;

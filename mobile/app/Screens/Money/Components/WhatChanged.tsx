@@ -6,10 +6,10 @@ import { Deferred } from '@Components/Deferred';
 import { KindSwitch } from '@Components/Money/KindSwitch';
 import { Section } from '@Components/Section';
 import { useAppNavigation } from '@Hooks/useAppNavigation';
+import { useTranslation } from '@Hooks/useTranslation';
 import type { Scope } from '@planner/core/money/entries';
 import type { MonthLedger } from '@planner/core/money/summarizeMonth';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 export function WhatChanged({ ledger }: { ledger: MonthLedger }) {
   const { t } = useTranslation();

@@ -7,13 +7,13 @@ import { useAction } from '@Hooks/useAction';
 import { useAppNavigation } from '@Hooks/useAppNavigation';
 import { useReplicaState } from '@Hooks/useReplica';
 import { useTheme } from '@Hooks/useTheme';
+import { useTranslation } from '@Hooks/useTranslation';
 import { currentLanguage } from '@Locales/i18n';
 import { type RefusalData, refusalMessage } from '@planner/core/refusals/refusal';
 import type { Edit } from '@planner/core/sync/edits';
 import { confirm } from '@Stores/dialogs';
 import { discardEdit, forceEdit, retryEdit } from '@Stores/edits';
 import type { OutboxEntry } from '@Stores/replica/outboxEntry';
-import { useTranslation } from 'react-i18next';
 
 import { useEntrySummary } from '../hooks/useEntrySummary';
 

@@ -4,7 +4,7 @@ import { Icon } from '@Components/Icon';
 import { IconTile } from '@Components/IconTile';
 import { Inline, Stack } from '@Components/Stack';
 import { useTheme } from '@Hooks/useTheme';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@Hooks/useTranslation';
 
 const BENEFITS = [
   { name: 'link', icon: 'lock-closed-outline' },

@@ -5,8 +5,8 @@ import { Inline, Stack } from '@Components/Stack';
 import { Tappable } from '@Components/Tappable';
 import { RADIUS, SIZE, SPACE } from '@Constants/Theme';
 import { themedStyles } from '@Hooks/useTheme';
+import { useTranslation } from '@Hooks/useTranslation';
 import { type Plan, PLAN_MONTHS } from '@planner/core/billing/plans';
-import { useTranslation } from 'react-i18next';
 
 import { usePlanWording } from '../hooks/usePlanWording';
 

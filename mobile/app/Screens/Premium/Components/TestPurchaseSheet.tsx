@@ -2,7 +2,7 @@ import { AppText } from '@Components/AppText';
 import { Banner } from '@Components/Banner';
 import { Button } from '@Components/Button';
 import { Sheet } from '@Components/Sheet';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@Hooks/useTranslation';
 
 import { usePlanWording } from '../hooks/usePlanWording';
 import type { TestPurchaseSheetControl } from '../hooks/useTestPurchaseSheet';

@@ -1,7 +1,7 @@
 import { useFormat } from '@Hooks/useFormat';
+import { useTranslation } from '@Hooks/useTranslation';
 import { monthlyPriceOf, type Plan } from '@planner/core/billing/plans';
 import { formatMoney } from '@planner/core/money/format';
-import { useTranslation } from 'react-i18next';
 
 export function usePlanWording() {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import { Button } from '@Components/Button';
 import { showToast } from '@Components/toast';
 import { useAction } from '@Hooks/useAction';
+import { useTranslation } from '@Hooks/useTranslation';
 import type { Report } from '@planner/core/report/report';
 import { printReport, saveReport, shareReport } from '@Services/reportFile';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 const WAYS = {

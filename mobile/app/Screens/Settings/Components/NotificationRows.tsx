@@ -1,9 +1,9 @@
 import { Banner } from '@Components/Banner';
 import { Row } from '@Components/Row';
+import { useTranslation } from '@Hooks/useTranslation';
 import { reminderDevice } from '@Services/notifications';
 import type { SystemSetting } from '@Services/reminderDevice';
 import { allowReminders, useReminders } from '@Stores/reminders';
-import { useTranslation } from 'react-i18next';
 
 function opener(setting: SystemSetting) {
   const { openSetting } = reminderDevice;

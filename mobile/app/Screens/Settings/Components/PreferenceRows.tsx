@@ -4,9 +4,9 @@ import { PlaceRows } from '@Components/Account/PlaceRows';
 import { Banner } from '@Components/Banner';
 import { useAction } from '@Hooks/useAction';
 import { useProfile } from '@Hooks/useProfile';
+import { useTranslation } from '@Hooks/useTranslation';
 import { minuteOfDayAt, timeZoneSchema } from '@planner/core/time/zones';
 import { deviceLocale } from '@Services/deviceLocale';
-import { useTranslation } from 'react-i18next';
 
 import { useProfileUpdate } from '../hooks/useProfileUpdate';
 

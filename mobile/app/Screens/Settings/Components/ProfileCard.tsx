@@ -2,10 +2,10 @@ import { Icon } from '@Components/Icon';
 import { ListCard } from '@Components/ListCard';
 import { TextPrompt } from '@Components/TextPrompt';
 import { useProfile } from '@Hooks/useProfile';
+import { useTranslation } from '@Hooks/useTranslation';
 import { profileFieldsSchema } from '@planner/core/account/profile';
 import { useSession } from '@Stores/session';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useProfileUpdate } from '../hooks/useProfileUpdate';
 

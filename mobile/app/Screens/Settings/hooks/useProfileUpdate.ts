@@ -1,9 +1,9 @@
 import { useProfile } from '@Hooks/useProfile';
+import { useTranslation } from '@Hooks/useTranslation';
 import type { ProfileFields } from '@planner/core/account/profile';
 import { diffFields } from '@planner/core/sync/fieldChanges';
 import { confirm } from '@Stores/dialogs';
 import { commitEdit } from '@Stores/edits';
-import { useTranslation } from 'react-i18next';
 
 /** Saves profile fields as a queued edit. A new currency is confirmed first. */
 export function useProfileUpdate() {

@@ -2,8 +2,8 @@ import { AppText } from '@Components/AppText';
 import { Inline, Stack } from '@Components/Stack';
 import { RADIUS, SIZE } from '@Constants/Theme';
 import { themedStyles } from '@Hooks/useTheme';
+import { useTranslation } from '@Hooks/useTranslation';
 import type { Tally } from '@planner/core/stats/periodStats';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 interface Props {

@@ -5,8 +5,8 @@ import { Section } from '@Components/Section';
 import { Inline, Stack } from '@Components/Stack';
 import { useActivityTypes } from '@Hooks/useActivityTypes';
 import { useFormat } from '@Hooks/useFormat';
+import { useTranslation } from '@Hooks/useTranslation';
 import type { PeriodStats } from '@planner/core/stats/periodStats';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { CompletionBar } from './CompletionBar';

@@ -3,10 +3,10 @@ import { Inline } from '@Components/Stack';
 import { useAction } from '@Hooks/useAction';
 import { useAppNavigation } from '@Hooks/useAppNavigation';
 import { useCompanyAction } from '@Hooks/useTeam';
+import { useTranslation } from '@Hooks/useTranslation';
 import type { TeamAssignment } from '@planner/core/companies/assignment';
 import { allowsStep } from '@planner/core/companies/assignmentStatus';
 import { confirm } from '@Stores/dialogs';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 export function AdminActions({

@@ -3,9 +3,9 @@ import { Button } from '@Components/Button';
 import { useAction } from '@Hooks/useAction';
 import { useScheduleText } from '@Hooks/useScheduleText';
 import { useCompanyAction } from '@Hooks/useTeam';
+import { useTranslation } from '@Hooks/useTranslation';
 import type { TeamAssignment } from '@planner/core/companies/assignment';
 import { type Slot, windowOfSlot } from '@planner/core/schedule/timing';
-import { useTranslation } from 'react-i18next';
 
 export function Proposal({ assignment, proposed }: { assignment: TeamAssignment; proposed: Slot }) {
   const { t } = useTranslation();

@@ -9,9 +9,9 @@ import { Segmented } from '@Components/Segmented';
 import { useCategoryIndex } from '@Hooks/useLedger';
 import { useProfile } from '@Hooks/useProfile';
 import { useTheme } from '@Hooks/useTheme';
+import { useTranslation } from '@Hooks/useTranslation';
 import { type CategoryKind, categoryKindSchema } from '@planner/core/money/category';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAccountOptions } from '../hooks/useAccountOptions';
 import type { EntryDraft } from '../hooks/useEntryDraft';

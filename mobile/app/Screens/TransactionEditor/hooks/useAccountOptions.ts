@@ -1,6 +1,6 @@
 import { accountTitle } from '@Components/Bank/accountLook';
 import { useRows } from '@Hooks/useRows';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@Hooks/useTranslation';
 
 /** The open linked accounts that an entry in this currency can name, and the one it already does. */
 export function useAccountOptions(currency: string, chosenId: string | null) {

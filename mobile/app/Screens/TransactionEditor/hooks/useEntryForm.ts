@@ -1,6 +1,7 @@
 import { showToast } from '@Components/toast';
 import { useAction } from '@Hooks/useAction';
 import { useAmountForm } from '@Hooks/useAmountForm';
+import { useTranslation } from '@Hooks/useTranslation';
 import { useUnsavedGuard } from '@Hooks/useUnsavedGuard';
 import { restoreEditOf } from '@planner/core/money/transactionEdits';
 import {
@@ -12,7 +13,6 @@ import type { Edit } from '@planner/core/sync/edits';
 import { diffFields } from '@planner/core/sync/fieldChanges';
 import { monthOf } from '@planner/core/time/days';
 import { commitEdit, readBook } from '@Stores/edits';
-import { useTranslation } from 'react-i18next';
 
 import type { EntryDraft } from './useEntryDraft';
 
