@@ -25,6 +25,11 @@ export const accountRefusals = {
   },
   regionInvalid: { status: 400, en: 'Choose a region.', es: 'Elige una región.' },
   currencyInvalid: { status: 400, en: 'Choose a currency.', es: 'Elige una moneda.' },
+  serverUrlInsecure: {
+    status: 400,
+    en: 'Use https:// for a server outside your own network.',
+    es: 'Usa https:// para un servidor fuera de tu red local.',
+  },
   serverUrlInvalid: {
     status: 400,
     en: 'Enter an address, such as https://planner.example.com.',
