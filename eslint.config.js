@@ -149,6 +149,16 @@ export default defineConfig(
       ],
     },
   },
+  {
+    files: ['mobile/app/**'],
+    ignores: ['**/Locales/i18n.ts', '**/TranslationProvider.tsx'],
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        { name: 'react-i18next', message: '@Hooks/useTranslation costs far less per component.' },
+      ],
+    },
+  },
   forbidImports(
     ['server/src/**'],
     '^@planner/mobile|^(\\.\\./)+mobile/',

@@ -9,7 +9,7 @@ export const busyBlockSchema = z.object({
   end: z.number(),
   title: z.literal('Busy'),
 });
-export type BusyBlock = z.infer<typeof busyBlockSchema>;
+type BusyBlock = z.infer<typeof busyBlockSchema>;
 
 /** The time that the rows cover in the window. Blocks are merged, so they show no count or seam. */
 export function busyBlocks(rows: ScheduleRows, window: TimeWindow): BusyBlock[] {

@@ -57,7 +57,6 @@ export type ActivityDetails = z.infer<typeof activityDetailsSchema>;
 export type ActivityFields = z.infer<typeof activityFieldsSchema>;
 export type StoredDetails = z.infer<typeof storedDetailsSchema>;
 export type Activity = z.infer<typeof activitySchema>;
-export type ActivityStatus = Activity['status'];
 
 export function detailsOf(activity: ActivityDetails): ActivityDetails {
   const { title, typeId, address, lat, lng, reminderMin, notes } = activity;

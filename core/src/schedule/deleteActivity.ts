@@ -20,7 +20,7 @@ export interface Deletion {
 }
 
 /** The rows that a delete touched, as they were before it. */
-export interface Deleted {
+interface Deleted {
   activities: Activity[];
   marks: OccurrenceMark[];
 }

@@ -1,8 +1,6 @@
 import { DialogHost } from '@Components/DialogHost';
 import { ToastHost } from '@Components/toast';
 import { ThemeContext, useChosenTheme } from '@Hooks/useTheme';
-import { i18n } from '@Locales/i18n';
-import { usePreferences } from '@Stores/preferences';
 import { useSession } from '@Stores/session';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
@@ -24,14 +22,6 @@ const queryClient = new QueryClient({
 useSession.subscribe(({ session }, previous) => {
   if (session?.token !== previous.session?.token) queryClient.clear();
 });
-
-function followLanguage() {
-  const { locale } = usePreferences.getState();
-  if (locale !== i18n.language) void i18n.changeLanguage(locale);
-}
-
-followLanguage();
-usePreferences.subscribe(followLanguage);
 
 /** What every screen expects around it. */
 export function Providers({ children }: { children: ReactNode }) {
