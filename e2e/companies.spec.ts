@@ -52,8 +52,9 @@ test('check 5: the admin is told of a decline and its reason', async ({
   const admin = await openDevice(team.admin, `/companies/${team.companyId}`);
   const worker = await openDevice(team.worker);
   await button(admin, 'Assign').click();
-  await admin.getByRole('button', { name: /^Person,/ }).click();
-  await admin.getByRole('radio', { name: 'Wen Worker' }).click();
+  await button(admin, /^People,/).click();
+  await admin.getByRole('checkbox', { name: 'Wen Worker' }).click();
+  await button(admin, 'Done').click();
   await admin.getByLabel('Date', { exact: true }).fill(day);
   await admin.getByLabel('Address').fill('12 Sample Street');
   await expectAccessible(admin);
@@ -92,6 +93,8 @@ test('check 6: an accepted proposal takes the new time', async ({ team, day, ope
   await worker.getByLabel('Start time').fill('12:00');
   await expect(button(worker, 'Send proposal')).toBeDisabled();
   await screenshot(worker, 'companies-propose');
+  await button(worker, /^Choose 12:30/).click();
+  await expect(button(worker, 'Send proposal')).toBeEnabled();
   await worker.getByLabel('Start time').fill('14:00');
   await worker.getByLabel('End time').fill('13:00');
   await button(worker, 'Send proposal').click();
@@ -144,8 +147,10 @@ test('an admin edits, copies and cancels an assignment', async ({ team, day, ope
   await button(admin, 'Copy').click();
   await expect(shown(admin, 'Wen Worker is busy then')).toBeVisible();
   await screenshot(admin, 'companies-copy');
-  await admin.getByRole('button', { name: /^Person,/ }).click();
-  await admin.getByRole('radio', { name: 'Ada Admin' }).click();
+  await button(admin, /^People,/).click();
+  for (const name of ['Wen Worker', 'Ada Admin'])
+    await admin.getByRole('checkbox', { name }).click();
+  await button(admin, 'Done').click();
   await button(admin, 'Assign').click();
 
   await button(admin, 'Cancel assignment').click();
@@ -205,7 +210,7 @@ test('an action needs a connection, and a retry after a lost reply does nothing 
   openDevice,
 }) => {
   const admin = await openDevice(team.admin, `/assign?memberId=${team.memberId}`);
-  await expect(admin.getByRole('button', { name: 'Person, Wen Worker' })).toBeVisible();
+  await expect(admin.getByRole('button', { name: 'People, Wen Worker' })).toBeVisible();
   await goOffline(admin);
   await admin.getByLabel('Notes').fill('Typed offline');
   await button(admin, 'Assign').click();

@@ -7,8 +7,11 @@ import { onceAt, type Slot, windowOfSlot } from '../schedule/timing';
 import type { Book } from '../sync/book';
 import type { Day } from '../time/days';
 import type { Answer, Assignment } from './assignment';
-import { statusAfter } from './assignmentStatus';
+import { allowsStep, statusAfter } from './assignmentStatus';
 import { type AssignmentRef, patchAssignment, requireCurrent } from './currentAssignment';
+
+export const awaitsAnswer = ({ status, assignment }: Assignment): boolean =>
+  allowsStep(status, 'accept') && !assignment.readOnly;
 
 /** Accepting may overlap only a proposed assignment, or a pending one that arrived later. */
 export const acceptanceOf = ({ id, timing, assignment }: Assignment): Candidate => ({

@@ -17,6 +17,11 @@ export const companyRefusals = {
     en: 'That is the assigned time. Choose a different one.',
     es: 'Ese es el horario asignado. Elige uno distinto.',
   },
+  tooManyAssignments: {
+    status: 400,
+    en: 'That makes {{count}} assignments. Send up to {{limit}} at a time.',
+    es: 'Serían {{count}} asignaciones. Envía hasta {{limit}} cada vez.',
+  },
   teamWindowInvalid: {
     status: 400,
     en: 'Ask for a period of up to 8 days.',

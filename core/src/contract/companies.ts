@@ -6,15 +6,16 @@ import {
   teamAssignmentSchema,
 } from '../companies/assignment';
 import { busyBlockSchema } from '../companies/busy';
+import { MAX_ASSIGNED_AT_ONCE } from '../companies/copies';
 import { typedCodeSchema } from '../companies/inviteCode';
 import { companyFieldsSchema, memberSchema, roleSchema } from '../companies/membership';
 import { idSchema } from '../sync/defineTable';
-import { DAY_MS, FIRST_DAY, LAST_DAY } from '../time/days';
+import { DAY_MS, daySchema, FIRST_DAY, LAST_DAY } from '../time/days';
 import { idempotencyKeySchema, route, writtenSchema } from './route';
 
 export const MAX_LISTED_ASSIGNMENTS = 300;
 /** A week, with room for a clock change. */
-const MAX_TEAM_WINDOW_MS = 8 * DAY_MS;
+export const MAX_TEAM_WINDOW_MS = 8 * DAY_MS;
 
 const key = idempotencyKeySchema;
 const inCompany = z.object({ companyId: idSchema });
@@ -77,8 +78,15 @@ export const companiesContract = {
   assignments: get('/companies/{companyId}/assignments', 'List current assignments, waiting first')
     .input(inCompany.extend({ memberId: idSchema.optional() }))
     .output(z.object({ assignments: z.array(teamAssignmentSchema), hasMore: z.boolean() })),
-  assign: post('/companies/{companyId}/assignments', 'Assign a visit or service')
-    .input(onMember.extend({ fields: assignmentFieldsSchema }))
+  assign: post('/companies/{companyId}/assignments', 'Assign work to people on dates')
+    .input(
+      onMember.extend({
+        fields: assignmentFieldsSchema,
+        // Every person gets an assignment of their own on every date. The reply has the first one's id.
+        otherMemberIds: z.array(idSchema).max(MAX_ASSIGNED_AT_ONCE).default([]),
+        otherDays: z.array(daySchema).max(MAX_ASSIGNED_AT_ONCE).default([]),
+      }),
+    )
     .output(writtenSchema.extend({ id: z.string() })),
   assignment: get('/assignments/{id}', 'Read an assignment as its company')
     .input(z.object({ id: idSchema }))

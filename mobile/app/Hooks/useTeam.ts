@@ -1,9 +1,17 @@
+import { takenSlots, windowsCovering } from '@planner/core/companies/availability';
 import { Refusal, refusalStatus } from '@planner/core/refusals/refusal';
+import type { Slot } from '@planner/core/schedule/timing';
 import type { TimeWindow } from '@planner/core/time/zones';
 import { api } from '@Stores/api';
 import { type ActionInput, type CompanyAction, sendCompanyAction } from '@Stores/companyActions';
 import { syncNow } from '@Stores/edits';
-import { queryOptions, skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  queryOptions,
+  skipToken,
+  useQueries,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { useCallback } from 'react';
 
 const TEAM = 'team';
@@ -30,8 +38,26 @@ export const useTeamAssignments = (companyId: string) =>
 export const useTeamAssignment = (id: string | undefined) =>
   useQuery(teamQuery('assignment', id ? { id } : undefined, api.companies.assignment));
 
-export const useTeamSchedule = (input?: TimeWindow & { companyId: string; memberId?: string }) =>
-  useQuery(teamQuery('schedule', input, api.companies.teamSchedule));
+const scheduleQuery = (input: TimeWindow & { companyId: string }) =>
+  teamQuery('schedule', input, api.companies.teamSchedule);
+
+export const useTeamSchedule = (input: TimeWindow & { companyId: string }) =>
+  useQuery(scheduleQuery(input));
+
+/** By member id, which of the slots are taken. Undefined until all of them are known. */
+export function useTakenSlots(companyId: string, slots: readonly Slot[], exceptId?: string) {
+  const replies = useQueries({
+    queries: windowsCovering(slots).map((window) => scheduleQuery({ companyId, ...window })),
+  });
+  if (replies.length === 0 || replies.some(({ data }) => !data)) return undefined;
+  return takenSlots(
+    replies.flatMap(({ data }) => data?.members ?? []),
+    slots,
+    exceptId,
+  );
+}
+
+export type TakenSlots = ReturnType<typeof useTakenSlots>;
 
 /** Reads the user's own rows again, and whatever an admin's screens have open. */
 export function useTeamRefresh() {

@@ -4,12 +4,18 @@ import type { WallTime } from '@planner/core/time/wallClock';
 import { screenRoute, type ScreenRoutes } from './screenRoute';
 
 export type CompaniesParams = {
-  CompanyAdmin: { companyId: string; view?: 'assignments' | 'schedule' | 'members'; date?: Day };
+  CompanyAdmin: {
+    companyId: string;
+    view?: 'assignments' | 'schedule' | 'members';
+    unit?: 'day' | 'week';
+    date?: Day;
+  };
   TeamAssignment: { id: string };
   /** `id` is the assignment to edit, and `copyOf` the one that a new one starts from. */
   AssignmentEditor:
     | { companyId?: string; memberId?: string; start?: WallTime; id?: string; copyOf?: string }
     | undefined;
+  Unanswered: undefined;
   Updates: undefined;
 };
 
@@ -26,5 +32,6 @@ export const companiesRoutes: ScreenRoutes<CompaniesParams> = {
     'assign',
     () => import('@Screens/AssignmentEditor/AssignmentEditorScreen'),
   ),
+  Unanswered: screenRoute('unanswered', () => import('@Screens/Unanswered/UnansweredScreen')),
   Updates: screenRoute('updates', () => import('@Screens/Updates/UpdatesScreen')),
 };

@@ -1,4 +1,5 @@
 import { timingAt } from '@planner/core/schedule/testing/rows';
+import { addDays } from '@planner/core/time/days';
 import { expect, test } from 'vitest';
 
 import { answer, createCompany, keyed, slotAt, visitAt } from './testing/sampleCompany';
@@ -43,6 +44,29 @@ test('an assignment arrives pending, once, with defaults in the worker’s langu
   expect(await notificationsOf(worker)).toMatchObject([
     { kind: 'assignment', refId: id, event: 'assigned', shown: false },
   ]);
+});
+
+test('several people get the work on several dates, all of it or none', async () => {
+  const { admin, worker, companyId, memberId, hire } = await newTeam();
+  const colleague = await server.signUp();
+  const colleagueId = await hire(colleague);
+  const assign = (otherMemberIds: string[], otherDays: string[]) =>
+    outcomeOf(
+      admin.api.companies.assign(
+        keyed({ companyId, memberId, fields: visitAt(TEN), otherMemberIds, otherDays }),
+      ),
+    );
+  const twoMonths = Array.from({ length: 60 }, (_, count) => addDays('2027-01-04', count));
+
+  expect(await assign([(await newTeam()).memberId], [])).toBe('notFound');
+  expect(await assign([colleagueId], twoMonths)).toBe('tooManyAssignments');
+  expect(await assign([colleagueId, memberId], ['2027-04-05', '2027-01-04'])).toBe('done');
+
+  for (const person of [worker, colleague]) {
+    const starts = (await person.rows('activities')).map(({ timing }) => timing.start);
+    expect(starts.sort()).toEqual([TEN, '2027-04-05T10:00']);
+    expect(await notificationsOf(person)).toHaveLength(2);
+  }
 });
 
 test('declining tells the admin why, frees the slot and is final for the worker', async () => {

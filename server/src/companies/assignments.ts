@@ -1,5 +1,6 @@
 import { answerAssignment } from '@planner/core/companies/answer';
 import { type Assignment, teamAssignmentOf } from '@planner/core/companies/assignment';
+import { checkAssignedCount, slotsOnDays } from '@planner/core/companies/copies';
 import { requireCurrent } from '@planner/core/companies/currentAssignment';
 import * as dispatch from '@planner/core/companies/dispatch';
 import { isAdmin } from '@planner/core/companies/membership';
@@ -12,15 +13,8 @@ import { editContextOf } from '@planner/core/sync/edits';
 import type { Tx } from '../db/database';
 import { transactionAs } from '../db/rowSecurity';
 import { signedIn } from '../http/procedures';
-import {
-  type Caller,
-  changeCompany,
-  type ChangingCompany,
-  onceFor,
-  type Scope,
-  tell,
-} from './changeCompany';
-import { memberActedOn, memberScope } from './members';
+import { type Caller, changeCompany, onceFor, type Scope, tell } from './changeCompany';
+import { memberActedOn } from './members';
 import { findAssignment, listAssignments } from './storedAssignments';
 import { readAsAdmin, readTeam, requireAdmin, requireMember } from './team';
 import { readTeamSchedule } from './teamSchedule';
@@ -43,24 +37,19 @@ const assignmentScope =
 type Rule = (workersBook: Book, now: number) => Promise<Assignment>;
 
 /** Runs an admin's rule on the worker's book, and tells the worker. */
-async function dispatchTo(changing: ChangingCompany, event: NotificationEvent, rule: Rule) {
-  const worker = memberActedOn(changing);
-  const activity = await rule(changing.bookOf(worker.userId), changing.now);
-  await tell(changing, [worker], { event, ...subjectOf(activity) });
-  return { id: activity.id };
-}
-
-const changeAssignment = (
+function changeAssignment(
   caller: Caller,
   input: { key: string; id: string },
   event: NotificationEvent,
   rule: Rule,
-) =>
-  changeCompany(
-    caller,
-    { once: onceFor(event, input), scope: assignmentScope(caller, input.id) },
-    (changing) => dispatchTo(changing, event, rule),
-  );
+) {
+  const change = { once: onceFor(event, input), scope: assignmentScope(caller, input.id) };
+  return changeCompany(caller, change, async (changing) => {
+    const worker = memberActedOn(changing);
+    const activity = await rule(changing.bookOf(worker.userId), changing.now);
+    await tell(changing, [worker], { event, ...subjectOf(activity) });
+  });
+}
 
 const routes = signedIn.companies;
 
@@ -90,13 +79,30 @@ export const assignmentRoutes = {
   ),
 
   assign: routes.assign.handler(({ input, context }) => {
-    const change = { once: onceFor('assign', input), scope: memberScope(input) };
-    return changeCompany(context, change, (changing) => {
-      const link = { companyId: changing.company.id, companyName: changing.company.name };
-      const fields = { ...input.fields, id: context.services.newId() };
-      return dispatchTo(changing, 'assigned', (book, now) =>
-        dispatch.deliverAssignment(book, link, fields, now),
-      );
+    const memberIds = new Set([input.memberId, ...input.otherMemberIds]);
+    const slots = slotsOnDays(input.fields.slot, input.otherDays);
+    checkAssignedCount(memberIds.size, slots.length);
+    const scope: Scope = { companyId: input.companyId, touches: ({ id }) => memberIds.has(id) };
+    return changeCompany(context, { once: onceFor('assign', input), scope }, async (changing) => {
+      const { team, company, actorId, bookOf, now } = changing;
+      requireAdmin(team, actorId);
+      const link = { companyId: company.id, companyName: company.name };
+      const ids: string[] = [];
+      for (const memberId of memberIds) {
+        const worker = requireMember(team, ({ id }) => id === memberId);
+        for (const slot of slots) {
+          const fields = { ...input.fields, slot, id: context.services.newId() };
+          const activity = await dispatch.deliverAssignment(
+            bookOf(worker.userId),
+            link,
+            fields,
+            now,
+          );
+          await tell(changing, [worker], { event: 'assigned', ...subjectOf(activity) });
+          ids.push(activity.id);
+        }
+      }
+      return { id: ids[0] as string };
     });
   }),
 

@@ -5,7 +5,7 @@ import { changeCompany, type ChangingCompany, onceFor, type Scope, tell } from '
 import { closeCompany, endMembership, requireAnotherAdmin, revokeCodesOf } from './leaving';
 import { readAsAdmin, requireAdmin, requireMember, type TeamMember } from './team';
 
-export const memberScope = (input: { companyId: string; memberId: string }): Scope => ({
+const memberScope = (input: { companyId: string; memberId: string }): Scope => ({
   companyId: input.companyId,
   touches: ({ id }) => id === input.memberId,
 });

@@ -2,9 +2,14 @@ import { EmptyState } from '@Components/EmptyState';
 import { ErrorState } from '@Components/ErrorState';
 import { Loading } from '@Components/Loading';
 import { useTranslation } from '@Hooks/useTranslation';
+import { errorMessage } from '@Locales/errorMessage';
 import { Refusal } from '@planner/core/refusals/refusal';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+
+import { AppText } from '../AppText';
+import { listStyles } from '../Screen';
 
 interface Props<Data> {
   query: UseQueryResult<Data>;
@@ -21,9 +26,27 @@ const isGone = (error: unknown) => error instanceof Refusal && error.code === 'n
 export function Loaded<Data>({ query, children }: Props<Data>) {
   const { t } = useTranslation();
   const data = visibleData(query);
-  if (data) return children(data);
-  if (isGone(query.error)) {
-    return <EmptyState drawing="lock" title={t('companies.gone')} hint={t('companies.goneHint')} />;
+  const { error, refetch } = query;
+  if (data) {
+    return (
+      <>
+        {error && (
+          <AppText variant="caption" tone="warning" centered role="status">
+            {t('companies.admin.stale', { reason: errorMessage(error) })}
+          </AppText>
+        )}
+        {children(data)}
+      </>
+    );
   }
-  return query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : <Loading />;
+  if (!error) return <Loading />;
+  return (
+    <ScrollView tabIndex={0} contentContainerStyle={listStyles.content}>
+      {isGone(error) ? (
+        <EmptyState drawing="lock" title={t('companies.gone')} hint={t('companies.goneHint')} />
+      ) : (
+        <ErrorState error={error} onRetry={refetch} />
+      )}
+    </ScrollView>
+  );
 }

@@ -3,23 +3,21 @@ import { Button } from '@Components/Button';
 import { Card } from '@Components/Card';
 import { Icon } from '@Components/Icon';
 import { Inline } from '@Components/Stack';
-import { Tappable } from '@Components/Tappable';
-import { RADIUS, SIZE, SPACE } from '@Constants/Theme';
+import { SIZE, SPACE } from '@Constants/Theme';
 import { useActivityTypes } from '@Hooks/useActivityTypes';
 import { capitalize } from '@Hooks/useFormat';
-import { useProfile } from '@Hooks/useProfile';
 import { useScheduleText } from '@Hooks/useScheduleText';
 import { themedStyles, useTheme } from '@Hooks/useTheme';
 import { useTranslation } from '@Hooks/useTranslation';
 import type { Clash } from '@planner/core/schedule/clashes';
 import type { Conflict } from '@planner/core/schedule/draft';
-import { repeats, type Timing, windowOfSlot } from '@planner/core/schedule/timing';
-import { type Day, MINUTE_MS } from '@planner/core/time/days';
-import { dayAt } from '@planner/core/time/zones';
+import { repeats, type Timing } from '@planner/core/schedule/timing';
+import type { Day } from '@planner/core/time/days';
 import { View } from 'react-native';
 
+import { FreeTimes } from './FreeTimes';
+
 const CLASHES_SHOWN = 3;
-const MIN_OPTION_WIDTH = 90;
 
 interface Props {
   conflict: Conflict;
@@ -60,16 +58,12 @@ export function ConflictCard({ conflict, wanted, onFreeTime, onSkip }: Props) {
         {t(`schedule.conflict.${freeTimes.length > 0 ? offer : advice}`)}
       </AppText>
       {freeTimes.length > 0 && (
-        <View style={styles.options}>
-          {freeTimes.map((timing) => (
-            <FreeTime
-              key={timing.start}
-              timing={timing}
-              wanted={wanted}
-              onPress={() => onFreeTime(timing)}
-            />
-          ))}
-        </View>
+        <FreeTimes
+          times={freeTimes}
+          wanted={wanted}
+          labelOf={(when) => t('schedule.conflict.saveAt', { when })}
+          onPress={onFreeTime}
+        />
       )}
       {canSkip && onSkip && (
         <Button
@@ -102,63 +96,11 @@ function ClashLine({ clash: { other, day } }: { clash: Clash }) {
   );
 }
 
-function FreeTime({
-  timing,
-  wanted,
-  onPress,
-}: {
-  timing: Timing;
-  wanted: Timing;
-  onPress: () => void;
-}) {
-  const { t } = useTranslation();
-  const text = useScheduleText();
-  const styles = useStyles();
-  const { timeZone } = useProfile();
-  const window = windowOfSlot(timing);
-  const wantedStart = windowOfSlot(wanted).from;
-  const shiftMin = (window.from - wantedStart) / MINUTE_MS;
-  const day = dayAt(window.from, timeZone);
-  const clock = text.clock(window.from);
-  const distance =
-    day === dayAt(wantedStart, timeZone) || repeats(timing)
-      ? t(`schedule.conflict.${shiftMin < 0 ? 'earlier' : 'later'}`, {
-          time: text.length(Math.abs(shiftMin)),
-        })
-      : capitalize(text.date(day));
-  return (
-    <Tappable
-      label={t('schedule.conflict.saveAt', { when: `${clock}, ${distance}` })}
-      onPress={onPress}
-      style={styles.option}
-    >
-      <AppText variant="strong" tone="accent" tabular centered>
-        {clock}
-      </AppText>
-      <AppText variant="caption" tone="muted" centered>
-        {distance}
-      </AppText>
-    </Tappable>
-  );
-}
-
 const useStyles = themedStyles(({ colors }) => ({
   shrinking: { flexShrink: 1 },
   clash: {
     paddingLeft: SPACE.sm,
     borderLeftWidth: 2 * SIZE.thickLine,
     borderColor: colors.outline,
-  },
-  options: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs },
-  option: {
-    flexGrow: 1,
-    minWidth: MIN_OPTION_WIDTH,
-    minHeight: SIZE.header,
-    justifyContent: 'center',
-    padding: SPACE.xs,
-    borderRadius: RADIUS.button,
-    borderWidth: SIZE.line,
-    borderColor: colors.accentText,
-    backgroundColor: colors.background,
   },
 }));

@@ -31,6 +31,8 @@ export const route = {
   leg: '{{distance}} from stop {{number}}',
   noAddress: 'No address',
   changePosition: 'Change the position of stop {{number}}',
+  directions: 'Directions',
+  loadingMap: 'Loading the map…',
   directionsTo: 'Directions to stop {{number}}',
   noMapsApp: 'No maps app could open this. Install one and try again.',
   empty: {

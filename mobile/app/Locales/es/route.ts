@@ -34,6 +34,8 @@ export const route: typeof en = {
   leg: 'A {{distance}} de la parada {{number}}',
   noAddress: 'Sin dirección',
   changePosition: 'Cambiar la ubicación de la parada {{number}}',
+  directions: 'Cómo llegar',
+  loadingMap: 'Cargando el mapa…',
   directionsTo: 'Cómo llegar a la parada {{number}}',
   noMapsApp: 'Ninguna app de mapas pudo abrirlo. Instala una e inténtalo de nuevo.',
   empty: {

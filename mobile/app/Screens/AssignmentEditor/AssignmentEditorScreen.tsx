@@ -2,7 +2,7 @@ import { Loaded } from '@Components/Companies/Loaded';
 import { EmptyState } from '@Components/EmptyState';
 import { Screen } from '@Components/Screen';
 import { useParams } from '@Hooks/useAppNavigation';
-import { useNow } from '@Hooks/useNow';
+import { useToday } from '@Hooks/useNow';
 import { useProfile } from '@Hooks/useProfile';
 import { useRows } from '@Hooks/useRows';
 import { useTeamAssignment } from '@Hooks/useTeam';
@@ -10,7 +10,7 @@ import { useTranslation } from '@Hooks/useTranslation';
 import { isAdmin } from '@planner/core/companies/membership';
 import { slotOfWindow, windowOfSlot } from '@planner/core/schedule/timing';
 import { addDays } from '@planner/core/time/days';
-import { dayAt } from '@planner/core/time/zones';
+import { wallTimeSchema } from '@planner/core/time/wallClock';
 
 import { AssignmentForm } from './Components/AssignmentForm';
 
@@ -19,9 +19,9 @@ const USUAL = { start: '09:00', durationMin: 60 };
 
 export default function AssignmentEditorScreen() {
   const { t } = useTranslation();
-  const { id, copyOf, companyId, memberId = '', start } = useParams<'AssignmentEditor'>();
+  const { id, copyOf, companyId, memberId, start } = useParams<'AssignmentEditor'>();
   const { timeZone } = useProfile();
-  const tomorrow = addDays(dayAt(useNow(), timeZone), 1);
+  const tomorrow = addDays(useToday(), 1);
   const companies = useRows('memberships').rows.filter(isAdmin);
   const source = useTeamAssignment(id ?? copyOf);
   const title = t(`companies.editor.${id ? 'edit' : copyOf ? 'copy' : 'new'}`);
@@ -29,7 +29,13 @@ export default function AssignmentEditorScreen() {
   if (source.data) {
     const { assignment, memberName } = source.data;
     const slot = slotOfWindow(windowOfSlot(assignment.slot), timeZone);
-    const values = { ...assignment, companyId: source.data.companyId, slot };
+    const values = {
+      ...assignment,
+      companyId: source.data.companyId,
+      slot,
+      memberIds: [assignment.memberId],
+      otherDays: [],
+    };
     const edited = id ? { id, version: assignment.version, memberName } : undefined;
     return <AssignmentForm title={title} values={values} edited={edited} companies={[]} />;
   }
@@ -54,10 +60,16 @@ export default function AssignmentEditorScreen() {
     );
   }
   const slot = {
-    start: start ?? `${tomorrow}T${USUAL.start}`,
+    start: wallTimeSchema.safeParse(start).data ?? `${tomorrow}T${USUAL.start}`,
     timeZone,
     durationMin: USUAL.durationMin,
   };
-  const values = { ...BLANK, companyId: company.companyId, memberId, slot };
+  const values = {
+    ...BLANK,
+    companyId: company.companyId,
+    slot,
+    memberIds: memberId ? [memberId] : [],
+    otherDays: [],
+  };
   return <AssignmentForm title={title} values={values} companies={companyId ? [] : companies} />;
 }

@@ -1,4 +1,5 @@
 import { useAnnounceNotifications } from '@Hooks/useNotifications';
+import { deliverAssignment } from '@planner/core/companies/dispatch';
 import { Refusal } from '@planner/core/refusals/refusal';
 import { activityRow, timingAt } from '@planner/core/schedule/testing/rows';
 import { MemoryAccount } from '@planner/core/sync/testing/memoryAccount';
@@ -7,9 +8,16 @@ import UpdatesScreen from '@Screens/Updates/UpdatesScreen';
 import { api } from '@Stores/api';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { companyAccount, TOMORROW, VISIT } from '../../testing/companyAccount';
+import {
+  COMPANY,
+  companyAccount,
+  slotTomorrow,
+  TOMORROW,
+  VISIT,
+} from '../../testing/companyAccount';
 import { press } from '../../testing/press';
 import { renderScreen } from '../../testing/renderScreen';
+import UnansweredScreen from '../Unanswered/UnansweredScreen';
 import CompaniesScreen from './CompaniesScreen';
 
 jest.mock('@Stores/api', () => ({
@@ -86,12 +94,29 @@ test('a clashing assignment cannot be accepted, but can be declined', async () =
   press('Cancel');
   press('Decline');
   fireEvent.changeText(screen.getByLabelText('Reason (optional)'), 'Sick');
-  fireEvent.press(screen.getAllByRole('button', { name: 'Decline' }).at(-1));
+  fireEvent.press(screen.getAllByRole('button', { name: 'Decline' })[0]);
 
   expect(await screen.findByText('Answer sent to Sample Care')).toBeTruthy();
   expect(api.companies.answer).toHaveBeenCalledWith(
     expect.objectContaining({ version: 1, answer: { type: 'decline', reason: 'Sick' } }),
   );
+});
+
+test('the free offers are accepted together, and one that clashes goes on waiting', async () => {
+  const account = await companyAccount('employee');
+  await account.write(async (book) => {
+    book.insert('activities', activityRow('Dentist', timingAt(`${TOMORROW}T12:30`)));
+    for (const id of ['12:00', '15:00'])
+      await deliverAssignment(book, COMPANY, { ...VISIT, id, slot: slotTomorrow(id) }, account.now);
+  });
+  api.companies.answer.mockReset().mockResolvedValue({ cursor: 1 });
+  await renderScreen(UnansweredScreen, { account });
+  expect(await screen.findByText(/Overlaps “Dentist”/)).toBeTruthy();
+  press('Accept the 2 free ones');
+  fireEvent.press(await screen.findByLabelText('Accept'));
+
+  expect(await screen.findByText('2 assignments accepted')).toBeTruthy();
+  expect(api.companies.answer.mock.calls.map(([{ id }]) => id)).toEqual(['visit', '15:00']);
 });
 
 test('an update opens its subject', async () => {

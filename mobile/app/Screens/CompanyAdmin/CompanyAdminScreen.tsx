@@ -7,6 +7,7 @@ import { useToday } from '@Hooks/useNow';
 import { useRows } from '@Hooks/useRows';
 import { useTranslation } from '@Hooks/useTranslation';
 import { isAdmin } from '@planner/core/companies/membership';
+import { daySchema } from '@planner/core/time/days';
 
 import { AssignmentList } from './Components/AssignmentList';
 import { InviteButton } from './Components/InviteButton';
@@ -19,7 +20,8 @@ export default function CompanyAdminScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const today = useToday();
-  const { companyId, date = today, ...params } = useParams<'CompanyAdmin'>();
+  const { companyId, ...params } = useParams<'CompanyAdmin'>();
+  const date = daySchema.safeParse(params.date).data ?? today;
   const view = VIEWS.find((name) => name === params.view) ?? 'assignments';
   const own = useRows('memberships').rows.find((link) => link.companyId === companyId);
 
@@ -47,6 +49,17 @@ export default function CompanyAdminScreen() {
       scrolls={false}
       wide={view === 'schedule'}
       footer={footers[view]}
+      right={
+        view === 'schedule' &&
+        date !== today && (
+          <Button
+            compact
+            variant="text"
+            label={t('common.today')}
+            onPress={() => navigation.setParams({ date: today })}
+          />
+        )
+      }
       top={
         <Segmented
           label={t('companies.admin.title')}
@@ -57,7 +70,13 @@ export default function CompanyAdminScreen() {
       }
     >
       {view === 'assignments' && <AssignmentList companyId={companyId} />}
-      {view === 'schedule' && <TeamSchedule companyId={companyId} day={date} />}
+      {view === 'schedule' && (
+        <TeamSchedule
+          companyId={companyId}
+          day={date}
+          unit={params.unit === 'week' ? 'week' : 'day'}
+        />
+      )}
       {view === 'members' && <MemberList own={own} />}
     </Screen>
   );

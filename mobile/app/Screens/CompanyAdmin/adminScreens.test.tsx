@@ -1,5 +1,6 @@
 import { Refusal } from '@planner/core/refusals/refusal';
 import { windowOfSlot } from '@planner/core/schedule/timing';
+import { addMonths, monthOf } from '@planner/core/time/days';
 import AssignmentEditorScreen from '@Screens/AssignmentEditor/AssignmentEditorScreen';
 import TeamAssignmentScreen from '@Screens/TeamAssignment/TeamAssignmentScreen';
 import { api } from '@Stores/api';
@@ -60,9 +61,8 @@ test('a worker who follows a link to the admin screen is told why it is closed',
   expect(screen.getByText('You are not an admin of this company')).toBeTruthy();
 });
 
-test.each(['Day', 'Week'])('the team’s %s has Busy blocks and statuses', async (name) => {
-  await open(CompanyAdminScreen, { companyId: 'care', view: 'schedule', date: TOMORROW });
-  fireEvent.press(screen.getByRole('tab', { name }));
+test.each(['day', 'week'])('the team’s %s has Busy blocks and statuses', async (unit) => {
+  await open(CompanyAdminScreen, { companyId: 'care', view: 'schedule', unit, date: TOMORROW });
 
   expect(await screen.findByLabelText(/^Busy, 12–1\sPM, Wen Worker$/)).toBeTruthy();
   expect(screen.getByRole('button', { name: /^Proposed, 10–11\sAM/ })).toBeTruthy();
@@ -91,6 +91,32 @@ test('a new assignment needs a person', async () => {
   await open(AssignmentEditorScreen, {});
   press('Assign');
   expect(await screen.findByText('Choose a person.')).toBeTruthy();
+});
+
+test('a copy goes to several people and dates, and warns of who is busy', async () => {
+  api.companies.members = async () => ({ members: [WEN, { ...WEN, id: 'bo', name: 'Bo' }] });
+  api.companies.assign = jest.fn(async () => ({}));
+  await open(AssignmentEditorScreen, { copyOf: 'visit' });
+  expect(await screen.findByText('Wen Worker is busy then')).toBeTruthy();
+  press(/^People/);
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Bo' }));
+  press('Done');
+  press(/^Also on/);
+  press('Next month');
+  fireEvent.press(screen.getByRole('checkbox', { name: / 15, / }));
+  press('Done');
+  press('Send 4 assignments');
+
+  expect(await screen.findByText('4 assignments sent')).toBeTruthy();
+  expect(api.companies.assign.mock.calls).toMatchObject([
+    [
+      {
+        memberId: 'wen',
+        otherMemberIds: ['bo'],
+        otherDays: [`${addMonths(monthOf(TOMORROW), 1)}-15`],
+      },
+    ],
+  ]);
 });
 
 test('saving over another admin’s change takes a second press, and keeps what was typed', async () => {

@@ -12,6 +12,8 @@ export default function UpdatesScreen() {
     <Screen title={t('companies.updates.title')} scrolls={false}>
       <FlatList
         data={notifications}
+        initialNumToRender={8}
+        windowSize={5}
         contentContainerStyle={listStyles.content}
         renderItem={({ item }) => <UpdateRow notification={item} {...actions} />}
         ListEmptyComponent={

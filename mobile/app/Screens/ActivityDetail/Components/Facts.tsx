@@ -1,76 +1,66 @@
-import { AppText } from '@Components/AppText';
-import { Card } from '@Components/Card';
-import { Icon, type IconName } from '@Components/Icon';
-import { Inline, Stack } from '@Components/Stack';
-import { readableOn } from '@Constants/colorContrast';
-import { SPACE } from '@Constants/Theme';
+import { IconButton } from '@Components/IconButton';
+import { FactList } from '@Components/Schedule/FactList';
+import { showDirections } from '@Components/Schedule/showDirections';
+import { useRows } from '@Hooks/useRows';
 import { useScheduleText } from '@Hooks/useScheduleText';
-import { useTheme } from '@Hooks/useTheme';
 import { useTranslation } from '@Hooks/useTranslation';
+import { coordinatesOf } from '@planner/core/route/place';
 import { type Occurrence, slotOn } from '@planner/core/schedule/occurrences';
 import { repeats, windowOfSlot } from '@planner/core/schedule/timing';
 import { MINUTE_MS } from '@planner/core/time/days';
-import { StyleSheet } from 'react-native';
 
-type Fact = [icon: IconName, label: string, value: string | null, aside?: string | null];
-
-/** An occurrence's fields. Empty ones are left out. */
 export function Facts({ occurrence, tint }: { occurrence: Occurrence; tint: string }) {
   const { t } = useTranslation();
   const text = useScheduleText();
-  const iconColor = readableOn(tint, useTheme().colors.surface);
   const { activity, day, start, end, moved } = occurrence;
-  const { timing } = activity;
+  const { timing, address } = activity;
   const window = { from: start, to: end };
+  const destination = coordinatesOf(activity, useRows('places').rows) ?? address;
   const movedFrom =
     moved &&
     t('schedule.detail.movedFrom', { when: text.when(windowOfSlot(slotOn(activity, day))) });
 
-  const facts: Fact[] = [
-    [
-      'time-outline',
-      t('schedule.detail.when'),
-      text.when(window),
-      t('schedule.editor.lasts', { time: text.length((end - start) / MINUTE_MS) }),
-    ],
-    [
-      'globe-outline',
-      t('schedule.detail.ownZone'),
-      text.inOwnZone(window, (moved ?? timing).timeZone),
-    ],
-    [
-      'repeat',
-      t('schedule.status.repeats'),
-      repeats(timing) ? text.rule(timing.rule) : null,
-      movedFrom,
-    ],
-    ['location-outline', t('schedule.detail.address'), activity.address],
-    ['notifications-outline', t('schedule.reminder.label'), text.reminder(activity.reminderMin)],
-    ['document-text-outline', t('schedule.editor.notes'), activity.notes],
-  ];
-
   return (
-    <Card style={styles.card}>
-      {facts
-        .filter(([, , value]) => value)
-        .map(([icon, label, value, aside]) => (
-          <Inline key={label} gap="md">
-            <Icon name={icon} color={iconColor} />
-            <Stack gap="xxs" fill>
-              <AppText variant="caption" tone="muted">
-                {label}
-              </AppText>
-              <AppText selectable>{value}</AppText>
-              {!!aside && (
-                <AppText variant="small" tone="muted">
-                  {aside}
-                </AppText>
-              )}
-            </Stack>
-          </Inline>
-        ))}
-    </Card>
+    <FactList
+      tint={tint}
+      facts={[
+        {
+          icon: 'time-outline',
+          label: t('schedule.detail.when'),
+          value: text.when(window),
+          aside: t('schedule.editor.lasts', { time: text.length((end - start) / MINUTE_MS) }),
+        },
+        {
+          icon: 'globe-outline',
+          label: t('schedule.detail.ownZone'),
+          value: text.inOwnZone(window, (moved ?? timing).timeZone),
+        },
+        {
+          icon: 'repeat',
+          label: t('schedule.status.repeats'),
+          value: repeats(timing) ? text.rule(timing.rule) : null,
+          aside: movedFrom,
+        },
+        {
+          icon: 'location-outline',
+          label: t('schedule.detail.address'),
+          value: address,
+          right: destination && (
+            <IconButton
+              icon="navigate"
+              fill={tint}
+              label={t('route.directions')}
+              onPress={() => showDirections(destination)}
+            />
+          ),
+        },
+        { icon: 'document-text-outline', label: t('schedule.editor.notes'), value: activity.notes },
+        {
+          icon: 'notifications-outline',
+          label: t('schedule.reminder.label'),
+          value: text.reminder(activity.reminderMin),
+        },
+      ]}
+    />
   );
 }
-
-const styles = StyleSheet.create({ card: { gap: SPACE.md } });

@@ -1,7 +1,9 @@
 import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Button';
 import { Icon } from '@Components/Icon';
+import { IconButton } from '@Components/IconButton';
 import { Inline, Stack } from '@Components/Stack';
+import { useLargeText } from '@Hooks/useLargeText';
 import { useTranslation } from '@Hooks/useTranslation';
 import type { Conflict } from '@planner/core/schedule/draft';
 
@@ -15,6 +17,8 @@ interface Props {
 /** The live check in one line, pinned over Save, where it shows wherever the form is scrolled to. */
 export function CheckStatus({ conflict, isSeries, wasRefused, onShow }: Props) {
   const { t } = useTranslation();
+  const isLargeText = useLargeText();
+  const options = { label: t('schedule.conflict.options'), onPress: onShow };
   const tone = conflict ? 'warning' : 'success';
 
   function message() {
@@ -34,9 +38,12 @@ export function CheckStatus({ conflict, isSeries, wasRefused, onShow }: Props) {
           {message()}
         </AppText>
       </Stack>
-      {conflict && (
-        <Button compact variant="text" label={t('schedule.conflict.options')} onPress={onShow} />
-      )}
+      {conflict &&
+        (isLargeText ? (
+          <IconButton icon="list" tone="accent" {...options} />
+        ) : (
+          <Button compact variant="text" {...options} />
+        ))}
     </Inline>
   );
 }

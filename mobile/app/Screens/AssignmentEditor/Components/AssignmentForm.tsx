@@ -5,30 +5,23 @@ import { PlaceBox } from '@Components/Form/PlaceBox';
 import { Row } from '@Components/Row';
 import { Screen } from '@Components/Screen';
 import { Segmented } from '@Components/Segmented';
-import { showToast } from '@Components/toast';
-import { useCompanyAction } from '@Hooks/useTeam';
+import { useTakenSlots } from '@Hooks/useTeam';
 import { useTranslation } from '@Hooks/useTranslation';
-import { useUnsavedGuard } from '@Hooks/useUnsavedGuard';
-import { useZodForm } from '@Hooks/useZodForm';
-import { assignmentFieldsSchema, assignmentKindSchema } from '@planner/core/companies/assignment';
+import { assignmentKindSchema } from '@planner/core/companies/assignment';
+import { slotsOnDays } from '@planner/core/companies/copies';
 import type { AssignmentRef } from '@planner/core/companies/currentAssignment';
 import type { Membership } from '@planner/core/companies/membership';
-import { Refusal } from '@planner/core/refusals/refusal';
 import { slotSchema } from '@planner/core/schedule/timing';
-import { useRef } from 'react';
-import { z } from 'zod';
+import { dayOfWall } from '@planner/core/time/wallClock';
 
+import { type AssignmentValues, useAssignmentForm } from '../hooks/useAssignmentForm';
 import { BusyWarning } from './BusyWarning';
-import { MemberBox } from './MemberBox';
-
-const formSchema = assignmentFieldsSchema.extend({
-  companyId: z.string(),
-  memberId: z.string().min(1, 'memberRequired'),
-});
+import { OtherDaysBox } from './OtherDaysBox';
+import { PeopleBox } from './PeopleBox';
 
 interface Props {
   title: string;
-  values: z.input<typeof formSchema>;
+  values: AssignmentValues;
   /** The companies to choose between, when there is a choice. */
   companies: readonly Membership[];
   edited?: AssignmentRef & { memberName: string };
@@ -36,36 +29,21 @@ interface Props {
 
 export function AssignmentForm({ title, values, companies, edited }: Props) {
   const { t } = useTranslation();
-  const act = useCompanyAction();
-  const form = useZodForm(formSchema, values);
+  const { form, save } = useAssignmentForm(values, edited);
   const { control, formState } = form;
-  const leave = useUnsavedGuard(formState.isDirty);
-  const { companyId, memberId, kind, slot, address, lat, lng } = form.watch();
+  const { companyId, memberIds, kind, slot, otherDays, address, lat, lng } = form.watch();
   const changed = { shouldDirty: true, shouldValidate: formState.isSubmitted };
-  // The version that the form was filled from. Saving over a newer one takes a second press.
-  const version = useRef(edited?.version ?? 0);
-
-  const save = form.submit(async ({ companyId, memberId, ...fields }) => {
-    if (edited) {
-      await act('editAssignment', { id: edited.id, version: version.current, fields }).catch(
-        (fault: unknown) => {
-          if (fault instanceof Refusal && fault.code === 'assignmentOutdated') {
-            version.current = Number(fault.params.version);
-          }
-          throw fault;
-        },
-      );
-    } else await act('assign', { companyId, memberId, fields });
-    showToast(t(edited ? 'companies.editor.saved' : 'companies.editor.sent'));
-    leave();
-  });
+  const slots = slotSchema.safeParse(slot).success ? slotsOnDays(slot, otherDays) : [];
+  const taken = useTakenSlots(companyId, slots, edited?.id);
+  const count = memberIds.length * slots.length;
+  const send = count > 1 ? t('companies.editor.sendMany', { count }) : t('companies.assign');
 
   return (
     <Screen
       title={title}
       footer={
         <Button
-          label={t(edited ? 'common.save' : 'companies.assign')}
+          label={edited ? t('common.save') : send}
           isBusy={formState.isSubmitting}
           onPress={save}
         />
@@ -87,9 +65,10 @@ export function AssignmentForm({ title, values, companies, edited }: Props) {
           icon="business-outline"
           label={t('companies.editor.company')}
           options={companies.map((link) => ({ value: link.companyId, label: link.companyName }))}
-          onChange={() => form.setValue('memberId', '')}
+          onChange={() => form.setValue('memberIds', [])}
         />
       )}
+      <SlotField control={control} name="slot" />
       {edited ? (
         <Row
           icon="person-outline"
@@ -97,17 +76,25 @@ export function AssignmentForm({ title, values, companies, edited }: Props) {
           subtitle={t('companies.editor.timeHint')}
         />
       ) : (
-        <MemberBox
-          companyId={companyId}
-          value={memberId}
-          error={fieldErrorText(formState.errors.memberId)}
-          onChange={(value) => form.setValue('memberId', value, changed)}
-        />
+        <>
+          {slots.length > 0 && (
+            <OtherDaysBox
+              day={dayOfWall(slot.start)}
+              value={otherDays}
+              onChange={(days) => form.setValue('otherDays', days, changed)}
+            />
+          )}
+          <PeopleBox
+            companyId={companyId}
+            taken={taken}
+            dateCount={slots.length}
+            value={memberIds}
+            error={fieldErrorText(formState.errors.memberIds)}
+            onChange={(ids) => form.setValue('memberIds', ids, changed)}
+          />
+        </>
       )}
-      <SlotField control={control} name="slot" />
-      {!!memberId && slotSchema.safeParse(slot).success && (
-        <BusyWarning {...{ companyId, memberId, slot }} exceptId={edited?.id} />
-      )}
+      <BusyWarning companyId={companyId} memberIds={memberIds} taken={taken} />
       <PlaceBox
         value={{ address, lat, lng }}
         error={fieldErrorText(formState.errors.address)}

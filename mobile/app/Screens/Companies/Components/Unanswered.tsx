@@ -1,46 +1,29 @@
 import { Button } from '@Components/Button';
-import { OccurrenceCard } from '@Components/OccurrenceCard';
+import { OfferCard } from '@Components/Companies/OfferCard';
 import { Section } from '@Components/Section';
-import { useActivityTypes } from '@Hooks/useActivityTypes';
-import { useNow } from '@Hooks/useNow';
-import { useRows } from '@Hooks/useRows';
+import { useAppNavigation } from '@Hooks/useAppNavigation';
+import { useOffers } from '@Hooks/useOffers';
 import { useTranslation } from '@Hooks/useTranslation';
-import { occurrencesIn } from '@planner/core/schedule/occurrences';
-import { monthsToRead } from '@planner/core/schedule/readSchedule';
-import { LAST_DAY } from '@planner/core/time/days';
-import { useMemo, useState } from 'react';
 
-const PAGE = 3;
+const SHOWN = 2;
 
-/** Assignments that wait for the user's answer and are not over, soonest first. */
 export function Unanswered() {
   const { t } = useTranslation();
-  const now = useNow();
-  const { typeOf } = useActivityTypes();
-  const [shown, setShown] = useState(PAGE);
-  const { rows } = useRows('activities', { from: monthsToRead({ from: now, to: now }).from });
-  const waiting = useMemo(() => {
-    const activities = rows.filter(({ status }) => status === 'pending');
-    return occurrencesIn({ activities, marks: [] }, { from: now, to: Date.parse(LAST_DAY) });
-  }, [rows, now]);
+  const { navigate } = useAppNavigation();
+  const { offers } = useOffers();
+  if (offers.length === 0) return null;
 
-  if (waiting.length === 0) return null;
   return (
     <Section title={t('companies.unanswered')}>
-      {waiting.slice(0, shown).map((occurrence) => (
-        <OccurrenceCard
-          key={occurrence.activity.id}
-          occurrence={occurrence}
-          type={typeOf(occurrence.activity)}
-          showsDate
-        />
+      {offers.slice(0, SHOWN).map((offer) => (
+        <OfferCard key={offer.activity.id} {...offer} />
       ))}
-      {waiting.length > shown && (
+      {offers.length > SHOWN && (
         <Button
           compact
           variant="text"
-          label={t('companies.andMore', { count: waiting.length - shown })}
-          onPress={() => setShown(shown * PAGE)}
+          label={t('companies.seeAllCount', { count: offers.length })}
+          onPress={() => navigate('Unanswered')}
         />
       )}
     </Section>

@@ -1,41 +1,82 @@
 import { AppText } from '@Components/AppText';
+import { Chip } from '@Components/Chip';
 import { Loaded } from '@Components/Companies/Loaded';
-import { StatusBadge } from '@Components/Companies/StatusBadge';
-import { isWaiting, shownStatusOf, STATUS_LOOKS } from '@Components/Companies/statusLooks';
+import { type ShownStatus, shownStatusOf } from '@Components/Companies/statusLooks';
 import { EmptyState } from '@Components/EmptyState';
-import { ListCard } from '@Components/ListCard';
-import { KIND_ICONS } from '@Components/Schedule/kindIcons';
 import { listStyles } from '@Components/Screen';
+import { SearchField } from '@Components/SearchField';
 import { Stack } from '@Components/Stack';
-import { useAppNavigation } from '@Hooks/useAppNavigation';
-import { useScheduleText } from '@Hooks/useScheduleText';
+import { SPACE } from '@Constants/Theme';
 import { useMembers, useTeamAssignments } from '@Hooks/useTeam';
-import { useTheme } from '@Hooks/useTheme';
 import { useTranslation } from '@Hooks/useTranslation';
-import type { TeamAssignment } from '@planner/core/companies/assignment';
-import { windowOfSlot } from '@planner/core/schedule/timing';
-import { FlatList } from 'react-native';
+import { textMatcher } from '@planner/core/text/userText';
+import { useDeferredValue, useState } from 'react';
+import { FlatList, ScrollView, StyleSheet } from 'react-native';
+
+import { AssignmentCard } from './AssignmentCard';
+
+const FILTERS_FROM = 7;
 
 /** The server sends proposals and unanswered assignments first. */
 export function AssignmentList({ companyId }: { companyId: string }) {
   const { t } = useTranslation();
   const query = useTeamAssignments(companyId);
   const names = new Map(useMembers(companyId).data?.members.map(({ id, name }) => [id, name]));
+  const [typed, setTyped] = useState('');
+  const [status, setStatus] = useState<ShownStatus | null>(null);
+
+  const all = query.data?.assignments ?? [];
+  const matches = textMatcher(useDeferredValue(typed));
+  const found = all.filter(({ memberId, address }) =>
+    matches(`${names.get(memberId) ?? ''} ${address ?? ''}`),
+  );
+  const withStatus = (wanted: ShownStatus | null) =>
+    found.filter((assignment) => !wanted || shownStatusOf(assignment) === wanted);
+  const statuses = [...new Set([...all.map(shownStatusOf), ...(status ? [status] : [])])];
+
+  const filters = (
+    <Stack gap="xs">
+      <SearchField label={t('companies.admin.findAssignment')} value={typed} onChange={setTyped} />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.chips}
+      >
+        {[null, ...statuses].map((value) => (
+          <Chip
+            key={value}
+            label={`${t(value ? `companies.status.${value}` : 'companies.admin.all')} · ${withStatus(value).length}`}
+            isSelected={value === status}
+            onPress={() => setStatus(value)}
+          />
+        ))}
+      </ScrollView>
+    </Stack>
+  );
+
   return (
     <Loaded query={query}>
-      {({ assignments, hasMore }) => (
+      {({ hasMore }) => (
         <FlatList
-          data={assignments}
+          data={withStatus(status)}
+          initialNumToRender={6}
+          windowSize={5}
+          keyboardShouldPersistTaps="handled"
           contentContainerStyle={listStyles.content}
+          ListHeaderComponent={all.length >= FILTERS_FROM || typed || status ? filters : null}
           renderItem={({ item }) => (
             <AssignmentCard assignment={item} name={names.get(item.memberId)} />
           )}
           ListEmptyComponent={
-            <EmptyState
-              drawing="people"
-              title={t('companies.admin.noAssignments')}
-              hint={t('companies.admin.noAssignmentsHint')}
-            />
+            all.length > 0 ? (
+              <AppText tone="muted">{t('common.noMatches')}</AppText>
+            ) : (
+              <EmptyState
+                drawing="people"
+                title={t('companies.admin.noAssignments')}
+                hint={t('companies.admin.noAssignmentsHint')}
+              />
+            )
           }
           ListFooterComponent={
             hasMore ? (
@@ -50,37 +91,4 @@ export function AssignmentList({ companyId }: { companyId: string }) {
   );
 }
 
-function AssignmentCard({ assignment, name }: { assignment: TeamAssignment; name?: string }) {
-  const { t } = useTranslation();
-  const text = useScheduleText();
-  const { navigate } = useAppNavigation();
-  const { id, kind, slot, address, proposed, declineReason: reason } = assignment;
-  const status = shownStatusOf(assignment);
-  const answer = proposed
-    ? t('companies.assignment.proposes', { when: text.when(windowOfSlot(proposed)) })
-    : reason && t('companies.reason', { reason });
-
-  return (
-    <ListCard
-      icon={KIND_ICONS[kind]}
-      tint={useTheme().colors[STATUS_LOOKS[status].color]}
-      title={name ?? t('companies.assignment.title')}
-      subtitle={address ?? t(`companies.kinds.${kind}`)}
-      topRight={<StatusBadge status={status} />}
-      isDashed={isWaiting(status)}
-      onPress={() => navigate('TeamAssignment', { id })}
-      footer={
-        <Stack gap="xxs" fill>
-          <AppText variant="small" tabular>
-            {text.when(windowOfSlot(slot))}
-          </AppText>
-          {!!answer && (
-            <AppText variant="small" tone="muted">
-              {answer}
-            </AppText>
-          )}
-        </Stack>
-      }
-    />
-  );
-}
+const styles = StyleSheet.create({ chips: { gap: SPACE.xs } });

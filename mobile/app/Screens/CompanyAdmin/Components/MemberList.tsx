@@ -4,13 +4,13 @@ import { Loaded } from '@Components/Companies/Loaded';
 import { Row } from '@Components/Row';
 import { listStyles } from '@Components/Screen';
 import { Stack } from '@Components/Stack';
+import { useNameFilter } from '@Hooks/useNameFilter';
 import { useMembers } from '@Hooks/useTeam';
 import { useTranslation } from '@Hooks/useTranslation';
 import { isAdmin, type Membership } from '@planner/core/companies/membership';
 import { FlatList } from 'react-native';
 
 import { useMemberActions } from '../hooks/useMemberActions';
-import { useNameFilter } from '../hooks/useNameFilter';
 
 export function MemberList({ own }: { own: Membership }) {
   const { t } = useTranslation();
@@ -23,6 +23,7 @@ export function MemberList({ own }: { own: Membership }) {
       {({ members }) => (
         <FlatList
           data={found}
+          windowSize={5}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={listStyles.content}
           ListHeaderComponent={

@@ -4,19 +4,21 @@ import { DateTimeBox } from '@Components/Form/DateTimeBox';
 import { IconButton } from '@Components/IconButton';
 import { Segmented } from '@Components/Segmented';
 import { Inline, Stack } from '@Components/Stack';
+import { useGridMetrics } from '@Components/TimeGrid/metrics';
 import { SPACE } from '@Constants/Theme';
 import { useAppNavigation } from '@Hooks/useAppNavigation';
+import { useLargeText } from '@Hooks/useLargeText';
+import { useNameFilter } from '@Hooks/useNameFilter';
 import { useProfile } from '@Hooks/useProfile';
 import { useTeamSchedule } from '@Hooks/useTeam';
 import { useTranslation } from '@Hooks/useTranslation';
 import { firstWeekdayOf, periodOf, stepDay } from '@planner/core/calendar/periods';
 import { type Day, daySchema } from '@planner/core/time/days';
 import { windowOfDays } from '@planner/core/time/zones';
-import { useCallback, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactNode, useCallback, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useColumnScroll } from '../hooks/useColumnScroll';
-import { useNameFilter } from '../hooks/useNameFilter';
 import { ColumnHeads, ColumnPager } from './MemberColumns';
 import { TeamDay } from './TeamDay';
 import { TeamWeek } from './TeamWeek';
@@ -27,19 +29,22 @@ const MIN_WIDTH = { date: 230, search: 160 };
 interface Props {
   companyId: string;
   day: Day;
+  unit: (typeof UNITS)[number];
 }
 
-export function TeamSchedule({ companyId, day }: Props) {
+export function TeamSchedule({ companyId, day, unit }: Props) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { timeZone, region } = useProfile();
-  const [unit, setUnit] = useState<(typeof UNITS)[number]>('day');
+  const { textScale } = useGridMetrics();
   const [halfTyped, setHalfTyped] = useState<string | null>(null);
   // The whole week is read for a day too, so that stepping through it needs no wait.
   const week = periodOf('week', day, firstWeekdayOf(region));
   const query = useTeamSchedule({ companyId, ...windowOfDays(week.first, week.last, timeZone) });
   const { found: members, field } = useNameFilter(query.data?.members);
   const columns = useColumnScroll(members);
+
+  const widthOf = (part: keyof typeof MIN_WIDTH) => ({ flexBasis: MIN_WIDTH[part] * textScale });
 
   function goTo(typed: string) {
     const isWhole = daySchema.safeParse(typed).success;
@@ -48,17 +53,16 @@ export function TeamSchedule({ companyId, day }: Props) {
   }
   const openDay = useCallback(
     (date: Day) => {
-      navigation.setParams({ date });
+      navigation.setParams({ date, unit: 'day' });
       setHalfTyped(null);
-      setUnit('day');
     },
     [navigation],
   );
 
   return (
     <Stack fill gap="xs">
-      <Inline wrap gap="xs" style={styles.bar}>
-        <Inline gap="xxs" style={styles.date}>
+      <Toolbar>
+        <Inline gap="xxs" style={[styles.growing, widthOf('date')]}>
           <IconButton
             icon="chevron-back"
             label={t(`companies.schedule.previous.${unit}`)}
@@ -83,11 +87,11 @@ export function TeamSchedule({ companyId, day }: Props) {
           label={t('companies.admin.views.schedule')}
           options={UNITS.map((value) => ({ value, label: t(`companies.schedule.units.${value}`) }))}
           value={unit}
-          onChange={setUnit}
+          onChange={(chosen) => navigation.setParams({ unit: chosen })}
         />
-        {field && <Stack style={styles.search}>{field}</Stack>}
+        {field && <Stack style={[styles.growing, widthOf('search')]}>{field}</Stack>}
         <ColumnPager columns={columns} />
-      </Inline>
+      </Toolbar>
       <Loaded query={query}>
         {() =>
           members.length === 0 ? (
@@ -110,8 +114,26 @@ export function TeamSchedule({ companyId, day }: Props) {
   );
 }
 
+/** With large text it is one scrolling line, which leaves the schedule its room. */
+function Toolbar({ children }: { children: ReactNode }) {
+  const isOneLine = useLargeText();
+  const bar = (
+    <Inline wrap={!isOneLine} gap="xs" style={styles.bar}>
+      {children}
+    </Inline>
+  );
+  return isOneLine ? (
+    <View>
+      <ScrollView horizontal keyboardShouldPersistTaps="handled">
+        {bar}
+      </ScrollView>
+    </View>
+  ) : (
+    bar
+  );
+}
+
 const styles = StyleSheet.create({
   bar: { paddingHorizontal: SPACE.sm },
-  date: { flexGrow: 1, flexBasis: MIN_WIDTH.date },
-  search: { flexGrow: 1, flexBasis: MIN_WIDTH.search },
+  growing: { flexGrow: 1 },
 });

@@ -1,7 +1,6 @@
-import { showToast } from '@Components/toast';
+import { showDirections } from '@Components/Schedule/showDirections';
 import { useTranslation } from '@Hooks/useTranslation';
 import { destinationOf, type Stop } from '@planner/core/route/stops';
-import { openDirections } from '@Services/directions';
 
 /** A button's label and action for handing a stop to the maps app, if it has somewhere to go. */
 export function useDirections(stop: Stop | undefined) {
@@ -10,7 +9,6 @@ export function useDirections(stop: Stop | undefined) {
   if (!destination) return null;
   return {
     label: t('route.directionsTo', { number: stop.number }),
-    onPress: () =>
-      openDirections(destination).catch(() => showToast(t('route.noMapsApp'), { tone: 'danger' })),
+    onPress: () => showDirections(destination),
   };
 }

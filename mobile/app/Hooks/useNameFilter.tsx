@@ -1,7 +1,8 @@
 import { SearchField } from '@Components/SearchField';
-import { useTranslation } from '@Hooks/useTranslation';
 import { textMatcher } from '@planner/core/text/userText';
 import { useMemo, useState } from 'react';
+
+import { useTranslation } from './useTranslation';
 
 const SEARCH_FROM = 7;
 
