@@ -1,6 +1,9 @@
 // What can be checked of the phone builds without Xcode or the Android SDK.
 import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
 import { existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { dirname, join } from 'node:path';
 import { after, before, describe, test } from 'node:test';
 
 import { appPath, expo } from './expo.mjs';
@@ -11,17 +14,24 @@ const EXPORT_DIR = '.cache/native-export';
 /** Text that only idb-keyval, maplibre-gl and pdf-lib contain. */
 const BROWSER_LIBRARY_MARKS = ['keyval-store', 'maplibregl-canvas', 'PDFDocument'];
 
+const HERMES_BUILD = {
+  'linux-x64': 'linux64-bin',
+  'darwin-x64': 'osx-bin',
+  'darwin-arm64': 'osx-bin',
+  'win32-x64': 'win64-bin',
+}[`${process.platform}-${process.arch}`];
+
 const read = (path) => readFileSync(appPath(path), 'utf8');
 const remove = (path) => rmSync(appPath(path), { recursive: true, force: true });
+const bundlePath = (platform) =>
+  `${EXPORT_DIR}/${JSON.parse(read(`${EXPORT_DIR}/metadata.json`)).fileMetadata[platform].bundle}`;
 const matches = (text, pattern) => [...text.matchAll(pattern)].map(([, name]) => name).sort();
 
 test('both bundles export, with no browser-only library in them', () => {
   const platforms = PLATFORMS.flatMap((platform) => ['--platform', platform]);
-  // Hermes' compiler has no build for Linux on Arm.
   expo('export', ...platforms, '--no-bytecode', '--max-workers', '2', '--output-dir', EXPORT_DIR);
-  const { fileMetadata } = JSON.parse(read(`${EXPORT_DIR}/metadata.json`));
   for (const platform of PLATFORMS) {
-    const bundle = read(`${EXPORT_DIR}/${fileMetadata[platform].bundle}`);
+    const bundle = read(bundlePath(platform));
     assert.ok(bundle.includes('SpaceGrotesk-Medium'));
     assert.deepEqual(
       BROWSER_LIBRARY_MARKS.filter((mark) => bundle.includes(mark)),
@@ -29,6 +39,23 @@ test('both bundles export, with no browser-only library in them', () => {
     );
   }
 });
+
+// It refuses syntax and regular expressions that the engine lacks.
+test(
+  'Hermes compiles both bundles',
+  { skip: !HERMES_BUILD && 'no compiler for this machine' },
+  () => {
+    const compilers = dirname(
+      createRequire(import.meta.url).resolve('hermes-compiler/package.json'),
+    );
+    for (const platform of PLATFORMS) {
+      const output = appPath(`${EXPORT_DIR}/${platform}.hbc`);
+      const args = ['-w', '-O0', '-emit-binary', '-out', output, appPath(bundlePath(platform))];
+      execFileSync(join(compilers, 'hermesc', HERMES_BUILD, 'hermesc'), args);
+      assert.ok(existsSync(output));
+    }
+  },
+);
 
 describe('prebuild', () => {
   const generated = PLATFORMS.filter((platform) => !existsSync(appPath(platform)));
