@@ -1,16 +1,13 @@
 import { SIZE, SPACE } from '@Constants/Theme';
 import { useFocusedFieldInView } from '@Hooks/useFocusedFieldInView';
 import { themedStyles } from '@Hooks/useTheme';
-import { useTranslation } from '@Hooks/useTranslation';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, type Ref, useContext } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton } from './IconButton';
 import { ScreenHeader } from './ScreenHeader';
-import { ThemeSwitch } from './ThemeSwitch';
 
 interface Props {
   title: string;
@@ -46,16 +43,12 @@ export function Screen({
   wide,
   children,
 }: Props) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const scrollProps = useFocusedFieldInView(scrollRef);
   const column = !wide && styles.readable;
-  const back = !isTab && navigation.canGoBack() && (
-    <IconButton icon="chevron-back" label={t('common.back')} onPress={navigation.goBack} />
-  );
 
   return (
     <View
@@ -70,13 +63,10 @@ export function Screen({
           <ScreenHeader
             title={title}
             tint={tint}
-            left={left ?? back}
-            right={
-              <>
-                {right}
-                {(hasThemeSwitch ?? isTab) && <ThemeSwitch />}
-              </>
-            }
+            left={left}
+            right={right}
+            hasBack={!isTab && navigation.canGoBack()}
+            hasThemeSwitch={hasThemeSwitch ?? isTab}
           />
           {!!top && <View style={styles.top}>{top}</View>}
         </View>

@@ -1,24 +1,38 @@
 import { readableOn } from '@Constants/colorContrast';
 import { SIZE, SPACE } from '@Constants/Theme';
 import { useTheme } from '@Hooks/useTheme';
-import { type ReactNode, useState } from 'react';
+import { useTranslation } from '@Hooks/useTranslation';
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactNode, useState } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { ThemeSwitch } from './ThemeSwitch';
 
 interface Props {
   title: string;
   tint?: string;
   left?: ReactNode;
   right?: ReactNode;
+  hasBack: boolean;
+  hasThemeSwitch: boolean;
 }
 
 /** The title stays centred until the actions on one side need its room. */
-export function ScreenHeader({ title, tint, left, right }: Props) {
+export const ScreenHeader = memo(function ScreenHeader(props: Props) {
+  const { title, tint, left, right, hasThemeSwitch, hasBack } = props;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
   const { colors } = useTheme();
   return (
     <View style={styles.header}>
-      <Side>{left}</Side>
+      <Side>
+        {left ??
+          (hasBack && (
+            <IconButton icon="chevron-back" label={t('common.back')} onPress={navigation.goBack} />
+          ))}
+      </Side>
       <AppText
         role="heading"
         variant="section"
@@ -30,10 +44,13 @@ export function ScreenHeader({ title, tint, left, right }: Props) {
       >
         {title}
       </AppText>
-      <Side isEnd>{right}</Side>
+      <Side isEnd>
+        {right}
+        {hasThemeSwitch && <ThemeSwitch />}
+      </Side>
     </View>
   );
-}
+});
 
 function Side({ isEnd, children }: { isEnd?: boolean; children: ReactNode }) {
   const [minWidth, setMinWidth] = useState<number>(SIZE.touch);

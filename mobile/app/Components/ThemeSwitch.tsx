@@ -2,6 +2,7 @@ import { RADIUS, SIZE, SPACE } from '@Constants/Theme';
 import { themedStyles, useTheme } from '@Hooks/useTheme';
 import { useTranslation } from '@Hooks/useTranslation';
 import { usePreferences } from '@Stores/preferences';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from './Icon';
@@ -9,7 +10,7 @@ import { Tappable } from './Tappable';
 
 const KNOB_SIZE = 28;
 
-export function ThemeSwitch() {
+export const ThemeSwitch = memo(function ThemeSwitch() {
   const { t } = useTranslation();
   const styles = useStyles();
   const isDark = useTheme().mode === 'dark';
@@ -31,7 +32,7 @@ export function ThemeSwitch() {
       </View>
     </Tappable>
   );
-}
+});
 
 const useStyles = themedStyles(({ colors }) => ({
   target: { height: SIZE.touch, justifyContent: 'center' },

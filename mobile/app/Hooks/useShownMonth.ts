@@ -1,13 +1,11 @@
 import { type Month, monthOf } from '@planner/core/time/days';
-import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
 
-import { useParams } from './useAppNavigation';
 import { useToday } from './useNow';
+import { useShownParams } from './useShownParams';
 
-/** A screen's month, kept in its params so that a link or a reload shows the same one. */
 export function useShownMonth(): [Month, (month: Month) => void] {
-  const navigation = useNavigation<{ setParams: (params: { month: Month }) => void }>();
   const today = useToday();
-  const { month = monthOf(today) } = useParams<'Money'>();
-  return [month, (next) => navigation.setParams({ month: next })];
+  const [{ month = monthOf(today) }, change] = useShownParams<{ month: Month }>();
+  return [month, useCallback((next) => change({ month: next }), [change])];
 }

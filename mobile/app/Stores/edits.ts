@@ -8,6 +8,9 @@ import type { OutboxEntry } from './replica/outboxEntry';
 import type { Replica } from './replica/replica';
 import { useSession } from './session';
 
+/** Lets the tap that made an edit paint before the work of sending it begins. */
+const SEND_DELAY_MS = 150;
+
 export function currentReplica(): Replica {
   const { replica } = useSession.getState();
   if (!replica) throw new Refusal('signedOut');
@@ -22,8 +25,9 @@ export const syncNow = (): Promise<void> => currentReplica().sync();
  * `replaces` is the key of the refused edit that this one fixes.
  */
 export async function commitEdit(edit: Edit, replaces?: string): Promise<RowChange[]> {
-  const changes = await currentReplica().commit(edit, replaces);
-  void syncNow();
+  const replica = currentReplica();
+  const changes = await replica.commit(edit, replaces);
+  setTimeout(() => void replica.sync(), SEND_DELAY_MS);
   return changes;
 }
 

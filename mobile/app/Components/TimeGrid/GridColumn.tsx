@@ -7,7 +7,8 @@ import type { Segment } from '@planner/core/calendar/segments';
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type BlockLook, GridBlock } from './GridBlock';
+import type { BlockLook } from './blockLook';
+import { GridBlock } from './GridBlock';
 import { type GridMetrics, SHORTEST_BLOCK_MIN } from './metrics';
 
 interface Props<T> {
@@ -47,14 +48,14 @@ export function GridColumn<T>({
     <View style={styles.column}>
       <Tappable
         label={freeLabel}
-        onPressIn={({ nativeEvent }) => (pressedAt.current = nativeEvent.locationY)}
+        onTouchDown={(y) => (pressedAt.current = y)}
         onPress={pressFree}
         style={StyleSheet.absoluteFill}
       />
-      {placeInLanes(segments, SHORTEST_BLOCK_MIN).map((segment, place) => (
-        // Keyed by place, so that another week reuses these views.
+      {placeInLanes(segments, SHORTEST_BLOCK_MIN).map((segment) => (
+        // Keyed by place, so that a series keeps its views from one week to the next.
         <GridBlock
-          key={place}
+          key={`${segment.startMin} ${segment.lane}`}
           segment={segment}
           look={lookOf(segment.item)}
           columnWidth={width}

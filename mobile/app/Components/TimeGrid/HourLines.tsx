@@ -1,45 +1,55 @@
 import { AppText } from '@Components/AppText';
 import { SIZE, SPACE, TYPE } from '@Constants/Theme';
 import { useFormat } from '@Hooks/useFormat';
-import { themedStyles } from '@Hooks/useTheme';
-import { Fragment, memo } from 'react';
+import { useTheme } from '@Hooks/useTheme';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 
-import { GRID_TEXT_SCALE, useGridMetrics } from './metrics';
+import { useGridMetrics } from './metrics';
 
-const HOUR_STARTS = Array.from({ length: 24 }, (_, hour) => hour * 60);
+const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
+const WIDER_THAN_ANY_SCREEN = 10_000;
 
-/** The hours down the side of a grid, and a line across it for each. */
+/** The hours down the side of a grid, and a line across it for each: one text and one path. */
 export const HourLines = memo(function HourLines() {
-  const styles = useStyles();
+  const { colors } = useTheme();
   const format = useFormat();
-  const { minuteHeight, gutterWidth, textScale } = useGridMetrics();
-  const labelRise = (TYPE.caption.lineHeight ?? 0) * textScale * 0.5;
+  const { minuteHeight, dayHeight, gutterWidth, textScale } = useGridMetrics();
+  const hourHeight = 60 * minuteHeight;
   // A 24-hour clock's bare "9" would read as a date.
-  const isBareNumber = /^\d+$/.test(format.clock(0, 'hour'));
-  const labelOf = (minute: number) =>
-    format.clock(minute, isBareNumber ? 'clock' : 'hour').replace(/\.\s?/g, '');
+  const style = /^\d+$/.test(format.clock(0, 'hour')) ? 'clock' : 'hour';
+  const labels = HOURS.map((hour) => format.clock(hour * 60, style).replace(/\.\s?/g, ''));
+  const lines = HOURS.map(
+    (hour) => `M${gutterWidth} ${hour * hourHeight + SIZE.line / 2}H${WIDER_THAN_ANY_SCREEN}`,
+  );
 
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
-      {HOUR_STARTS.map((minute) => (
-        <Fragment key={minute}>
-          <AppText
-            variant="caption"
-            tone="muted"
-            maxFontSizeMultiplier={GRID_TEXT_SCALE}
-            style={[styles.label, { top: minute * minuteHeight - labelRise, width: gutterWidth }]}
-          >
-            {labelOf(minute)}
-          </AppText>
-          <View style={[styles.line, { top: minute * minuteHeight, left: gutterWidth }]} />
-        </Fragment>
-      ))}
+      <Svg width="100%" height={dayHeight}>
+        <Path d={lines.join('')} stroke={colors.surface} strokeWidth={SIZE.line} />
+      </Svg>
+      <AppText
+        tone="muted"
+        allowFontScaling={false}
+        style={[
+          styles.labels,
+          {
+            top: -hourHeight / 2,
+            // Twice the gutter, since a label that wrapped would push every later hour down.
+            left: -gutterWidth,
+            width: 2 * gutterWidth,
+            fontSize: (TYPE.caption.fontSize ?? 0) * textScale,
+            lineHeight: hourHeight,
+          },
+        ]}
+      >
+        {labels.join('\n')}
+      </AppText>
     </View>
   );
 });
 
-const useStyles = themedStyles(({ colors }) => ({
-  label: { position: 'absolute', paddingRight: SPACE.xs, textAlign: 'right', letterSpacing: -0.4 },
-  line: { position: 'absolute', right: 0, height: SIZE.line, backgroundColor: colors.surface },
-}));
+const styles = StyleSheet.create({
+  labels: { position: 'absolute', paddingRight: SPACE.xs, textAlign: 'right', letterSpacing: -0.4 },
+});

@@ -9,14 +9,16 @@ import { useRows } from '@Hooks/useRows';
 import type { SheetControl } from '@Hooks/useSheet';
 import { themedStyles } from '@Hooks/useTheme';
 import { useTranslation } from '@Hooks/useTranslation';
+import { USUAL_START_MIN } from '@planner/core/calendar/drag';
 import { isAdmin } from '@planner/core/companies/membership';
 import type { Day } from '@planner/core/time/days';
+import { wallTimeOn } from '@planner/core/time/wallClock';
 import { View } from 'react-native';
 
 interface Props {
   sheet: SheetControl;
   /** The day that the calendar is showing, where a new activity starts. */
-  shownDay: Day | undefined;
+  shownDay: () => Day | undefined;
 }
 
 export function AddChooser({ sheet, shownDay }: Props) {
@@ -34,7 +36,10 @@ function Choices({ sheet, shownDay }: Props) {
   const { navigate } = useAppNavigation();
   const today = useToday();
   const mayAssign = useRows('memberships').rows.some(isAdmin);
-  const start = shownDay && shownDay !== today ? `${shownDay}T09:00` : undefined;
+  function start() {
+    const day = shownDay();
+    return day && day !== today ? wallTimeOn(day, USUAL_START_MIN) : undefined;
+  }
   const [blue, green, amber, pink, teal, violet] = PALETTE;
 
   const choices = [
@@ -42,13 +47,13 @@ function Choices({ sheet, shownDay }: Props) {
       name: 'activity',
       icon: 'calendar',
       tint: blue,
-      open: () => navigate('ActivityEditor', { start }),
+      open: () => navigate('ActivityEditor', { start: start() }),
     },
     {
       name: 'visit',
       icon: 'location',
       tint: teal,
-      open: () => navigate('ActivityEditor', { start, kind: 'visit' }),
+      open: () => navigate('ActivityEditor', { start: start(), kind: 'visit' }),
     },
     {
       name: 'expense',

@@ -1,19 +1,21 @@
-import { AppText } from '@Components/AppText';
 import { Icon } from '@Components/Icon';
 import { Tappable } from '@Components/Tappable';
 import { RADIUS, SIZE, SPACE } from '@Constants/Theme';
 import { useSheet } from '@Hooks/useSheet';
 import { themedStyles, useTheme } from '@Hooks/useTheme';
 import { useTranslation } from '@Hooks/useTranslation';
+import type { Day } from '@planner/core/time/days';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { offerAddShortcut } from '@Services/launcherShortcut';
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import useLatestCallback from 'use-latest-callback';
 
 import { TAB_ICONS, type TabName, type TabParams } from '../tabs';
 import { AddChooser } from './AddChooser';
 import { SyncPill } from './SyncPill';
+import { TabButton } from './TabButton';
 
 const RAISE = 22;
 const NOTCH_WIDTH = 110;
@@ -21,44 +23,35 @@ const NOTCH = `M0 0C22 0 15 46 55 46S88 0 ${NOTCH_WIDTH} 0V${SIZE.tabBar}H0Z`;
 const ADD_SLOT_WIDTH = SIZE.addButton + SPACE.sm;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const current = state.routes[state.index];
+  const calendarParams: TabParams['Calendar'] =
+    current?.name === 'Calendar' ? current.params : undefined;
+  const show = useLatestCallback((name: TabName) =>
+    navigation.navigate(name, state.routes.find((route) => route.name === name)?.params),
+  );
+  const shownDay = useLatestCallback(() => calendarParams?.date);
+  return <Bar current={current?.name} bottom={insets.bottom} onTab={show} shownDay={shownDay} />;
+}
+
+interface BarProps {
+  current: string | undefined;
+  bottom: number;
+  onTab: (name: TabName) => void;
+  shownDay: () => Day | undefined;
+}
+
+/** The navigator draws its tab bar on every navigation, and few of them change it. */
+const Bar = memo(function Bar({ current, bottom, onTab, shownDay }: BarProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
   const chooser = useSheet();
-  const current = state.routes[state.index];
-  const calendarParams: TabParams['Calendar'] =
-    current?.name === 'Calendar' ? current.params : undefined;
 
   useEffect(() => offerAddShortcut(t('common.add'), chooser.open), [t, chooser.open]);
 
-  const tabs = state.routes.map((route, index) => {
-    const name = route.name as TabName;
-    const isCurrent = index === state.index;
-    const color = isCurrent ? colors.onFill : colors.onTabBarMuted;
-    return (
-      <Tappable
-        key={name}
-        role="tab"
-        label={t(`common.tabs.${name}`)}
-        aria-selected={isCurrent}
-        onPress={() => navigation.navigate(name, route.params)}
-        style={styles.tab}
-      >
-        {isCurrent && <View style={styles.marker} />}
-        <Icon name={isCurrent ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`} color={color} />
-        <AppText
-          variant="caption"
-          color={color}
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          maxFontSizeMultiplier={1.2}
-          style={styles.label}
-        >
-          {t(`common.tabs.${name}`)}
-        </AppText>
-      </Tappable>
-    );
-  });
+  const tabs = (Object.keys(TAB_ICONS) as TabName[]).map((name) => (
+    <TabButton key={name} name={name} isCurrent={name === current} onPress={onTab} />
+  ));
 
   return (
     <View style={styles.frame}>
@@ -74,15 +67,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         <View style={styles.addSlot} />
         {tabs.slice(2)}
       </View>
-      <View style={[styles.homeBar, { height: insets.bottom }]} />
+      <View style={[styles.homeBar, { height: bottom }]} />
       <Tappable label={t('common.add')} onPress={chooser.open} style={styles.add}>
         <Icon name="add" size="large" color={colors.onFill} />
       </Tappable>
-      <SyncPill bottom={insets.bottom + SIZE.tabBar} />
-      <AddChooser sheet={chooser} shownDay={calendarParams?.date} />
+      <SyncPill bottom={bottom + SIZE.tabBar} />
+      <AddChooser sheet={chooser} shownDay={shownDay} />
     </View>
   );
-}
+});
 
 const useStyles = themedStyles(({ colors }) => ({
   frame: { marginTop: -RAISE, paddingTop: RAISE, pointerEvents: 'box-none' },
@@ -97,17 +90,6 @@ const useStyles = themedStyles(({ colors }) => ({
     maxWidth: SIZE.readableWidth,
     alignSelf: 'center',
     flexDirection: 'row',
-  },
-  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.xxs },
-  label: { letterSpacing: -0.4 },
-  marker: {
-    position: 'absolute',
-    top: 0,
-    width: SPACE.xl,
-    height: 3,
-    borderBottomLeftRadius: RADIUS.small,
-    borderBottomRightRadius: RADIUS.small,
-    backgroundColor: colors.onFill,
   },
   addSlot: { width: ADD_SLOT_WIDTH },
   homeBar: { backgroundColor: colors.tabBar },

@@ -1,20 +1,22 @@
 import { IconButton } from '@Components/IconButton';
 import { Screen } from '@Components/Screen';
-import { Segmented } from '@Components/Segmented';
-import { Inline, Stack } from '@Components/Stack';
+import { Stack } from '@Components/Stack';
 import { useGridMetrics } from '@Components/TimeGrid/metrics';
 import { SIZE, SPACE } from '@Constants/Theme';
 import { useAppNavigation } from '@Hooks/useAppNavigation';
 import { useProfile } from '@Hooks/useProfile';
-import { themedStyles, useTheme } from '@Hooks/useTheme';
+import { themedStyles } from '@Hooks/useTheme';
 import { useTranslation } from '@Hooks/useTranslation';
 import { isFiltering, NO_FILTER } from '@planner/core/calendar/filter';
-import { CALENDAR_VIEWS, type CalendarView, stepDay } from '@planner/core/calendar/periods';
+import { type CalendarView, stepDay } from '@planner/core/calendar/periods';
+import type { Day } from '@planner/core/time/days';
 import { windowOfDays } from '@planner/core/time/zones';
-import { useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { CalendarNotice } from './Components/CalendarNotice';
+import { CalendarToolbar } from './Components/CalendarToolbar';
 import { DateGrid } from './Components/DateGrid';
 import { FilterChips } from './Components/FilterChips';
 import { HoursView } from './Components/HoursView';
@@ -22,15 +24,17 @@ import { MonthView } from './Components/MonthView';
 import { PeriodHeading } from './Components/PeriodHeading';
 import { SwipeArea } from './Components/SwipeArea';
 import { useCalendarDays } from './hooks/useCalendarDays';
-import { useCalendarPlace } from './hooks/useCalendarPlace';
+import { type CalendarPlace, useCalendarPlace } from './hooks/useCalendarPlace';
 
 export default function CalendarScreen() {
+  return <Calendar place={useCalendarPlace()} />;
+}
+
+const Calendar = memo(function Calendar({ place }: { place: CalendarPlace }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const styles = useStyles();
   const { navigate } = useAppNavigation();
   const { gutterWidth } = useGridMetrics();
-  const place = useCalendarPlace();
   const { view, date, today, period, goTo } = place;
 
   // Null while the chips are put away, so that no filter is ever at work unseen.
@@ -41,65 +45,49 @@ export default function CalendarScreen() {
   const counts = { planned: inPeriod.length, done: inPeriod.filter(({ done }) => done).length };
   const notice = { loading: calendar.loading, isFiltered: !!filter && isFiltering(filter) };
 
-  const stepBy = (unit: CalendarView) => (count: number) =>
-    goTo({ date: stepDay(unit, date, count) });
-  const step = stepBy(view);
+  // These keep their identity, so that a step draws only what it changes.
+  const step = useLatestCallback((count: number, unit: CalendarView = view) =>
+    goTo({ date: stepDay(unit, date, count) }),
+  );
+  const showView = useLatestCallback((next: CalendarView) => goTo({ view: next }));
+  const showDay = useLatestCallback((day: Day) => goTo({ date: day, view: 'day' }));
+  const toggleFilter = useLatestCallback(() => setFilter(filter ? null : NO_FILTER));
+  const open = useLatestCallback((screen: 'Stats' | 'DayRoute') => navigate(screen, { date }));
+  const actions = useMemo(
+    () => ({
+      left: (
+        <>
+          <IconButton icon="search" label={t('common.search')} onPress={() => navigate('Search')} />
+          <IconButton
+            icon="pie-chart-outline"
+            label={t('stats.title')}
+            onPress={() => open('Stats')}
+          />
+        </>
+      ),
+      right: (
+        <IconButton icon="map-outline" label={t('route.title')} onPress={() => open('DayRoute')} />
+      ),
+    }),
+    [t, navigate, open],
+  );
 
   return (
     <Screen
       title={t('common.tabs.Calendar')}
       scrolls={false}
       wide={view === 'week'}
-      left={
-        <>
-          <IconButton icon="search" label={t('common.search')} onPress={() => navigate('Search')} />
-          <IconButton
-            icon="pie-chart-outline"
-            label={t('stats.title')}
-            onPress={() => navigate('Stats', { date })}
-          />
-        </>
-      }
-      right={
-        <IconButton
-          icon="map-outline"
-          label={t('route.title')}
-          onPress={() => navigate('DayRoute', { date })}
-        />
-      }
+      {...actions}
       top={
         <Stack gap="xs">
           <PeriodHeading place={place} counts={calendar.loading ? null : counts} />
-          <Inline style={styles.toolbar}>
-            <IconButton
-              icon="chevron-back"
-              label={t(`calendar.previous.${view}`)}
-              onPress={() => step(-1)}
-            />
-            <Stack fill>
-              <Segmented
-                label={t('calendar.view')}
-                options={CALENDAR_VIEWS.map((value) => ({
-                  value,
-                  label: t(`calendar.units.${value}`),
-                }))}
-                value={view}
-                onChange={(value) => goTo({ view: value })}
-              />
-            </Stack>
-            <IconButton
-              icon="chevron-forward"
-              label={t(`calendar.next.${view}`)}
-              onPress={() => step(1)}
-            />
-            <IconButton
-              icon="filter"
-              label={t('calendar.filter')}
-              aria-expanded={!!filter}
-              fill={filter ? colors.primary : undefined}
-              onPress={() => setFilter(filter ? null : NO_FILTER)}
-            />
-          </Inline>
+          <CalendarToolbar
+            view={view}
+            showsFilter={!!filter}
+            onView={showView}
+            onStep={step}
+            onToggleFilter={toggleFilter}
+          />
           {filter && <FilterChips filter={filter} onChange={setFilter} />}
         </Stack>
       }
@@ -114,13 +102,8 @@ export default function CalendarScreen() {
       ) : (
         <>
           <View style={[styles.strip, view === 'week' && { paddingLeft: gutterWidth }]}>
-            <SwipeArea onStep={stepBy('week')}>
-              <DateGrid
-                calendar={calendar}
-                today={today}
-                selected={date}
-                onPress={(day) => goTo({ date: day, view: 'day' })}
-              />
+            <SwipeArea onStep={(count) => step(count, 'week')}>
+              <DateGrid calendar={calendar} today={today} selected={date} onPress={showDay} />
             </SwipeArea>
           </View>
           <View style={styles.fill}>
@@ -135,11 +118,10 @@ export default function CalendarScreen() {
       )}
     </Screen>
   );
-}
+});
 
 const useStyles = themedStyles(({ colors }) => ({
   fill: { flex: 1 },
-  toolbar: { gap: 0, marginHorizontal: -SPACE.sm },
   strip: {
     overflow: 'hidden',
     paddingHorizontal: SPACE.xs,

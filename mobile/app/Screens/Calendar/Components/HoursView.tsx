@@ -41,7 +41,8 @@ export function HoursView({ period, today, calendar, onStep }: Props) {
   const columns = segmentsByDay(calendar.occurrences, days, timeZone);
   const todayColumn = days.indexOf(today);
   const scroll = useGridScroll(
-    columns.flat(),
+    // Series arrive before a month's other activities, and alone would send the view elsewhere.
+    calendar.loading ? [] : columns.flat(),
     todayColumn < 0 ? undefined : minuteOfDayAt(Date.now(), timeZone) - 60,
   );
   const width =

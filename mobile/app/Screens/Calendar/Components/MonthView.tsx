@@ -9,10 +9,11 @@ import { useFormat } from '@Hooks/useFormat';
 import { useTranslation } from '@Hooks/useTranslation';
 import { USUAL_START_MIN } from '@planner/core/calendar/drag';
 import { type Occurrence, occurrenceKey } from '@planner/core/schedule/occurrences';
-import { monthOf } from '@planner/core/time/days';
+import { type Day, monthOf } from '@planner/core/time/days';
 import { wallTimeOn } from '@planner/core/time/wallClock';
 import { type ReactElement, useDeferredValue } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import type { CalendarDays } from '../hooks/useCalendarDays';
 import type { CalendarPlace } from '../hooks/useCalendarPlace';
@@ -39,12 +40,17 @@ export function MonthView({ place: { date, today, goTo }, calendar, onStep, noti
   const agenda = days.find(({ day }) => day === date)?.occurrences ?? NO_CARDS;
   // Cards cost more to draw than the dates, so the dates are painted first.
   const cards = useDeferredValue(agenda, NO_CARDS);
+  const choose = useLatestCallback((day: Day) =>
+    goTo(day === date ? { view: 'day' } : { date: day }),
+  );
 
   return (
     <FlatList
       data={cards}
       keyExtractor={occurrenceKey}
       initialNumToRender={CARDS_IN_SIGHT}
+      maxToRenderPerBatch={CARDS_IN_SIGHT}
+      windowSize={3}
       contentContainerStyle={listStyles.content}
       ListHeaderComponent={
         <Stack gap="xs">
@@ -54,7 +60,7 @@ export function MonthView({ place: { date, today, goTo }, calendar, onStep, noti
               today={today}
               selected={date}
               month={monthOf(date)}
-              onPress={(day) => goTo(day === date ? { view: 'day' } : { date: day })}
+              onPress={choose}
             />
           </SwipeArea>
           <Inline spread>

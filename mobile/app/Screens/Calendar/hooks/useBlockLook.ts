@@ -1,5 +1,5 @@
 import type { IconName } from '@Components/Icon';
-import type { BlockLook } from '@Components/TimeGrid/GridBlock';
+import type { BlockLook } from '@Components/TimeGrid/blockLook';
 import { useFormat } from '@Hooks/useFormat';
 import { useScheduleText } from '@Hooks/useScheduleText';
 import { useTranslation } from '@Hooks/useTranslation';
@@ -32,6 +32,8 @@ export function useBlockLook({ typeOf, isQueued, clashing }: CalendarDays) {
       const details = present([hours, company, address]);
       return {
         title,
+        // A company's visits share one title.
+        narrowTitle: assignment && address,
         details,
         label: present([
           title,

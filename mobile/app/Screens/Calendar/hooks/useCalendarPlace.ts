@@ -1,6 +1,6 @@
-import { useParams } from '@Hooks/useAppNavigation';
 import { useToday } from '@Hooks/useNow';
 import { useProfile } from '@Hooks/useProfile';
+import { useShownParams } from '@Hooks/useShownParams';
 import {
   CALENDAR_VIEWS,
   type CalendarView,
@@ -9,16 +9,14 @@ import {
   periodOf,
 } from '@planner/core/calendar/periods';
 import { type Day, monthOf } from '@planner/core/time/days';
-import { type NavigationProp, useNavigation } from '@react-navigation/native';
 import { usePreferences } from '@Stores/preferences';
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
 
 type Place = { date?: Day; view?: CalendarView };
 
-/** The day and view on show. They live in the route, so that links and a reload keep them. */
+/** The day and view on show. The same object until one of them changes. */
 export function useCalendarPlace() {
-  const params = useParams<'Calendar'>();
-  const navigation = useNavigation<NavigationProp<{ Calendar: Place }, 'Calendar'>>();
+  const [params, change] = useShownParams<Place>();
   const today = useToday();
   const firstWeekday = firstWeekdayOf(useProfile().region);
   const lastView = usePreferences((state) => state.calendarView);
@@ -27,25 +25,27 @@ export function useCalendarPlace() {
   const date = params.date ?? today;
   const goTo = useCallback(
     (place: Place) => {
-      navigation.setParams(place);
+      change(place);
       if (place.view) usePreferences.setState({ calendarView: place.view });
     },
-    [navigation],
+    [change],
   );
 
-  return {
-    view,
-    date,
-    today,
-    firstWeekday,
-    goTo,
-    period: periodOf(view, date, firstWeekday),
-    /** Every day that is drawn: the day strip's week, or the month's whole weeks. */
-    drawn:
-      view === 'month'
-        ? monthGridOf(monthOf(date), firstWeekday)
-        : periodOf('week', date, firstWeekday),
-  };
+  return useMemo(
+    () => ({
+      view,
+      date,
+      today,
+      goTo,
+      period: periodOf(view, date, firstWeekday),
+      /** Every day that is drawn: the day strip's week, or the month's whole weeks. */
+      drawn:
+        view === 'month'
+          ? monthGridOf(monthOf(date), firstWeekday)
+          : periodOf('week', date, firstWeekday),
+    }),
+    [view, date, today, goTo, firstWeekday],
+  );
 }
 
 export type CalendarPlace = ReturnType<typeof useCalendarPlace>;

@@ -1,5 +1,5 @@
 import { isWaiting, shownStatusOf, STATUS_LOOKS } from '@Components/Companies/statusLooks';
-import type { BlockLook } from '@Components/TimeGrid/GridBlock';
+import type { BlockLook } from '@Components/TimeGrid/blockLook';
 import { useAppNavigation } from '@Hooks/useAppNavigation';
 import { useScheduleText } from '@Hooks/useScheduleText';
 import { useTheme } from '@Hooks/useTheme';

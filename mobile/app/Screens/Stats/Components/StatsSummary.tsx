@@ -1,6 +1,7 @@
 import { AppText } from '@Components/AppText';
 import { Card } from '@Components/Card';
 import { Donut } from '@Components/Charts/Donut';
+import { Deferred } from '@Components/Deferred';
 import { Section } from '@Components/Section';
 import { Inline, Stack } from '@Components/Stack';
 import { useActivityTypes } from '@Hooks/useActivityTypes';
@@ -48,18 +49,20 @@ export function StatsSummary({ stats }: { stats: PeriodStats }) {
         ))}
       </Card>
       <Section title={t('stats.hoursByType')}>
-        <Donut
-          label={t('stats.hoursByType')}
-          centerValue={format.duration(stats.minutes)}
-          centerLabel={t('stats.inAll')}
-          slices={byType.map(({ key, name, color, tally }) => ({
-            key,
-            label: name,
-            color,
-            value: tally.minutes,
-            valueLabel: format.duration(tally.minutes),
-          }))}
-        />
+        <Deferred>
+          <Donut
+            label={t('stats.hoursByType')}
+            centerValue={format.duration(stats.minutes)}
+            centerLabel={t('stats.inAll')}
+            slices={byType.map(({ key, name, color, tally }) => ({
+              key,
+              label: name,
+              color,
+              value: tally.minutes,
+              valueLabel: format.duration(tally.minutes),
+            }))}
+          />
+        </Deferred>
       </Section>
     </>
   );

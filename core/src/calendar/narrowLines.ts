@@ -1,0 +1,10 @@
+/** Wraps at spaces only. A word that is too long keeps a line to itself, to be cut at the edge. */
+export function narrowLines(text: string, lettersPerLine: number, mostLines: number): string {
+  const lines: string[] = [];
+  for (const word of text.split(/\s+/).filter(Boolean)) {
+    const joined = `${lines.at(-1)} ${word}`;
+    if (lines.length > 0 && joined.length <= lettersPerLine) lines[lines.length - 1] = joined;
+    else lines.push(word);
+  }
+  return lines.slice(0, mostLines).join('\n');
+}

@@ -1,0 +1,93 @@
+import { AppText } from '@Components/AppText';
+import { Icon, type IconName } from '@Components/Icon';
+import { FONTS, RADIUS, SIZE, SPACE, TYPE } from '@Constants/Theme';
+import { narrowLines } from '@planner/core/calendar/narrowLines';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { BlockLook } from './blockLook';
+import { GRID_TEXT_SCALE } from './metrics';
+
+/** A block this wide, at the normal text size, has room for details beside its marks. */
+export const WIDE_FROM = 110;
+
+const WIDE = { lineHeight: 18, titleLines: 2 };
+const NARROW = { lineHeight: 13, titleLines: 4, fontSize: 11, letterWidth: 6 };
+
+/** The size is at the normal text size. */
+interface Room {
+  width: number;
+  height: number;
+  ink: string;
+}
+
+const linesIn = (height: number, lineHeight: number) =>
+  Math.max(1, Math.floor((height - SPACE.xs) / lineHeight));
+
+export function WideText({ look, height, ink }: Room & { look: BlockLook }) {
+  const lines = linesIn(height, WIDE.lineHeight);
+  const details = look.details.slice(0, lines - 1);
+  const text = { color: ink, maxFontSizeMultiplier: GRID_TEXT_SCALE };
+  const titleLines = Math.min(lines - details.length, WIDE.titleLines);
+  return (
+    <>
+      <View style={styles.titleRow}>
+        <AppText {...text} numberOfLines={titleLines} style={styles.title}>
+          {look.title}
+        </AppText>
+        {look.icons.map((name) => (
+          <Icon key={name} name={name} size="small" color={ink} />
+        ))}
+      </View>
+      {details.map((detail) => (
+        <AppText key={detail} {...text} numberOfLines={1} style={styles.detail}>
+          {detail}
+        </AppText>
+      ))}
+      {look.hasGrip && <View style={[styles.grip, { backgroundColor: ink }]} />}
+    </>
+  );
+}
+
+/** Its props are plain values, so that a series is not drawn again from one week to the next. */
+export const NarrowText = memo(function NarrowText({
+  title,
+  icon,
+  width,
+  height,
+  ink,
+}: Room & { title: string; icon?: IconName }) {
+  const lines = linesIn(height, NARROW.lineHeight);
+  const mark = lines > 1 && icon;
+  const titleLines = Math.min(mark ? lines - 1 : lines, NARROW.titleLines);
+  return (
+    <>
+      <AppText color={ink} maxFontSizeMultiplier={GRID_TEXT_SCALE} style={styles.narrow}>
+        {narrowLines(title, Math.floor(width / NARROW.letterWidth), titleLines)}
+      </AppText>
+      {mark && <Icon name={mark} size="small" color={ink} />}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  title: { ...TYPE.small, flexShrink: 1, fontFamily: FONTS.semibold, lineHeight: WIDE.lineHeight },
+  detail: { ...TYPE.caption, lineHeight: WIDE.lineHeight },
+  // Far wider than its block, which cuts it: a line that wrapped would break inside a word.
+  narrow: {
+    width: SIZE.readableWidth,
+    fontSize: NARROW.fontSize,
+    lineHeight: NARROW.lineHeight,
+    letterSpacing: -0.3,
+  },
+  grip: {
+    position: 'absolute',
+    bottom: SPACE.xxs,
+    alignSelf: 'center',
+    width: SPACE.lg,
+    height: SIZE.thickLine,
+    borderRadius: RADIUS.round,
+    opacity: 0.4,
+  },
+});
