@@ -13,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
 import { NOTICE_LOOKS, type NoticeAction } from './Banner';
+import { Deferred } from './Deferred';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 
@@ -69,10 +70,21 @@ function Toast(props: MessageComponentProps) {
   );
 }
 
+const DeferredToast = (props: MessageComponentProps) => (
+  <Deferred>
+    <Toast {...props} />
+  </Deferred>
+);
+
 // The library's own fade-out ends by clearing whichever toast is showing by then.
 export const ToastHost = () => (
   <View style={useStyles().host}>
-    <FlashMessage position="top" animated={false} hideOnPress={false} MessageComponent={Toast} />
+    <FlashMessage
+      position="top"
+      animated={false}
+      hideOnPress={false}
+      MessageComponent={DeferredToast}
+    />
   </View>
 );
 

@@ -15,6 +15,7 @@ import { useSession } from '@Stores/session';
 import { useEffect, useLayoutEffect, useMemo } from 'react';
 
 import { signedOutRoutes } from './account';
+import { STACK_SCENE_OPTIONS } from './Components/Scene';
 import { screenLayout } from './Components/ScreenBoundary';
 import { TabBar } from './Components/TabBar';
 import { linking } from './linking';
@@ -73,7 +74,7 @@ function RootStack() {
       // A link that was opened while signed out is followed after signing in.
       UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
       screenLayout={screenLayout}
-      screenOptions={{ headerShown: false, animation: 'slide_from_right' }}
+      screenOptions={{ headerShown: false, ...STACK_SCENE_OPTIONS }}
     >
       {!token && stackScreens(hasSeenIntro ? { ...signInRoutes, Intro } : signedOutRoutes)}
       {token && !locale && (

@@ -39,6 +39,14 @@ export function useGridScroll(segments: readonly Segment<unknown>[], openAtMin =
     hasOpened.current = true;
   }, [arrangement]);
 
+  /** Brings a block into sight, unless its start is. */
+  function show({ startMin }: Segment<unknown>) {
+    const below = startMin * minuteHeight - viewport.current.top;
+    if (below < 0 || below > viewport.current.height - LEAD_MIN * minuteHeight) {
+      scrollTo((startMin - LEAD_MIN) * minuteHeight);
+    }
+  }
+
   const scrollProps = {
     ref: scrollView,
     contentOffset,
@@ -47,7 +55,7 @@ export function useGridScroll(segments: readonly Segment<unknown>[], openAtMin =
     onLayout: ({ nativeEvent }) => (viewport.current.height = nativeEvent.layout.height),
   } satisfies ScrollViewProps & { ref: unknown };
 
-  return { scrollProps, viewport, scrollTo };
+  return { scrollProps, viewport, scrollTo, show };
 }
 
 export type GridScroll = ReturnType<typeof useGridScroll>;

@@ -10,6 +10,8 @@ import { type ReactElement, Suspense } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { z } from 'zod';
 
+import { Scene } from './Scene';
+
 /** A link can hold anything, so params with these names are checked for every screen. */
 const linkParamsSchema = z
   .object({
@@ -51,10 +53,15 @@ export function screenLayout({
   route: { params?: object };
   children: ReactElement;
 }) {
-  if (!linkParamsSchema.safeParse(route.params).success) return <DeadEnd reason="badLink" />;
   return (
-    <ErrorBoundary FallbackComponent={Crashed} onError={reportCrash}>
-      <Suspense fallback={<Loading />}>{children}</Suspense>
-    </ErrorBoundary>
+    <Scene>
+      {linkParamsSchema.safeParse(route.params).success ? (
+        <ErrorBoundary FallbackComponent={Crashed} onError={reportCrash}>
+          <Suspense fallback={<Loading />}>{children}</Suspense>
+        </ErrorBoundary>
+      ) : (
+        <DeadEnd reason="badLink" />
+      )}
+    </Scene>
   );
 }

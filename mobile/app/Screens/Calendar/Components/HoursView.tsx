@@ -18,6 +18,7 @@ import { StyleSheet } from 'react-native';
 
 import { useBlockLook } from '../hooks/useBlockLook';
 import type { CalendarDays } from '../hooks/useCalendarDays';
+import { useShowJustSaved } from '../hooks/useShowJustSaved';
 import { DragLayer } from './DragLayer';
 import { SwipeArea } from './SwipeArea';
 
@@ -45,6 +46,7 @@ export function HoursView({ period, today, calendar, onStep }: Props) {
     calendar.loading ? [] : columns.flat(),
     todayColumn < 0 ? undefined : minuteOfDayAt(Date.now(), timeZone) - 60,
   );
+  useShowJustSaved(columns.flat(), calendar.isQueued, scroll);
   const width =
     days.length > 1
       ? metrics.bodyWidth / days.length
