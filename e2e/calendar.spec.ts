@@ -108,6 +108,7 @@ test('swipes, buttons, the month picker and Today move between periods', async (
 
   await heading(app).click();
   await button(app, 'June 2031').click();
+  await expect(app).toHaveURL(/date=2031-06/);
   await app.reload();
   await expect(heading(app)).toContainText('Jun 27, 2031');
   await button(app, /^Go to today/).click();

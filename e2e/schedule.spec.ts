@@ -53,6 +53,7 @@ for (const timeZone of ['America/New_York', 'Europe/Madrid', 'America/Santiago']
       await startActivity(page, 'Lunch', monday, '12:00', '13:00');
       await button(page, 'Save').click();
       await expect(blocks(page, 'Lunch')).toBeVisible();
+      await expect(page).toHaveURL(new RegExp(`date=${monday}`));
       await page.reload();
       await expect(blocks(page, 'Lunch')).toBeVisible();
       expect(await storedStarts(user)).toHaveLength(1);
