@@ -1,8 +1,14 @@
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { restoreEditOf } from '@planner/core/money/transactionEdits';
+import { activityFields, timingAt } from '@planner/core/schedule/testing/rows';
+import { monthOf } from '@planner/core/time/days';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 
 import { SESSION_IDLE_MS } from '../auth/sessions';
+import { put } from '../bank/testing/bankUser';
 import { apiClient } from '../testing/apiUser';
+import { everyRowOf } from '../testing/furnishAccount';
 import { type Call, calls } from './testing/calls';
+import type { Place } from './testing/places';
 import { fieldOf, isIdField, withValueAt } from './testing/sampleInput';
 import { STRANGER, twoAccounts } from './testing/twoAccounts';
 
@@ -70,9 +76,21 @@ test('only these routes are open to anyone', () => {
 });
 
 describe.each(calls)('$name', (call: Call) => {
-  let places: Awaited<ReturnType<typeof world.placesOf>>;
+  let places: Place[];
+  let idPlaces: Place[];
   beforeAll(async () => {
-    places = await world.placesOf(call);
+    places = await world.readyFor(call);
+    idPlaces = places.filter(
+      ({ path, value }) => isIdField(fieldOf(path)) && typeof value === 'string',
+    );
+  });
+  afterAll(() => world.db.unmark());
+
+  // A refusal for another reason would hide a missing check. If this fails, add an example.
+  test('has each of its ids tried in an input that otherwise succeeds', () => {
+    expect(idPlaces.filter(({ succeeds }) => !succeeds).map(({ path }) => path.join('.'))).toEqual(
+      [],
+    );
   });
 
   test.skipIf(call.isPublic)('needs a live session', async () => {
@@ -90,9 +108,8 @@ describe.each(calls)('$name', (call: Call) => {
     const plain = await world.probe(call, places[0]?.input);
     expect(JSON.stringify(plain)).not.toContain(STRANGER);
 
-    for (const { path, value, input } of places) {
+    for (const { path, input } of idPlaces) {
       const field = fieldOf(path);
-      if (!isIdField(field) || typeof value !== 'string') continue;
       const unknown = await world.probe(call, withValueAt(input, path, 'unknown'));
       for (const id of world.strangerIds(field)) {
         const where = `${path.join('.')} = ${id}`;
@@ -101,11 +118,9 @@ describe.each(calls)('$name', (call: Call) => {
           withValueAt(input, path, id),
           async () => {
             expect(await rowsAboutStranger(), where).toBe(strangerRows);
-            if (CHOSEN_BY_CALLER.includes(field)) return;
-            expect(
-              (await rowsAbout([world.caller.user.userId])).includes(id),
-              `stored ${where}`,
-            ).toBe(false);
+            const own = await rowsAbout([world.caller.user.userId]);
+            const stored = CHOSEN_BY_CALLER.includes(field) ? own.replaceAll(id, '') : own;
+            expect(stored.includes(id) || stored.includes(STRANGER), `stored ${where}`).toBe(false);
           },
         );
         expect({ status, code }, where).toEqual({ status: unknown.status, code: unknown.code });
@@ -134,4 +149,37 @@ describe.each(calls)('$name', (call: Call) => {
       }
     }
   });
+});
+
+test("a stranger's ids that were stored unchecked lead to nothing of theirs", async () => {
+  onTestFinished(async () => void (await world.db.undo()));
+  const { user, id, today } = world.caller;
+  const theirs = world.stranger.id;
+  const month = monthOf(today);
+  const debitsOf = async () => (await user.rows('transactions')).filter(({ bank }) => bank);
+  const activitiesBefore = await user.rows('activities');
+
+  const series = activityFields(timingAt(`${today}T02:00`, 30, { freq: 'daily' }));
+  const part = { ...series, id: 'part', seriesId: theirs('series'), kind: 'general' } as const;
+  const restored = { activities: [{ ...part, done: false }], marks: [], extend: false };
+  await user.edit({ action: 'activity.restore', ...restored });
+  await user.edit({ action: 'activity.delete', id: 'part', day: today, scope: 'future' });
+  expect(await user.rows('activities')).toHaveLength(activitiesBefore.length);
+
+  const entry = (await user.rows('transactions')).find((row) => row.id === id('entry'));
+  const billInstanceId = `${theirs('bill')}:${month}`;
+  await user.edit(restoreEditOf({ ...entry, id: 'payment', billInstanceId }));
+  await expect(
+    user.edit({ action: 'bill.markUnpaid', billId: theirs('bill'), month }),
+  ).rejects.toMatchObject({ code: 'notFound' });
+  await user.edit({ action: 'transaction.delete', id: 'payment', month });
+
+  const debitsBefore = await debitsOf();
+  const steps = [put('posted', today, -700, { pendingId: theirs('2000') })];
+  await user.api.bank.scriptSample({ bank: 'empty', steps });
+  await user.api.bank.sync();
+  expect(await debitsOf()).toHaveLength(debitsBefore.length + 1);
+
+  expect(JSON.stringify(await everyRowOf(user))).not.toContain(STRANGER);
+  expect(await rowsAboutStranger()).toBe(strangerRows);
 });

@@ -39,7 +39,7 @@ export async function furnishAccount(
     fields: { name: mark, color: '#123456', kind: 'visit' },
   });
   const details = { title: mark, notes: `${mark} "ñ" \\ 🗓`, address: mark, typeId };
-  const daily = timingAt(`${today}T06:00`, 30, { freq: 'daily' });
+  const daily = timingAt(`${today}T05:00`, 30, { freq: 'daily' });
   await edit({
     action: 'activity.create',
     id: id('series'),
@@ -98,24 +98,30 @@ export async function furnishAccount(
     });
   }
 
-  const visit = visitAt(`${addDays(today, 1)}T14:00`, { address: mark, notes: mark });
+  const visit = visitAt(`${addDays(today, 1)}T00:30`, { address: mark, notes: mark });
   const own = await createCompany(user, mark);
   const memberId = await own.hire(colleague);
   const assigned = await own.assign(memberId, visit);
   await answer(colleague, assigned, {
     type: 'propose',
-    slot: slotAt(`${addDays(today, 1)}T16:00`),
+    slot: slotAt(`${addDays(today, 1)}T03:30`),
   });
   const employer = await createCompany(colleague, `${mark} employer`);
-  await employer.assign(await employer.hire(user), visit);
+  const received = await employer.assign(await employer.hire(user), visit);
   await api.push.register({ token: id('push') });
 
   return {
     user,
     colleague,
+    id,
+    today,
     companyId: own.companyId,
+    employerId: employer.companyId,
+    received,
     memberId,
     assigned,
     inviteCode: await own.invite(),
   };
 }
+
+export type FurnishedAccount = Awaited<ReturnType<typeof furnishAccount>>;

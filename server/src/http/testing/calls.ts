@@ -29,9 +29,9 @@ const routes = Object.entries(contract).flatMap(([feature, procedures]) =>
       name: `${feature}.${name}`,
       isPublic: meta.isPublic === true,
       schema: inputSchema ?? z.undefined(),
-      isInUrl: (field) => route.method === 'GET' || route.path.includes(`{${String(field)}}`),
+      isInUrl: (field) => route.method === 'GET' || route.path!.includes(`{${String(field)}}`),
       send: (api, input) =>
-        (api as unknown as Procedures)[feature][name](input).then(
+        (api as unknown as Procedures)[feature]![name]!(input).then(
           (body) => ({ status: 200, body }),
           ({ status = 0, code, data }) => ({ status, code, body: data }),
         ),
@@ -40,7 +40,7 @@ const routes = Object.entries(contract).flatMap(([feature, procedures]) =>
 );
 
 const edits = (route: Call) =>
-  (editSchema as z.ZodDiscriminatedUnion<z.ZodObject[]>).options.map((edit) => ({
+  (editSchema as unknown as z.ZodDiscriminatedUnion<z.ZodObject[]>).options.map((edit) => ({
     ...route,
     name: `edit ${(edit.shape.action as z.ZodLiteral).value}`,
     schema: (route.schema as z.ZodObject).extend({ edit }),

@@ -1,19 +1,17 @@
 import { randomUUID } from 'node:crypto';
 
 import type { TableName } from '@planner/core/sync/tables';
-import { uniformInt } from 'pure-rand/distribution/uniformInt';
-import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
 
-import { everyRowOf, furnishAccount } from '../../testing/furnishAccount';
+import { everyRowOf, furnishAccount, type FurnishedAccount } from '../../testing/furnishAccount';
 import { openTestDatabase } from '../../testing/testDatabase';
 import { startTestServer } from '../../testing/testServer';
 import type { Call } from './calls';
-import { placesIn, sampleInput } from './sampleInput';
+import { examplesFor } from './examples';
+import { findPlaces } from './places';
 import { undoableDatabase } from './undoableDatabase';
 
 export const STRANGER = 'stranger';
 const TODAY = '2027-01-01';
-const TRIES = 200;
 const TEXTS = [
   TODAY,
   `${TODAY}T10:00`,
@@ -42,10 +40,11 @@ const KIND_OF_FIELD: Record<string, TableName | 'companies' | 'members'> = {
   billInstanceId: 'billInstances',
   companyId: 'companies',
   memberId: 'members',
+  memberIds: 'members',
 };
 
 /** For a field's name, the ids that belong to this account alone. */
-async function idsOf(account: Awaited<ReturnType<typeof furnishAccount>>, common: Set<string>) {
+async function idsOf(account: FurnishedAccount, common: Set<string>) {
   const byKind = {
     ...Object.fromEntries(
       Object.entries(await everyRowOf(account.user)).map(([table, rows]) => [
@@ -70,6 +69,7 @@ export async function twoAccounts() {
   const rowsOfAnyAccount = Object.values(await everyRowOf(await server.signUp())).flat();
   const common = new Set(rowsOfAnyAccount.map(({ id }) => id));
   const [ownIds, strangerIds] = [await idsOf(caller, common), await idsOf(stranger, common)];
+  const exampleOf = await examplesFor(server, caller);
   await db.mark();
 
   /** Sends the input as the caller, lets `inspect` see what a success did, and undoes it. */
@@ -83,39 +83,15 @@ export async function twoAccounts() {
     }
   }
 
-  /** For each place that the call's input can have, an input with it: one that succeeds, if found. */
-  async function placesOf(call: Call) {
-    const generator = xoroshiro128plus(Number(process.env.SEED ?? 1));
-    const pick = <T>(choices: readonly T[]) =>
-      choices[uniformInt(generator, 0, Math.max(choices.length - 1, 0))];
-    const idsFor = (field: string) =>
-      field in KIND_OF_FIELD ? ownIds(field) : pick([ownIds(field), known]);
-    const known = ['new'];
-    const places = new Map<
-      string,
-      { path: (string | number)[]; value: unknown; input: unknown; succeeds: boolean }
-    >();
-    for (let attempt = 0; attempt < TRIES; attempt++) {
-      const input = sampleInput(call.schema, { pick, texts: TEXTS, idsFor });
-      const labelled = placesIn(input).map(
-        (place) => [`${place.path} ${place.value === null}`, place] as const,
-      );
-      const open = labelled.filter(([label]) => !places.get(label)?.succeeds);
-      if (open.length === 0) continue;
-      const { status } = await probe(call, input);
-      const succeeds = status === 200;
-      // Ids that were found are worth trying again with other values.
-      if (status !== 404 && status !== 400)
-        known.push(
-          ...placesIn(input)
-            .filter(({ path }) => path.at(-1) === 'id')
-            .map(({ value }) => String(value)),
-        );
-      for (const [label, place] of open) places.set(label, { ...place, input, succeeds });
-    }
-    return [...places.values()];
+  /** Readies the account for a call, until `db.unmark`, and finds the places of its input. */
+  async function readyFor(call: Call) {
+    const example = await exampleOf(call);
+    await db.mark();
+    const idsFor = (field: string) => [...ownIds(field), 'new'];
+    const isAccepted = async (input: unknown) => (await probe(call, input)).status === 200;
+    return findPlaces(call.schema, example, { texts: TEXTS, idsFor }, isAccepted);
   }
 
   const stop = () => server.stop().then(db.close);
-  return { server, db, caller, stranger, strangerIds, probe, placesOf, stop };
+  return { server, db, caller, stranger, strangerIds, probe, readyFor, stop };
 }

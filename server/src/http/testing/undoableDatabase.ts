@@ -32,6 +32,8 @@ export async function undoableDatabase(real: Database) {
     statement: nested,
     mark: () => tx.rows('savepoint mark'),
     undo: () => tx.rows('rollback to mark'),
+    /** Goes back to the mark before the last one. */
+    unmark: () => tx.rows('release mark').then(() => tx.rows('rollback to mark')),
     async close() {
       finish();
       await finished;
