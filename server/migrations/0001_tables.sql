@@ -418,6 +418,7 @@ CREATE INDEX "places_userId_bucket_index" ON "places" USING btree ("userId","buc
 CREATE INDEX "places_userId_seq_index" ON "places" USING btree ("userId","seq");--> statement-breakpoint
 CREATE INDEX "activities_userId_bucket_index" ON "activities" USING btree ("userId","bucket");--> statement-breakpoint
 CREATE INDEX "activities_userId_seq_index" ON "activities" USING btree ("userId","seq");--> statement-breakpoint
+CREATE INDEX "activities_assigned_index" ON "activities" USING btree ("userId") WHERE assignment is not null;--> statement-breakpoint
 CREATE INDEX "activities_company_index" ON "activities" USING btree ((case when assignment->>'readOnly' = 'false' then assignment->>'companyId' end),"id") WHERE (case when assignment->>'readOnly' = 'false' then assignment->>'companyId' end) is not null;--> statement-breakpoint
 CREATE INDEX "activity_types_userId_bucket_index" ON "activity_types" USING btree ("userId","bucket");--> statement-breakpoint
 CREATE INDEX "activity_types_userId_seq_index" ON "activity_types" USING btree ("userId","seq");--> statement-breakpoint

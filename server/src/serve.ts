@@ -1,4 +1,5 @@
 import { createApp } from './app';
+import { brandIndex } from './bank/merchants/brands';
 import { migrate } from './db/format';
 import { openDatabase } from './db/openDatabase';
 import { startJobs } from './jobs/runner';
@@ -11,6 +12,7 @@ export async function serve(settings: Settings) {
   try {
     await db.transaction(migrate);
     const services = createServices(settings, db);
+    if (services.aggregator) brandIndex();
     const app = await createApp(services);
     const url = await app.listen({ host: settings.host, port: settings.port });
     const stopJobs = await startJobs(services);

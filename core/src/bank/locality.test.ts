@@ -8,9 +8,10 @@ import { reconcile } from './reconcile';
 import { linkRefunds } from './refunds';
 import { locatorOf } from './rowEdits';
 import { bankRow, LinkedAccount } from './testing/linkedAccount';
+import { removeAccounts } from './unlink';
 
 const stepSchema = fc.record({
-  kind: fc.nat(17),
+  kind: fc.nat(18),
   // Near month edges, and close enough together to form chains.
   date: fc
     .oneof(fc.integer({ min: 22, max: 40 }), fc.nat(150))
@@ -106,6 +107,8 @@ function take(account: LinkedAccount, { kind, date, cents, pick, other }: Step, 
         ? { action: 'bill.markUnpaid', ...instance }
         : { action: 'bill.delete', id: bill.id },
     );
+  if (kind === 18 && row && pick % 2 === 0)
+    return account.write((book) => removeAccounts(book, [row.accountId!]));
   if (kind === 17 && pick % 4 === 0)
     return account.edit({
       action: 'profile.update',

@@ -37,7 +37,7 @@ function findPurchases(merchantRows: BankRow[], purchaseOf: Map<BankRow, BankRow
  */
 export async function linkRefunds(book: Book, since: Day): Promise<BankRow[]> {
   const from = monthOf(addDays(since, -REFUND_DAYS));
-  const rows = (await book.list('transactions', { from })).filter(isBankRow);
+  const rows = (await book.list('transactions', { from, where: { bank: {} } })).filter(isBankRow);
   const purchaseOf = new Map<BankRow, BankRow>();
   const named = rows.filter(({ bank }) => bank.merchant);
   for (const merchantRows of groupBy(named, merchantKeyOf).values()) {

@@ -1,18 +1,22 @@
+import type { Transaction } from '../money/transaction';
 import type { Book } from '../sync/book';
-import { FIRST_DAY } from '../time/days';
 import { reconcile } from './reconcile';
 import { linkRefunds } from './refunds';
 
 /** Removes accounts with their imported rows. Manual entries stay, without the account. */
 export async function removeAccounts(book: Book, accountIds: readonly string[]): Promise<void> {
-  for (const row of await book.list('transactions')) {
-    if (!accountIds.includes(row.accountId ?? '')) continue;
-    if (row.bank) book.remove('transactions', row);
-    else book.update('transactions', row, { accountId: null });
+  const changed: Transaction[] = [];
+  for (const accountId of accountIds) {
+    for (const row of await book.list('transactions', { where: { accountId } })) {
+      changed.push(row);
+      if (row.bank) book.remove('transactions', row);
+      else book.update('transactions', row, { accountId: null });
+    }
   }
-  await linkRefunds(book, FIRST_DAY);
+  const [earliest] = changed.map(({ date }) => date).sort();
+  const refunds = earliest ? await linkRefunds(book, earliest) : [];
   // While the accounts are still there, since the rules skip a user who has none.
-  await reconcile(book, 'all');
+  await reconcile(book, [...changed, ...refunds]);
   for (const id of accountIds) book.remove('bankAccounts', await book.require('bankAccounts', id));
 }
 

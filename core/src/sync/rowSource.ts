@@ -9,7 +9,7 @@ export interface MonthSpan {
   to?: Month;
 }
 
-/** Fields that must equal these plain values. Of a field that is an object, its own text fields. */
+/** Fields that must equal these plain values. An object must be there, and have this text. */
 export type Where<R> = {
   [K in keyof R]?: NonNullable<R[K]> extends object
     ? { [Inner in keyof NonNullable<R[K]>]?: string }

@@ -5,6 +5,8 @@ import { type Database, inOrder, type Statement, type Tx } from './database';
 
 const CONNECTIONS = 10;
 const CONNECT_TIMEOUT_MS = 5000;
+/** A new connection has to plan every statement again. */
+const IDLE_TIMEOUT_MS = 5 * 60_000;
 const QUERY_TIMEOUT_MS = 60_000;
 /** Each costs memory in every connection. Statements past this many are planned at each use. */
 const MAX_PREPARED = 300;
@@ -90,6 +92,7 @@ export function openPostgres(connectionString: string): Database {
     connectionString,
     max: CONNECTIONS,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
     keepAlive: true,
     pipeline: true,
   });

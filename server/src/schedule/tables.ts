@@ -42,6 +42,9 @@ export const activities = pgTable(
   },
   (table) => [
     ...syncedKeys(table),
+    index('activities_assigned_index')
+      .on(table.userId)
+      .where(sql`assignment is not null`),
     index('activities_company_index')
       .on(sql.raw(VISIBLE_TO), table.id)
       .where(sql.raw(`${VISIBLE_TO} is not null`)),

@@ -19,7 +19,8 @@ export const closedSpan = ({ from = monthOf(FIRST_DAY), to = monthOf(LAST_DAY) }
 function equalities(field: string, wanted: unknown, bind: Bind): string[] {
   if (wanted === null) return [`"${field}" is null`];
   if (typeof wanted !== 'object') return [`"${field}" = ${bind(wanted)}`];
-  return Object.entries(wanted).map(([inner, text]) => `"${field}"->>'${inner}' = ${bind(text)}`);
+  const inner = Object.entries(wanted).map(([name, text]) => `->>'${name}' = ${bind(text)}`);
+  return [' is not null', ...inner].map((test) => `"${field}"${test}`);
 }
 
 function conditionOf<T extends TableName>(query: RowQuery<T>, bind: Bind) {

@@ -2,10 +2,11 @@ import { Refusal } from '@planner/core/refusals/refusal';
 import type { RowChange } from '@planner/core/sync/rowChange';
 
 import type { Statement } from '../db/database';
-import { parameters } from '../db/parameters';
-import { tableSql } from './storedTables';
+import { type Bind, parameters } from '../db/parameters';
+import { type Column, tableSql } from './storedTables';
 
 const MAX_ROWS_PER_USER = 500_000;
+const REMOVAL_COLUMNS = ['table', 'id'].map((name) => ({ name, type: 'text' }));
 
 export interface LockedUser {
   id: string;
@@ -13,60 +14,69 @@ export interface LockedUser {
   rowCount: number;
 }
 
+/** Rows go in a column at a time, which PostgreSQL reads much faster than one JSON array of them. */
+function columnOf(type: string, values: unknown[], bind: Bind): string {
+  if (!type.startsWith('json')) return `${bind(values)}::${type}[]`;
+  const lines = values.map((value) => JSON.stringify(value)).join('\n');
+  return `string_to_array(${bind(lines)}, E'\\n', 'null')::${type}[]`;
+}
+
 /** What stores one locked user's changes, each at its own feed position. */
 export function statementOfChanges(user: LockedUser, changes: readonly RowChange[]): Statement {
-  let seq = user.changeSeq;
-  const stamp = ({ bucket, id }: RowChange) => ({ userId: user.id, id, bucket, seq: ++seq });
-  const stamped = (puts: RowChange[]) => puts.map((put) => ({ ...put.row, ...stamp(put) }));
   const { values, bind } = parameters(user.id);
-  const recordset = (table: string, records: object[]) =>
-    `json_populate_recordset(null::${table}, ${bind(JSON.stringify(records))}::json)`;
   const steps: string[] = [];
-  let newRows = 0;
-  let deletedRows = 0;
+  let { changeSeq, rowCount } = user;
+
+  function insert(table: string, columns: readonly Column[], group: RowChange[]) {
+    const records = group.map((change) => (change.row ?? change) as Record<string, unknown>);
+    const arrays = [
+      `${bind(group.map(({ bucket }) => bucket))}::text[]`,
+      ...columns.map(({ name, type }) =>
+        columnOf(
+          type,
+          records.map((record) => record[name]),
+          bind,
+        ),
+      ),
+    ];
+    const names = columns.map(({ name }) => `"${name}"`).join(', ');
+    const before = bind(changeSeq);
+    changeSeq += group.length;
+    return `insert into ${table} ("userId", seq, bucket, ${names})
+      select $1, ${before}::bigint + place, bucket, ${names}
+      from unnest(${arrays.join(', ')}) with ordinality as given(bucket, ${names}, place)`;
+  }
 
   for (const table of new Set(changes.map((change) => change.table))) {
-    const { name, overwrite } = tableSql[table];
+    const { name, columns, overwrite } = tableSql[table];
     const own = changes.filter((change) => change.table === table);
     const removed = own.filter(({ row }) => !row);
     const inserted = own.filter(({ isNew }) => isNew);
     const updated = own.filter(({ row, isNew }) => row && !isNew);
-    const movedIds = new Set(updated.map(({ id }) => id));
-    const deletedIds = removed.map(({ id }) => id).filter((id) => !movedIds.has(id));
-    const step = (label: string, statement: string) =>
-      steps.push(`"${table} ${label}" as (${statement})`);
 
     if (removed.length > 0) {
-      const records = removed.map((change) => ({ table, ...stamp(change) }));
-      step(
-        'removals',
-        `insert into removals select * from ${recordset('removals', records)}
+      const movedIds = new Set(updated.map(({ id }) => id));
+      const deletedIds = removed.map(({ id }) => id).filter((id) => !movedIds.has(id));
+      rowCount -= deletedIds.length;
+      steps.push(
+        `${insert('removals', REMOVAL_COLUMNS, removed)}
           on conflict ("userId", "table", bucket, id) do update set seq = excluded.seq`,
-      );
-      step(
-        'deleted',
-        `delete from ${name}
-          where "userId" = $1 and id = any(${bind(deletedIds)}::text[])`,
+        `delete from ${name} where "userId" = $1 and id = any(${bind(deletedIds)}::text[])`,
       );
     }
-    if (inserted.length > 0) {
-      step('inserted', `insert into ${name} select * from ${recordset(name, stamped(inserted))}`);
-    }
+    if (inserted.length > 0) steps.push(insert(name, columns, inserted));
     if (updated.length > 0) {
-      step(
-        'updated',
-        `insert into ${name} select * from ${recordset(name, stamped(updated))}
-          on conflict ("userId", id) do update set ${overwrite}`,
+      steps.push(
+        `${insert(name, columns, updated)} on conflict ("userId", id) do update set ${overwrite}`,
       );
     }
-    newRows += inserted.length;
-    deletedRows += deletedIds.length;
+    rowCount += inserted.length;
   }
 
-  const rowCount = user.rowCount + newRows - deletedRows;
   if (rowCount > user.rowCount && rowCount > MAX_ROWS_PER_USER) {
     throw new Refusal('accountFull', { limit: MAX_ROWS_PER_USER });
   }
-  const counts = `"changeSeq" = ${bind(seq)}, "rowCount" = ${bind(rowCount)}`;
-  return [`with ${steps.join(', ')} update users set ${counts} where id = $1`, values];
+  const text = `with ${steps.map((step, index) => `step${index} as (${step})`).join(', ')}
+    update users set "changeSeq" = ${bind(changeSeq)}, "rowCount" = ${bind(rowCount)} where id = $1`;
+  return [text, values];
 }

@@ -28,13 +28,23 @@ const BOOKKEEPING = ['userId', 'bucket', 'seq'];
 const columnList = (names: string[], prefix = '') =>
   names.map((name) => `${prefix}"${name}"`).join(', ');
 
+export interface Column {
+  name: string;
+  type: string;
+}
+
 function sqlPartsOf(table: PgTable) {
-  const columns = Object.keys(getTableColumns(table));
+  const columns = Object.entries(getTableColumns(table))
+    .map(([name, column]): Column => ({ name, type: column.getSQLType() }))
+    .filter(({ name }) => !BOOKKEEPING.includes(name));
+  const names = columns.map(({ name }) => name);
+  const changing = ['bucket', 'seq', ...names.filter((name) => name !== 'id')];
   return {
     name: getTableName(table),
     /** The row's own fields. */
-    fields: columnList(columns.filter((column) => !BOOKKEEPING.includes(column))),
-    overwrite: `(${columnList(columns)}) = (${columnList(columns, 'excluded.')})`,
+    columns,
+    fields: columnList(names),
+    overwrite: `(${columnList(changing)}) = (${columnList(changing, 'excluded.')})`,
   };
 }
 

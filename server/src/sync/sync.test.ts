@@ -19,7 +19,7 @@ const expense = (id: string, date = '2027-01-05') => ({
   currency: 'USD',
   date,
   categoryId: 'food',
-  note: '"quoted" \\ ñ',
+  note: '"quoted" \\ ñ\n{NULL,null}',
   accountId: null,
   billInstanceId: null,
   bank: null,
@@ -81,6 +81,20 @@ test('the feed reports a new row whole, a move between months, and a deletion', 
   expect(await pull()).toEqual({ removals: [removal('2027-02')], rows: {} });
   expect(await pull()).toEqual({ removals: [], rows: {} });
 });
+
+test.each(['NULL', 'null', '', ' a ', '\\"', '{}', '\u001f\r\n🗓'])(
+  '%j stays text',
+  async (note) => {
+    const user = await server.signUp();
+    const row = {
+      ...expense('a'),
+      note,
+      mergedWith: { id: 'b', date: '2027-01-05', amountCents: 1, state: 'new' },
+    };
+    await write(user, (book) => book.insert('transactions', row));
+    expect(await user.rows('transactions')).toEqual([row]);
+  },
+);
 
 test('one large write arrives whole over several pages', async () => {
   const user = await server.signUp();

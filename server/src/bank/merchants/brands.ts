@@ -56,6 +56,9 @@ function buildIndex(): BrandIndex {
 
 let index: BrandIndex | undefined;
 
+/** The first call takes a noticeable moment, so a server makes it before it listens. */
+export const brandIndex = () => (index ??= buildIndex());
+
 export interface BrandMatch {
   category: MerchantCategory;
   /** A match that is not sure gives way to a trade word: "Target Pest Control" is not Target. */
@@ -78,7 +81,7 @@ function longestAt(names: Lexicon, words: string[], start: number) {
 
 /** The brand that a descriptor's words begin with or hold. Its first `nameLength` are the name. */
 export function findBrand(words: string[], nameLength: number): BrandMatch | null {
-  const { names, everydayWords } = (index ??= buildIndex());
+  const { names, everydayWords } = brandIndex();
   const isDistinctive = (term: string, shortest: number) =>
     term.length >= shortest && !everydayWords.has(term);
 
