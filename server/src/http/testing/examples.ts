@@ -74,7 +74,12 @@ async function exampleRoutes(server: TestServer, account: FurnishedAccount): Pro
       removeMember: onMember,
       teamSchedule: { companyId, memberId, ...windowOfDays(today, addDays(today, 6), 'UTC') },
       assignments: { companyId, memberId },
-      assign: { ...onMember, fields: visit },
+      assign: {
+        ...onMember,
+        fields: visit,
+        otherMemberIds: [memberId],
+        otherDays: [addDays(today, 3)],
+      },
       assignment: { id: assigned },
       editAssignment: { ...onProposal, fields: visit },
       cancelAssignment: onProposal,

@@ -29,7 +29,8 @@ export function sampleInput(schema: z.core.$ZodType, sampling: Sampling, path: P
   if (schema instanceof z.ZodArray) return [sample(schema.element, 0)];
   if (schema instanceof z.ZodUnion) return sample(pick(schema.options));
   if (schema instanceof z.ZodPipe) return sample(schema.in);
-  if (schema instanceof z.ZodOptional) return pick([undefined, sample(schema.unwrap())]);
+  if (schema instanceof z.ZodOptional || schema instanceof z.ZodDefault)
+    return pick([undefined, sample(schema.unwrap())]);
   if (schema instanceof z.ZodNullable) return pick([null, sample(schema.unwrap())]);
   if (schema instanceof z.ZodEnum) return pick(schema.options);
   if (schema instanceof z.ZodLiteral) return schema.value;

@@ -40,7 +40,7 @@ const KIND_OF_FIELD: Record<string, TableName | 'companies' | 'members'> = {
   billInstanceId: 'billInstances',
   companyId: 'companies',
   memberId: 'members',
-  memberIds: 'members',
+  otherMemberIds: 'members',
 };
 
 /** For a field's name, the ids that belong to this account alone. */
