@@ -4,8 +4,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { expect, test } from 'vitest';
 
-import { randomInts } from '../../bench/randomInts';
 import { apiUser, signUpAt } from '../../server/src/testing/apiUser';
+import { randomInts } from '../../server/src/testing/randomInts';
 import { expenseRequest, launch, newFolder, PATIENTLY, sortedIds } from '../testing/trial';
 
 const KILLS = Number(process.env.KILLS ?? 5);

@@ -1,7 +1,6 @@
-import { uniformInt } from 'pure-rand/distribution/uniformInt';
-import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
 import type { z } from 'zod';
 
+import { randomInts } from '../../testing/randomInts';
 import { type Path, placesIn, sampleInput, type Sampling } from './sampleInput';
 
 const TRIES = 200;
@@ -21,9 +20,8 @@ export async function findPlaces(
   { texts, idsFor }: Omit<Sampling, 'pick'>,
   isAccepted: (input: unknown) => Promise<boolean>,
 ): Promise<Place[]> {
-  const generator = xoroshiro128plus(Number(process.env.SEED ?? 1));
-  const pick = <T>(choices: readonly T[]) =>
-    choices[uniformInt(generator, 0, Math.max(choices.length - 1, 0))];
+  const between = randomInts(Number(process.env.SEED ?? 1));
+  const pick = <T>(choices: readonly T[]) => choices[between(0, Math.max(choices.length - 1, 0))];
   const places = new Map<string, Place>();
   for (let attempt = 0; attempt < TRIES; attempt++) {
     const input = attempt === 0 ? example : sampleInput(schema, { pick, texts, idsFor });
