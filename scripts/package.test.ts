@@ -23,6 +23,9 @@ async function expectToServe(source: string) {
   const worker = await (await fetch(`${url}/sw.js`)).text();
   const precached = [...worker.matchAll(/url:"([^"]+)"/g)].map(([, path]) => `/${path}`);
   expect(precached).toContain(script);
+  const { headers } = await fetch(url + script);
+  expect(headers.get('content-encoding')).toBe('gzip');
+  expect(headers.get('cache-control')).toContain('immutable');
   for (const path of precached)
     expect((await fetch(url + path, { method: 'HEAD' })).status, path).toBe(200);
 

@@ -51,7 +51,7 @@ export async function createApp(services: Services) {
       directives: {
         // It would break a server that is reached over plain HTTP.
         upgradeInsecureRequests: null,
-        connectSrc: ["'self'", 'data:', 'blob:', settings.crashReportOrigin ?? []].flat(),
+        connectSrc: ["'self'", 'data:', 'blob:'],
         imgSrc: ["'self'", 'data:', 'blob:'],
         workerSrc: ["'self'", 'blob:'],
         frameSrc: ["'self'", 'blob:'],

@@ -22,7 +22,6 @@ const environmentSchema = z
       .transform((list) => list.split(',').map((proxy) => proxy.trim()))
       .pipe(z.array(proxySchema))
       .optional(),
-    EXPO_PUBLIC_SENTRY_DSN: z.url({ protocol: /^https?$/ }).optional(),
     REQUESTS_PER_MINUTE: z.coerce.number().int().min(1).default(12_000),
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('warn'),
   })
@@ -45,8 +44,6 @@ export function readSettings(environment: Record<string, string | undefined>) {
     smtpUrl: env.SMTP_URL,
     mailFrom: env.MAIL_FROM,
     trustedProxies: env.TRUSTED_PROXIES,
-    /** Where the web build sends its crash reports. */
-    crashReportOrigin: env.EXPO_PUBLIC_SENTRY_DSN && new URL(env.EXPO_PUBLIC_SENTRY_DSN).origin,
     requestsPerMinute: env.REQUESTS_PER_MINUTE,
     logLevel: env.LOG_LEVEL,
     /** The test purchase and the sample banks. */

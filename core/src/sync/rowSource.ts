@@ -10,7 +10,7 @@ export interface MonthSpan {
 }
 
 /** Fields that must equal these plain values. An object must be there, and have this text. */
-export type Where<R> = {
+type Where<R> = {
   [K in keyof R]?: NonNullable<R[K]> extends object
     ? { [Inner in keyof NonNullable<R[K]>]?: string }
     : R[K];

@@ -9,7 +9,7 @@ import { attempts } from './tables';
 const WINDOW_MS = 15 * MINUTE_MS;
 
 /** The most attempts in a window for each subject, such as `sign-in by 203.0.113.7`. */
-export type AttemptLimits = Record<string, number>;
+type AttemptLimits = Record<string, number>;
 
 /** Counts one attempt for each subject, and refuses past any limit. All processes share the counts. */
 export async function countAttempt(services: Services, limits: AttemptLimits): Promise<void> {

@@ -21,7 +21,7 @@ const headerSchema = z.object({
 });
 const pageSchema = z.object({ table: z.string(), rows: z.array(z.looseObject({})) });
 
-export type Backup = Dump & Omit<z.infer<typeof headerSchema>, 'format'>;
+type Backup = Dump & Omit<z.infer<typeof headerSchema>, 'format'>;
 
 /** Gzipped JSON lines: a header, then pages of rows. The file appears only once it is whole. */
 export async function writeBackupFile(path: string, { pages, ...header }: Backup): Promise<void> {

@@ -91,14 +91,18 @@ test('the log holds no token, password, email, amount or note, even of a failed 
   }
 });
 
-test('the web app may reach the crash reporter, and no other origin', async () => {
-  const { url } = await start({
-    env: { EXPO_PUBLIC_SENTRY_DSN: 'https://key@sentry.example.com/7' },
+test('the web app may reach no other origin', async () => {
+  const { headers } = await fetch(`${(await start()).url}/health`);
+  expect(headers.get('content-security-policy')).toContain("connect-src 'self' data: blob:;");
+});
+
+test.each(['br', 'gzip'])('a large reply is compressed with %s', async (encoding) => {
+  const { url, signUp } = await start();
+  const reply = await fetch(`${url}/api/sync/changes?cursor=0`, {
+    headers: { authorization: `Bearer ${(await signUp()).token}`, 'accept-encoding': encoding },
   });
-  const { headers } = await fetch(`${url}/health`);
-  expect(headers.get('content-security-policy')).toContain(
-    "connect-src 'self' data: blob: https://sentry.example.com;",
-  );
+  expect(reply.headers.get('content-encoding')).toBe(encoding);
+  expect((await reply.json()).rows.profiles).toHaveLength(1);
 });
 
 test('the OpenAPI document describes the routes', async () => {

@@ -5,7 +5,7 @@ import { contract } from '@planner/core/contract/contract';
 import { authenticate } from '../auth/sessions';
 import type { Services } from '../services';
 
-export interface RequestContext {
+interface RequestContext {
   services: Services;
   authorization: string | undefined;
   language: Language;

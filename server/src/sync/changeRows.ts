@@ -28,7 +28,7 @@ export interface Changing {
 }
 
 /** `result` is stored as JSON when there is a key. `cursor` is the actor's feed position. */
-export interface Changed<Result> {
+interface Changed<Result> {
   result: Result;
   cursor: number;
 }

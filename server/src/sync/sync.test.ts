@@ -126,3 +126,20 @@ test('a cursor from another history is told to start again', async () => {
   const user = await server.signUp();
   expect(await user.api.sync.changes({ cursor: 1e9 })).toMatchObject({ mustRestart: true });
 });
+
+test('a full account takes no new row, and can still change and delete its rows', async () => {
+  const user = await server.signUp();
+  await write(user, (book) => book.insert('transactions', expense('a')));
+  await server.services.db.statement((tx) =>
+    tx.rows('update users set "rowCount" = 500000 where id = $1', [user.userId]),
+  );
+  const add = () => write(user, (book) => book.insert('transactions', expense('b')));
+
+  await expect(add()).rejects.toMatchObject({ code: 'accountFull' });
+  const moved = expense('a', '2027-03-01');
+  await write(user, (book) => book.update('transactions', expense('a'), moved));
+  await expect(add()).rejects.toMatchObject({ code: 'accountFull' });
+  await write(user, (book) => book.remove('transactions', moved));
+  await add();
+  expect(await user.rows('transactions')).toEqual([expense('b')]);
+});

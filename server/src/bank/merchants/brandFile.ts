@@ -4,7 +4,7 @@ import { dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 /** Brand names by the index's own path, such as `brands/shop/supermarket`. */
-export type BrandsByKind = Record<string, string[]>;
+type BrandsByKind = Record<string, string[]>;
 
 interface IndexEntry {
   locationSet: { include?: unknown[] };

@@ -59,7 +59,7 @@ let index: BrandIndex | undefined;
 /** The first call takes a noticeable moment, so a server makes it before it listens. */
 export const brandIndex = () => (index ??= buildIndex());
 
-export interface BrandMatch {
+interface BrandMatch {
   category: MerchantCategory;
   /** A match that is not sure gives way to a trade word: "Target Pest Control" is not Target. */
   isSure: boolean;
