@@ -30,7 +30,7 @@ export interface Batch extends Listing {
   removed: readonly ProviderRef[];
 }
 
-export interface ImportContext extends Pick<Filing, 'categoryOfMerchant'> {
+interface ImportContext extends Pick<Filing, 'categoryOfMerchant'> {
   now: number;
   /** Later ids must sort later: of two rows that say the same, the older one pairs first. */
   newId: () => string;

@@ -45,7 +45,7 @@ const fold = (word: string): string =>
 export const foldedWords = (text: string): string[] =>
   (text.match(WORD) ?? []).filter((word) => word !== '&').map(fold);
 
-export interface Descriptor {
+interface Descriptor {
   /** The payment processor's mark, such as `tst`. */
   processor: string | null;
   /** Everything after the bank's and the processor's additions. */

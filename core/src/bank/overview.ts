@@ -43,7 +43,9 @@ export function overviewOf(
     overviewIn(row.currency)[kind === 'income' ? 'incomeCents' : 'spendingCents'] += cents;
   }
   const rank = ({ currency }: CurrencyOverview) => (currency === homeCurrency ? '' : currency);
-  return [...overviews.values()].sort((a, b) => compareText(rank(a), rank(b)));
+  const isUsed = ({ currency, ...figures }: CurrencyOverview) =>
+    currency === homeCurrency || Object.values(figures).some((cents) => cents !== 0);
+  return [...overviews.values()].filter(isUsed).sort((a, b) => compareText(rank(a), rank(b)));
 }
 
 const placeOf = ({ isClosed, type, name, mask }: BankAccount) =>

@@ -11,7 +11,7 @@ export const PAIR_REACH = PAIR_DAYS + POSTING_DAYS;
 
 type Pair = Candidate<Transaction, BankRow>;
 
-export interface PairCandidates {
+interface PairCandidates {
   /** Equal amounts, in the order in which they get their turn. */
   exact: Pair[];
   /** An expense that "Mark paid" recorded, and a debit within the bill tolerance. */

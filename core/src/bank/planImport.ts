@@ -5,13 +5,13 @@ import { groupBy } from './nearby';
 import { postedRows, revisedRows, sameRows } from './recogniseRows';
 import { absorb, succeed } from './succession';
 
-export interface Arrival {
+interface Arrival {
   row: BankRow;
   /** The provider's id of the pending row that it replaces. */
   pendingId: string | null;
 }
 
-export interface ImportInput {
+interface ImportInput {
   stored: readonly BankRow[];
   /** Rows that the bank took away lately, kept in case they come back in another form. */
   withdrawn: readonly BankRow[];

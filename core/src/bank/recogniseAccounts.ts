@@ -7,7 +7,7 @@ type Likeness = (known: BankAccount, listed: ProviderAccount) => boolean;
 const isSameKind: Likeness = (known, listed) =>
   known.type === listed.type && known.currency === listed.currency && known.mask === listed.mask;
 
-export interface RecognisedAccounts {
+interface RecognisedAccounts {
   /** Our account ids by the provider's. Null for an account that a newer link serves. */
   idOf: Map<string, string | null>;
   /** Known accounts that came under a new link or a new id. */

@@ -8,7 +8,7 @@ import type { Scope } from './scope';
 import type { RowRef } from './transactionDetails';
 
 /** How long after a purchase money from its merchant is taken for a refund. */
-export const REFUND_DAYS = 366;
+const REFUND_DAYS = 366;
 
 const merchantKeyOf = (row: BankRow) => row.currency + row.bank.merchant;
 

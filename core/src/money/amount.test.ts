@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { amountText, MAX_AMOUNT_CENTS, parseAmount } from './amount';
-import { formatMoney, formatMoneyChange } from './format';
+import { formatMoney, formatMoneyChange, formatPercentChange } from './format';
 
 test.each([
   ['12,50 €', 'en-US', 1250],
@@ -56,4 +56,14 @@ test('money is shown with the decimal mark of the region', () => {
   expect(formatMoney(-123456, 'USD', 'en-US')).toBe('−$1,234.56');
   expect(formatMoneyChange(1250, 'EUR', 'es-ES')).toBe('+12,50\u00a0€');
   expect(formatMoney(1250, 'CAD', 'es-CA')).toContain('12.50');
+});
+
+test('a percent is cut short only past five digits', () => {
+  expect([0, -100, 99_999, 100_000, -1e9].map(formatPercentChange)).toEqual([
+    '0%',
+    '−100%',
+    '+99999%',
+    '>+99999%',
+    '<−99999%',
+  ]);
 });

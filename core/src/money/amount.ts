@@ -18,7 +18,7 @@ type AmountProblem =
   | 'amountNotPositive'
   | 'amountTooLarge';
 
-export type ParsedAmount = { cents: number } | { problem: AmountProblem };
+type ParsedAmount = { cents: number } | { problem: AmountProblem };
 
 // Whole units, plain or in threes with one kind of separator, then the decimals.
 const CONVENTIONS: Record<DecimalMark, RegExp> = {

@@ -15,7 +15,7 @@ export interface BillRows {
   instances: readonly BillInstance[];
 }
 
-export const billInstanceId = (billId: string, month: Month): string => `${billId}:${month}`;
+const billInstanceId = (billId: string, month: Month): string => `${billId}:${month}`;
 
 function fallsIn({ repeat, firstDueDate }: Bill, month: Month): boolean {
   const monthsOn = monthNumber(month) - monthNumber(monthOf(firstDueDate));

@@ -41,9 +41,14 @@ export const formatMoneyChange = (cents: number, currency: string, localeTag: st
 export const formatWholeMoney = (cents: number, currency: string, localeTag: string): string =>
   (cents <= -50 ? MINUS : '') + formatSize(cents, currency, localeTag, 0);
 
-/** "+50%", "−100%", "0%" */
-export const formatPercentChange = (percent: number): string =>
-  `${signOf(percent)}${Math.abs(percent)}%`;
+/** A cent against a salary gives a percent that says nothing and fits nowhere. */
+const MAX_PERCENT = 99_999;
+
+/** "+50%", "−100%", "0%", ">+99999%" */
+export function formatPercentChange(percent: number): string {
+  const beyond = percent > MAX_PERCENT ? '>' : percent < -MAX_PERCENT ? '<' : '';
+  return `${beyond}${signOf(percent)}${Math.min(Math.abs(percent), MAX_PERCENT)}%`;
+}
 
 /** A part of a whole: "74%", "<1%" */
 export const formatShare = (share: number): string =>

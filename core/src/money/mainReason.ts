@@ -11,7 +11,7 @@ export type Reason =
   | { cause: 'size'; currentCents: number; previousCents: number };
 
 /** A cause is named when it accounts for at least half of the change. */
-export function mainReason(explanation: Explanation, throughDay: number | null): Reason | null {
+function mainReason(explanation: Explanation, throughDay: number | null): Reason | null {
   const { changeCents, current, previous, laterCents } = explanation;
   if (changeCents === 0) return null;
   const shareOf = (cents: number) => cents / changeCents;

@@ -1,7 +1,7 @@
 import type { SubcategoryLine } from './monthSummary';
 
 /** The lines that one sentence about a side should name. */
-export interface Movers {
+interface Movers {
   /** The one or two that moved most in the total's direction. */
   leading: SubcategoryLine[];
   /** The largest move the other way, when it is too big to leave out. */

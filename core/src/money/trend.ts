@@ -5,7 +5,7 @@ import type { MonthLedger } from './summarizeMonth';
 export const TREND_MONTHS = 12;
 const MIN_MONTHS_FOR_USUAL = 3;
 
-export interface Trend {
+interface Trend {
   /** Oldest first, ending with the ledger's month. */
   months: { month: Month; cents: number }[];
   /** The median of the earlier months, from the first with an entry. Null with too few of them. */

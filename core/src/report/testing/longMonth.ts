@@ -3,7 +3,7 @@ import type { Edit } from '../../sync/edits';
 import { addMonths, dayInMonth, type Month } from '../../time/days';
 
 export const MARKUP = '<b>x</b> & <img src=x onerror=f()>';
-export const OTHER_SCRIPTS = ['Sushi 🍣 寿司', 'Łódź, Привет', 'شكرا جزيلا'];
+const OTHER_SCRIPTS = ['Sushi 🍣 寿司', 'Łódź, Привет', 'شكرا جزيلا'];
 
 const CATEGORIES = 'groceries dining transport home utilities health shopping own'.split(' ');
 const AWKWARD_NOTES = [MARKUP, ...OTHER_SCRIPTS, 'W'.repeat(200), 'A long note. '.repeat(15)];

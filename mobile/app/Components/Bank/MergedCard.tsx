@@ -35,9 +35,8 @@ export function MergedCard({ row, pair }: Props) {
   const isPremium = useIsPremium();
   const other = useTransaction(pair.id, monthOf(pair.date)).row;
   const [entry, imported] = row.bank ? [other, row] : [row, other];
-  const [entryAt, rowAt] = row.bank
-    ? [locatorOf(pair), locatorOf(row)]
-    : [locatorOf(row), locatorOf(pair)];
+  const [entered, charged] = row.bank ? [pair, row] : [row, pair];
+  const [entryAt, rowAt] = [locatorOf(entered), locatorOf(charged)];
 
   const accept = useAction(() => commitEdit({ action: 'pair.accept', entries: [entryAt] }));
   const keepApart = useAction(async () => {
@@ -49,7 +48,8 @@ export function MergedCard({ row, pair }: Props) {
     navigation.navigate('TransactionEditor', { transactionId: entryAt.id, month: entryAt.month });
   const openImported = () => navigation.navigate('BankTransaction', rowAt);
 
-  const title = t('bank.pair.title', { amount: format.money((row.bank ? row : pair).amountCents) });
+  const gap = charged.amountCents - entered.amountCents;
+  const title = t('bank.pair.title', { amount: format.money(charged.amountCents) });
   return (
     <Card tint={colors.primary} role="group" aria-label={title}>
       <Inline>
@@ -73,6 +73,13 @@ export function MergedCard({ row, pair }: Props) {
           row={imported}
           onPress={row.bank ? undefined : openImported}
         />
+      )}
+      {gap !== 0 && (
+        <AppText variant="small" tone="muted">
+          {t(gap > 0 ? 'bank.pair.more' : 'bank.pair.less', {
+            amount: format.money(Math.abs(gap)),
+          })}
+        </AppText>
       )}
       {isPremium && (
         <ChoicePair>

@@ -30,7 +30,8 @@ export function Scrubber({ label, valueText, steps, step, onChange, height, chil
     <View
       accessible
       focusable
-      role="slider"
+      // On iOS only this spelling gives the trait that VoiceOver moves. Browsers get a slider.
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={steps - 1}

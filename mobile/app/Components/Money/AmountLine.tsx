@@ -7,7 +7,8 @@ import { PixelRatio, type StyleProp, StyleSheet, View, type ViewStyle } from 're
 
 import { Amount } from './Amount';
 /** A title keeps at least this much of its line. Otherwise the amount goes under it. */
-const MIN_TITLE_WIDTH = 100;
+const TITLE_WIDTH = { short: 90, long: 130 };
+const SHORT_TITLE = 12;
 const AMOUNT_ROOM = 220;
 
 interface Props {
@@ -39,7 +40,8 @@ export function AmountLine({
   onPress,
   style,
 }: Props) {
-  const flexBasis = MIN_TITLE_WIDTH * PixelRatio.getFontScale();
+  const flexBasis =
+    TITLE_WIDTH[title.length > SHORT_TITLE ? 'long' : 'short'] * PixelRatio.getFontScale();
   const content = (
     <>
       {left}

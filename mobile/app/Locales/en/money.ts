@@ -5,6 +5,7 @@ export const money = {
   soFar: 'So far',
   new: 'new',
   noChange: 'No change',
+  nothingBefore: 'Nothing in {{month}} to compare with',
   inMonth: '{{amount}} in {{month}}',
   sameDays: '{{amount}} by {{day}}',
   otherCurrencies: 'Other currencies',

@@ -33,12 +33,12 @@ export const bills: typeof en = {
   },
   pay: {
     action: 'Marcar pagada',
-    title: 'Marcar {{name}} como pagada',
+    title: 'Pago de {{name}}',
     recordExpense: 'Registrar también el gasto',
     date: 'Fecha de pago',
     done: 'Factura pagada: {{name}}',
     undo: 'Marcar sin pagar',
-    undoTitle: '¿Marcar {{name}} como no pagada?',
+    undoTitle: '¿Deshacer el pago de {{name}}?',
     undoMessage:
       'Si se registró un gasto con ella, también se elimina. Los movimientos del banco se conservan.',
   },

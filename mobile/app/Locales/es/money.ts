@@ -7,6 +7,7 @@ export const money: typeof en = {
   soFar: 'Hasta hoy',
   new: 'nuevo',
   noChange: 'Sin cambios',
+  nothingBefore: 'No hay nada en {{month}} con qué comparar',
   inMonth: '{{amount}} en {{month}}',
   sameDays: '{{amount}} al {{day}}',
   otherCurrencies: 'Otras monedas',

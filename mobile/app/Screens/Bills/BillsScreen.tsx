@@ -51,7 +51,8 @@ export default function BillsScreen() {
             today={today}
           />
         )}
-        initialNumToRender={6}
+        initialNumToRender={5}
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={listStyles.content}
         ListHeaderComponent={<BillsTally due={due} />}
         ListFooterComponent={

@@ -42,7 +42,7 @@ export function SampleTrialDialog({ link, currency, onClose }: Props) {
       date: daySchema,
       isPending: z.boolean(),
     }),
-    { amountCents: '', description: 'SAMPLE SHOP', date: useToday(), isPending: false },
+    { amountCents: '', description: t('bank.trial.shop'), date: useToday(), isPending: false },
   );
   const bank = sampleBankIdSchema.parse(link.institutionId);
 

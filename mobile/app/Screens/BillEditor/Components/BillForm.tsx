@@ -1,11 +1,9 @@
 import { AppText } from '@Components/AppText';
-import { Button } from '@Components/Button';
 import { FieldPair, Labelled } from '@Components/Form/FieldFrame';
 import { DateField, SelectField, TextField } from '@Components/Form/fields';
-import { IconButton } from '@Components/IconButton';
 import { reminderText } from '@Components/Money/billWording';
+import { EditorScreen } from '@Components/Money/EditorScreen';
 import { AmountField, CategoryField } from '@Components/Money/moneyFields';
-import { Screen } from '@Components/Screen';
 import { Segmented } from '@Components/Segmented';
 import { useProfile } from '@Hooks/useProfile';
 import { useTranslation } from '@Hooks/useTranslation';
@@ -33,19 +31,10 @@ export function BillForm({ draft }: { draft: BillDraft }) {
   const dateLabel = repeat === 'once' ? 'dueDate' : stored ? 'nextDueDate' : 'firstDueDate';
 
   return (
-    <Screen
+    <EditorScreen
       title={t(stored ? 'bills.editor.edit' : 'bills.add')}
-      right={
-        stored && (
-          <IconButton
-            icon="trash-outline"
-            tone="danger"
-            label={t('common.delete')}
-            onPress={remove}
-          />
-        )
-      }
-      footer={<Button label={t('common.save')} onPress={save} />}
+      onSave={save}
+      onDelete={stored && remove}
     >
       <TextField
         control={control}
@@ -106,6 +95,6 @@ export function BillForm({ draft }: { draft: BillDraft }) {
           {t('bills.editor.pastStays')}
         </AppText>
       )}
-    </Screen>
+    </EditorScreen>
   );
 }

@@ -8,6 +8,7 @@ import { Inline, Stack } from '@Components/Stack';
 import { Tappable } from '@Components/Tappable';
 import { RADIUS, SPACE } from '@Constants/Theme';
 import { useAppNavigation } from '@Hooks/useAppNavigation';
+import { useFormat } from '@Hooks/useFormat';
 import { useMoneyFormat } from '@Hooks/useMoneyFormat';
 import { themedStyles, useTheme } from '@Hooks/useTheme';
 import { useTranslation } from '@Hooks/useTranslation';
@@ -26,11 +27,12 @@ function useFigureText(summary: MonthSummary, figure: MonthFigure, subject: Subj
   const month = format.month(summary.previousMonth, 'shortMonth');
   const before = [
     t('money.inMonth', { amount: format.money(figure.previousCents), month }),
-    ...(figure.sameDays
-      ? [t('money.sameDays', { amount: format.money(figure.sameDays.previousCents), day })]
-      : []),
-  ];
-  return { amount: format.money(figure.currentCents), news, before };
+    figure.sameDays &&
+      t('money.sameDays', { amount: format.money(figure.sameDays.previousCents), day }),
+  ].filter(Boolean);
+  // A first month is neither good nor bad news.
+  const isCompared = summary.income.previousCents !== 0 || summary.expenses.previousCents !== 0;
+  return { amount: format.money(figure.currentCents), news, before, isCompared };
 }
 
 /** Net, income and expenses, each with its change. */
@@ -38,7 +40,8 @@ export function Totals({ summary }: { summary: MonthSummary }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
-  const { amount, news, before } = useFigureText(summary, summary.net, 'net');
+  const { amount, news, before, isCompared } = useFigureText(summary, summary.net, 'net');
+  const month = useFormat().month(summary.previousMonth, 'month');
   return (
     <Stack>
       <Card tint={colors.primary} style={styles.net} role="group" aria-label={t('money.net')}>
@@ -49,14 +52,17 @@ export function Totals({ summary }: { summary: MonthSummary }) {
           )}
         </Inline>
         <Amount variant="display">{amount}</Amount>
-        <Inline gap="xs">
-          <Icon name={news.icon} tone={news.tone} size="small" />
-          <AppText variant="small" tone={news.tone} style={styles.shrinks}>
-            {news.percent} · {news.words}
-          </AppText>
-        </Inline>
+        {isCompared && (
+          <Inline gap="xs">
+            {' '}
+            <Icon name={news.icon} tone={news.tone} size="small" />
+            <AppText variant="small" tone={news.tone} style={styles.shrinks}>
+              {news.percent} · {news.words}
+            </AppText>
+          </Inline>
+        )}{' '}
         <AppText variant="caption" tone="muted">
-          {before.join(' · ')}
+          {isCompared ? before.join(' · ') : t('money.nothingBefore', { month })}
         </AppText>
       </Card>
       <Inline wrap style={styles.sides}>
@@ -73,7 +79,7 @@ function Side({ summary, kind }: { summary: MonthSummary; kind: CategoryKind }) 
   const navigation = useAppNavigation();
   const side = kind === 'income' ? 'income' : 'expenses';
   const title = t(`money.${side}`);
-  const { amount, news, before } = useFigureText(summary, summary[side], kind);
+  const { amount, news, before, isCompared } = useFigureText(summary, summary[side], kind);
   // The two sides stack before an amount would have to break across lines.
 
   const flexBasis =
@@ -90,15 +96,19 @@ function Side({ summary, kind }: { summary: MonthSummary; kind: CategoryKind }) 
         <AppText variant="small" tone="muted">
           {title}
         </AppText>
-        <Badge icon={news.icon} tone={news.tone} label={news.percent} />
+        <Badge icon={news.icon} tone={isCompared ? news.tone : 'muted'} label={news.percent} />
       </Inline>
       <Amount variant="section">{amount}</Amount>
-      <AppText variant="caption" tone={news.tone}>
-        {news.words}
-      </AppText>
-      <AppText variant="caption" tone="muted">
-        {before.join('\n')}
-      </AppText>
+      {isCompared && (
+        <>
+          <AppText variant="caption" tone={news.tone}>
+            {news.words}
+          </AppText>
+          <AppText variant="caption" tone="muted">
+            {before.join('\n')}
+          </AppText>
+        </>
+      )}
     </Tappable>
   );
 }

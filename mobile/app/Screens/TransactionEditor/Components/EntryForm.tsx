@@ -1,10 +1,8 @@
 import { EntryMerge } from '@Components/Bank/MergedCard';
-import { Button } from '@Components/Button';
 import { Checkbox } from '@Components/Form/Checkbox';
 import { DateField, SelectField, TextField } from '@Components/Form/fields';
-import { IconButton } from '@Components/IconButton';
+import { EditorScreen } from '@Components/Money/EditorScreen';
 import { AmountField, CategoryField } from '@Components/Money/moneyFields';
-import { Screen } from '@Components/Screen';
 import { Segmented } from '@Components/Segmented';
 import { useCategoryIndex } from '@Hooks/useLedger';
 import { useProfile } from '@Hooks/useProfile';
@@ -39,20 +37,11 @@ export function EntryForm({ draft }: { draft: EntryDraft }) {
   }
 
   return (
-    <Screen
+    <EditorScreen
       title={t(`money.editor.${stored ? 'edit' : 'new'}.${type}`)}
       tint={tint}
-      right={
-        stored && (
-          <IconButton
-            icon="trash-outline"
-            tone="danger"
-            label={t('common.delete')}
-            onPress={remove}
-          />
-        )
-      }
-      footer={<Button label={t('common.save')} tint={tint} onPress={save} />}
+      onSave={save}
+      onDelete={stored && remove}
     >
       {stored && <EntryMerge entry={stored} />}
       <Segmented
@@ -101,6 +90,6 @@ export function EntryForm({ draft }: { draft: EntryDraft }) {
         icon="card-outline"
         options={accounts}
       />
-    </Screen>
+    </EditorScreen>
   );
 }
