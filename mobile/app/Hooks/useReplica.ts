@@ -49,6 +49,15 @@ export const useQueuedIds = (): ReadonlySet<string> =>
       ),
   );
 
+/** Whether any of these rows has an unsent edit. Edits to other rows cause no render. */
+export const useIsQueued = (...ids: string[]): boolean =>
+  useReplicaState(({ outbox }) =>
+    outbox.some(
+      ({ state, changes }) =>
+        state.status === 'queued' && changes.some(({ id }) => ids.includes(id)),
+    ),
+  );
+
 /** The edit in "Needs attention" that an editor was opened to fix. */
 export const useRefusedEdit = (key: string | undefined): OutboxEntry | undefined =>
   useReplicaState(({ outbox }) =>

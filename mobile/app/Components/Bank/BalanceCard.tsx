@@ -1,9 +1,10 @@
 import { AppText } from '@Components/AppText';
 import { Card } from '@Components/Card';
 import { Amount, amountWidth } from '@Components/Money/Amount';
+import { roomFor } from '@Components/Money/roomFor';
 import { Inline, Stack } from '@Components/Stack';
 import { useTheme } from '@Hooks/useTheme';
-import { PixelRatio, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 const MIN_FIGURE_WIDTH = 125;
 
 interface Props {
@@ -17,7 +18,7 @@ interface Props {
 export function BalanceCard({ title, balance, figures, isMain }: Props) {
   const { colors } = useTheme();
   const widths = figures.map(({ amount }) => amountWidth(amount, 'strong'));
-  const minWidth = PixelRatio.getFontScale() * Math.max(MIN_FIGURE_WIDTH, ...widths);
+  const room = roomFor(Math.max(MIN_FIGURE_WIDTH, ...widths));
   return (
     <Card tint={isMain ? colors.primary : undefined} role="group" aria-label={title}>
       <Stack gap="xxs">
@@ -29,12 +30,7 @@ export function BalanceCard({ title, balance, figures, isMain }: Props) {
           pair.length > 0 && (
             <Inline key={index} wrap style={styles.pair}>
               {pair.map(({ label, amount }) => (
-                <Stack
-                  key={label}
-                  gap="xxs"
-                  accessible
-                  style={[styles.figure, { flexBasis: minWidth }]}
-                >
+                <Stack key={label} gap="xxs" accessible style={room}>
                   <AppText variant="small" tone="muted">
                     {label}
                   </AppText>
@@ -50,5 +46,4 @@ export function BalanceCard({ title, balance, figures, isMain }: Props) {
 
 const styles = StyleSheet.create({
   pair: { alignItems: 'flex-end' },
-  figure: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -1,3 +1,4 @@
+import { Deferred } from '@Components/Deferred';
 import { Amount } from '@Components/Money/Amount';
 import { AmountLine } from '@Components/Money/AmountLine';
 import { RADIUS, SIZE, SPACE } from '@Constants/Theme';
@@ -37,9 +38,11 @@ export function Donut({ label, slices, centerValue, centerLabel }: Props) {
   return (
     <Stack>
       <View style={styles.chart}>
-        <Suspense fallback={<Loading />}>
-          <DonutRing label={label} size={DIAMETER} slices={slices} />
-        </Suspense>
+        <Deferred>
+          <Suspense fallback={<Loading />}>
+            <DonutRing label={label} size={DIAMETER} slices={slices} />
+          </Suspense>
+        </Deferred>
         <View style={styles.center}>
           <Amount variant="section" room={DIAMETER / 2} centered>
             {centerValue}
@@ -55,11 +58,13 @@ export function Donut({ label, slices, centerValue, centerLabel }: Props) {
           </AppText>
         </View>
       </View>
-      <View>
-        {slices.map((slice) => (
-          <LegendRow key={slice.key} slice={slice} share={slice.value / total} />
-        ))}
-      </View>
+      <Deferred>
+        <View>
+          {slices.map((slice) => (
+            <LegendRow key={slice.key} slice={slice} share={slice.value / total} />
+          ))}
+        </View>
+      </Deferred>
     </Stack>
   );
 }

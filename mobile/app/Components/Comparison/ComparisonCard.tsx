@@ -1,9 +1,10 @@
+import { roomFor } from '@Components/Money/roomFor';
 import { RADIUS, SPACE } from '@Constants/Theme';
 import { themedStyles } from '@Hooks/useTheme';
 import type { CategoryKind } from '@planner/core/money/category';
 import type { Comparison } from '@planner/core/money/comparison';
 import type { MonthSummary } from '@planner/core/money/monthSummary';
-import { PixelRatio, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
@@ -46,9 +47,7 @@ export function ComparisonCard({
     <>
       <Inline wrap>
         <IconTile icon={icon} tint={tint} />
-        <View
-          style={[styles.heading, { flexBasis: MIN_HEADING_WIDTH * PixelRatio.getFontScale() }]}
-        >
+        <View style={roomFor(MIN_HEADING_WIDTH)}>
           <AppText variant="strong">{name}</AppText>
           <AppText variant="small" tone={news.tone} tabular>
             {news.words}
@@ -80,5 +79,4 @@ const useStyles = themedStyles(({ colors }) => ({
     borderRadius: RADIUS.card,
     backgroundColor: colors.surface,
   },
-  heading: { flexGrow: 1, maxWidth: '100%' },
 }));

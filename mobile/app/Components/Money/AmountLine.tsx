@@ -3,9 +3,10 @@ import { QueuedMark } from '@Components/QueuedMark';
 import { Tappable } from '@Components/Tappable';
 import { SIZE, SPACE } from '@Constants/Theme';
 import type { ReactNode } from 'react';
-import { PixelRatio, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Amount } from './Amount';
+import { roomFor } from './roomFor';
 /** A title keeps at least this much of its line. Otherwise the amount goes under it. */
 const TITLE_WIDTH = { short: 90, long: 130 };
 const SHORT_TITLE = 12;
@@ -40,13 +41,12 @@ export function AmountLine({
   onPress,
   style,
 }: Props) {
-  const flexBasis =
-    TITLE_WIDTH[title.length > SHORT_TITLE ? 'long' : 'short'] * PixelRatio.getFontScale();
+  const titleRoom = roomFor(TITLE_WIDTH[title.length > SHORT_TITLE ? 'long' : 'short']);
   const content = (
     <>
       {left}
       <View style={styles.text}>
-        <AppText variant={titleVariant} numberOfLines={3} style={[styles.title, { flexBasis }]}>
+        <AppText variant={titleVariant} numberOfLines={3} style={titleRoom}>
           {title}
         </AppText>
         <Amount tone={tone} room={AMOUNT_ROOM}>
@@ -82,6 +82,6 @@ export function AmountLine({
 const styles = StyleSheet.create({
   line: { minHeight: SIZE.touch, flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   text: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
-  title: { flexGrow: 1, flexShrink: 1 },
+
   detail: { width: '100%' },
 });

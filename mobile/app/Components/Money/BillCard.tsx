@@ -5,13 +5,13 @@ import { useAction } from '@Hooks/useAction';
 import { useAppNavigation } from '@Hooks/useAppNavigation';
 import { useCategoryIndex } from '@Hooks/useLedger';
 import { useMoneyFormat } from '@Hooks/useMoneyFormat';
-import { useQueuedIds } from '@Hooks/useReplica';
+import { useIsQueued } from '@Hooks/useReplica';
 import { useTranslation } from '@Hooks/useTranslation';
 import type { Bill, BillInstance } from '@planner/core/money/bill';
 import { type Day } from '@planner/core/time/days';
 import { confirm } from '@Stores/dialogs';
 import { commitEdit } from '@Stores/edits';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Badge } from '../Badge';
@@ -30,14 +30,15 @@ interface Props {
   today: Day;
 }
 
-export function BillCard({ instance, bill, today }: Props) {
+export const BillCard = memo(function BillCard({ instance, bill, today }: Props) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const categories = useCategoryIndex();
-  const queuedIds = useQueuedIds();
+
   const format = useMoneyFormat(instance.currency);
   const [isPaying, setIsPaying] = useState(false);
   const { billId, month, name } = instance;
+  const isQueued = useIsQueued(instance.id, billId);
 
   const markUnpaid = useAction(async () => {
     const isSure = await confirm({
@@ -74,7 +75,7 @@ export function BillCard({ instance, bill, today }: Props) {
           titleVariant="strong"
           amount={format.money(instance.amountCents)}
           detail={subtitle}
-          isQueued={queuedIds.has(instance.id) || queuedIds.has(billId)}
+          isQueued={isQueued}
           onPress={bill && (() => navigation.navigate('BillEditor', { billId }))}
         />
         <Inline wrap spread>
@@ -97,6 +98,6 @@ export function BillCard({ instance, bill, today }: Props) {
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({ card: { padding: SPACE.sm } });

@@ -1,8 +1,8 @@
 import { Button } from '@Components/Button';
 import { IconButton } from '@Components/IconButton';
 import { Screen } from '@Components/Screen';
+import { useTranslation } from '@Hooks/useTranslation';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 interface Props {
   title: string;
   tint?: string;

@@ -33,7 +33,7 @@ export function TransactionList({
   isBankList,
   header,
   empty,
-  rowsAtFirst = 8,
+  rowsAtFirst = 5,
 }: Props) {
   const categories = useCategoryIndex();
   const queuedIds = useQueuedIds();
@@ -64,7 +64,8 @@ export function TransactionList({
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
       initialNumToRender={rowsAtFirst}
-      windowSize={5}
+      windowSize={3}
+      maxToRenderPerBatch={6}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={listStyles.content}
     />

@@ -130,8 +130,9 @@ export default function BankReviewScreen() {
         ListHeaderComponent={rows.length > 0 && !isPremium ? <LapsedBanner /> : null}
         ListEmptyComponent={loading ? <MonthLoading /> : empty}
         ListFooterComponent={hasOlder ? older : null}
-        initialNumToRender={shown === 'merged' ? 3 : 6}
-        windowSize={5}
+        initialNumToRender={shown === 'merged' ? 2 : 4}
+        windowSize={3}
+        maxToRenderPerBatch={4}
         contentContainerStyle={listStyles.content}
       />
     </Screen>

@@ -51,7 +51,9 @@ export default function BillsScreen() {
             today={today}
           />
         )}
-        initialNumToRender={5}
+        initialNumToRender={2}
+        windowSize={3}
+        maxToRenderPerBatch={4}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={listStyles.content}
         ListHeaderComponent={<BillsTally due={due} />}

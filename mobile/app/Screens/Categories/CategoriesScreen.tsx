@@ -38,7 +38,9 @@ export default function CategoriesScreen() {
     >
       <FlatList
         data={categoryOptions(index, kind)}
-        initialNumToRender={8}
+        initialNumToRender={4}
+        windowSize={3}
+        maxToRenderPerBatch={6}
         keyExtractor={({ value }) => value}
         contentContainerStyle={listStyles.content}
         renderItem={({ item: { value: id, label: name } }) => (

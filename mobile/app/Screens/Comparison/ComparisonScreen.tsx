@@ -17,9 +17,9 @@ import { useAppNavigation, useParams } from '@Hooks/useAppNavigation';
 import { useLedger } from '@Hooks/useLedger';
 import { useShownMonth } from '@Hooks/useShownMonth';
 import { useTranslation } from '@Hooks/useTranslation';
-import { entriesOf } from '@planner/core/money/entries';
+import { type EntriesByMonth, entriesOf } from '@planner/core/money/entries';
 import { linesOfScope } from '@planner/core/money/scopeLines';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 
 import { TrendChart } from './Components/TrendChart';
 import { WhyItChanged } from './Components/WhyItChanged';
@@ -38,6 +38,12 @@ export default function ComparisonScreen() {
   const { figure, lines } = linesOfScope(summary, scope);
   const { title, ...look } = useScopeLook(scope);
   const groupOf = useEntryGroup(summary.currency);
+
+  // The entries lie below the details. Drawn sooner, they would fill the screen only to be pushed off.
+  const listed = useDeferredValue<EntriesByMonth | null>(entries, null);
+  const groups = listed
+    ? [groupOf(month, listed.current), groupOf(summary.previousMonth, listed.previous)]
+    : [];
 
   const header = (
     <Stack gap="md">
@@ -91,16 +97,7 @@ export default function ComparisonScreen() {
       {loading ? (
         <MonthLoading />
       ) : (
-        <TransactionList
-          key={month}
-          header={header}
-          groups={[
-            groupOf(month, entries.current),
-            groupOf(summary.previousMonth, entries.previous),
-          ]}
-          showsDates
-          rowsAtFirst={1}
-        />
+        <TransactionList key={month} header={header} groups={groups} showsDates rowsAtFirst={1} />
       )}
     </Screen>
   );

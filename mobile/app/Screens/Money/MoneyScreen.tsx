@@ -42,8 +42,8 @@ export default function MoneyScreen() {
       ) : (
         <>
           {hasEntries ? <Totals summary={summary} /> : <NoEntries month={month} />}
-          <Shortcuts month={month} />
           <Deferred>
+            <Shortcuts month={month} />
             <BankAlerts />
             <DueBills month={month} />
             {hasEntries && <WhatChanged ledger={ledger} />}

@@ -5,7 +5,8 @@ import { listStyles, Screen } from '@Components/Screen';
 import { Inline, Stack } from '@Components/Stack';
 import { useShownMonth } from '@Hooks/useShownMonth';
 import { useTranslation } from '@Hooks/useTranslation';
-import { useState } from 'react';
+import type { ReportTable } from '@planner/core/report/report';
+import { useDeferredValue, useState } from 'react';
 import { FlatList } from 'react-native';
 
 import { ExportButton } from './Components/ExportButton';
@@ -18,6 +19,7 @@ export default function ReportScreen() {
   const [month, setMonth] = useShownMonth();
   const [hasEntries, setHasEntries] = useState(true);
   const report = useReport(month);
+  const tables = useDeferredValue<ReportTable[] | undefined>(report?.brief.tables, []);
   const build = report ? (hasEntries ? report.withEntries : () => report.brief) : undefined;
 
   return (
@@ -38,7 +40,8 @@ export default function ReportScreen() {
           aria-label={t('report.preview')}
           role="region"
           tabIndex={0}
-          data={report.brief.tables}
+          data={tables}
+          windowSize={3}
           initialNumToRender={1}
           maxToRenderPerBatch={1}
           ListHeaderComponent={

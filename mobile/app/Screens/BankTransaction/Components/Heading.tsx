@@ -8,7 +8,7 @@ import { QueuedMark } from '@Components/QueuedMark';
 import { Inline, Stack } from '@Components/Stack';
 import { useCategoryIndex } from '@Hooks/useLedger';
 import { useMoneyFormat } from '@Hooks/useMoneyFormat';
-import { useQueuedIds } from '@Hooks/useReplica';
+import { useIsQueued } from '@Hooks/useReplica';
 import { useTranslation } from '@Hooks/useTranslation';
 import { type BankRow, isRealMoney } from '@planner/core/bank/bankRow';
 import { payeeName } from '@planner/core/money/payee';
@@ -18,7 +18,7 @@ export function Heading({ row }: { row: BankRow }) {
   const { t } = useTranslation();
   const format = useMoneyFormat(row.currency);
   const look = transactionLook(row, useCategoryIndex());
-  const isQueued = useQueuedIds().has(row.id);
+  const isQueued = useIsQueued(row.id);
   const isMoneyIn = row.type === 'income';
   const hint = isRealMoney(row) ? row.bank.isPending && 'pendingHint' : 'uncountedHint';
   return (

@@ -4,12 +4,13 @@ import { Chip } from '@Components/Chip';
 import type { IconName } from '@Components/Icon';
 import { IconButton } from '@Components/IconButton';
 import { IconTile } from '@Components/IconTile';
+import { roomFor } from '@Components/Money/roomFor';
 import { QueuedMark } from '@Components/QueuedMark';
 import type { Option } from '@Components/Segmented';
 import { Inline, Stack } from '@Components/Stack';
 import { SPACE } from '@Constants/Theme';
 import { useTranslation } from '@Hooks/useTranslation';
-import { PixelRatio, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 const MIN_NAME_WIDTH = 110;
 
@@ -30,10 +31,7 @@ export function CategoryCard({ name, icon, tint, isQueued, subcategories, onEdit
     <Card tint={tint} style={styles.card}>
       <Inline wrap gap="xxs">
         <IconTile icon={icon} tint={tint} />
-        <Stack
-          gap="xxs"
-          style={[styles.name, { flexBasis: MIN_NAME_WIDTH * PixelRatio.getFontScale() }]}
-        >
+        <Stack gap="xxs" style={[styles.name, roomFor(MIN_NAME_WIDTH)]}>
           <AppText variant="strong">{name}</AppText>
           {isQueued && <QueuedMark />}
         </Stack>
@@ -57,5 +55,5 @@ export function CategoryCard({ name, icon, tint, isQueued, subcategories, onEdit
 
 const styles = StyleSheet.create({
   card: { padding: SPACE.sm, gap: SPACE.xxs },
-  name: { flexGrow: 1, paddingLeft: SPACE.sm },
+  name: { paddingLeft: SPACE.sm },
 });

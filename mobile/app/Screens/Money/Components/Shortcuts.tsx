@@ -1,5 +1,6 @@
 import { AppText } from '@Components/AppText';
 import { Icon } from '@Components/Icon';
+import { roomFor } from '@Components/Money/roomFor';
 import { Inline } from '@Components/Stack';
 import { Tappable } from '@Components/Tappable';
 import { RADIUS, SIZE, SPACE } from '@Constants/Theme';
@@ -7,7 +8,6 @@ import { useAppNavigation } from '@Hooks/useAppNavigation';
 import { themedStyles } from '@Hooks/useTheme';
 import { useTranslation } from '@Hooks/useTranslation';
 import type { Month } from '@planner/core/time/days';
-import { PixelRatio } from 'react-native';
 
 const MIN_WIDTH = 55;
 
@@ -34,7 +34,7 @@ export function Shortcuts({ month }: { month: Month }) {
               ? navigation.navigate(screen)
               : navigation.navigate(screen, { month })
           }
-          style={[styles.shortcut, { flexBasis: MIN_WIDTH * PixelRatio.getFontScale() }]}
+          style={[styles.shortcut, roomFor(MIN_WIDTH)]}
         >
           <Icon name={icon} tone="accent" />
           <AppText variant="caption">{t(`money.links.${name}`)}</AppText>
@@ -46,8 +46,6 @@ export function Shortcuts({ month }: { month: Month }) {
 
 const useStyles = themedStyles(({ colors }) => ({
   shortcut: {
-    flexGrow: 1,
-
     alignItems: 'center',
     gap: SPACE.xxs,
     paddingVertical: SPACE.sm,

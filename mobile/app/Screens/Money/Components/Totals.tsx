@@ -4,6 +4,7 @@ import { Card } from '@Components/Card';
 import { type Subject, useChangeNews } from '@Components/Comparison/useChangeNews';
 import { Icon } from '@Components/Icon';
 import { Amount, amountWidth } from '@Components/Money/Amount';
+import { roomFor } from '@Components/Money/roomFor';
 import { Inline, Stack } from '@Components/Stack';
 import { Tappable } from '@Components/Tappable';
 import { RADIUS, SPACE } from '@Constants/Theme';
@@ -15,7 +16,6 @@ import { useTranslation } from '@Hooks/useTranslation';
 import type { CategoryKind } from '@planner/core/money/category';
 import type { MonthFigure, MonthSummary } from '@planner/core/money/monthSummary';
 import { dayInMonth } from '@planner/core/time/days';
-import { PixelRatio } from 'react-native';
 
 const MIN_SIDE_WIDTH = 145;
 
@@ -82,15 +82,13 @@ function Side({ summary, kind }: { summary: MonthSummary; kind: CategoryKind }) 
   const { amount, news, before, isCompared } = useFigureText(summary, summary[side], kind);
   // The two sides stack before an amount would have to break across lines.
 
-  const flexBasis =
-    PixelRatio.getFontScale() *
-    Math.max(MIN_SIDE_WIDTH, amountWidth(amount, 'section') + 2 * SPACE.sm);
+  const width = Math.max(MIN_SIDE_WIDTH, amountWidth(amount, 'section') + 2 * SPACE.sm);
   return (
     <Tappable
       label={title}
       aria-label={undefined}
       onPress={() => navigation.navigate('Comparison', { month: summary.month, kind })}
-      style={[styles.side, { flexBasis }]}
+      style={[styles.side, roomFor(width)]}
     >
       <Inline wrap spread gap="xs">
         <AppText variant="small" tone="muted">
@@ -118,8 +116,6 @@ const useStyles = themedStyles(({ colors }) => ({
   shrinks: { flexShrink: 1 },
   sides: { alignItems: 'stretch' },
   side: {
-    flexGrow: 1,
-    flexShrink: 1,
     gap: SPACE.xxs,
     padding: SPACE.sm,
     borderRadius: RADIUS.card,

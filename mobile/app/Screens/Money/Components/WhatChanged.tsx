@@ -32,6 +32,7 @@ export function WhatChanged({ ledger }: { ledger: MonthLedger }) {
       {throughDay !== null && (
         <BasisSwitch previousMonth={previousMonth} value={basis} onChange={setBasis} />
       )}
+
       <Deferred>
         <ComparisonLines
           {...compared}

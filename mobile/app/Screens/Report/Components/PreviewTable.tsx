@@ -5,6 +5,7 @@ import { Inline, Stack } from '@Components/Stack';
 import { RADIUS, SIZE, SPACE } from '@Constants/Theme';
 import { themedStyles } from '@Hooks/useTheme';
 import type { ReportColumn, ReportRow, ReportTable } from '@planner/core/report/report';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { TEXT_TONES } from '../textTones';
@@ -58,7 +59,8 @@ function PreviewRow({
   );
 }
 
-export function PreviewTable({ table: { title, caption, columns, rows } }: { table: ReportTable }) {
+export const PreviewTable = memo(function PreviewTable({ table }: { table: ReportTable }) {
+  const { title, caption, columns, rows } = table;
   return (
     <Card>
       <AppText variant="strong" role="heading">
@@ -74,7 +76,7 @@ export function PreviewTable({ table: { title, caption, columns, rows } }: { tab
       ))}
     </Card>
   );
-}
+});
 
 const useStyles = themedStyles(({ colors }) => ({
   title: { flexShrink: 1 },
