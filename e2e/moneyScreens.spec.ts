@@ -1,4 +1,5 @@
 import { fillMoney } from '../scripts/demo/money';
+import { button } from './testing/controls';
 import { expect, test } from './testing/fixtures';
 import { expectAccessible, screenshot } from './testing/inspect';
 
@@ -38,10 +39,26 @@ for (const [language, theme, width] of [
         });
         await page.goto(path);
         await expect(page.getByRole('heading').first()).toBeVisible();
+        // The longest screens draw their lower parts last.
+        if (name === 'home' || name === 'comparison')
+          await expect(page.getByRole('slider').first()).toBeVisible();
         await expect(page.getByRole('progressbar')).toHaveCount(0);
         await screenshot(page, `money-${name}-${language}`);
         await expectAccessible(page);
       }
+
+      await page
+        .getByRole('button', { name: /^(Edit|Editar) / })
+        .first()
+        .click();
+      await expect(page.getByRole('dialog')).toBeVisible();
+      await expectAccessible(page);
+      await page.goto('/money/bills');
+      await button(page, /^(Mark paid|Marcar pagada|Mark unpaid|Marcar sin pagar):/)
+        .first()
+        .click();
+      await expect(page.getByRole('dialog')).toBeVisible();
+      await expectAccessible(page);
     });
   });
 }

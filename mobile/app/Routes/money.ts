@@ -8,7 +8,8 @@ import { screenRoute, type ScreenRoutes } from './screenRoute';
 export type MoneyParams = {
   Comparison: ScopeParams & { month?: Month; basis?: Basis };
   SpendingChart: (ScopeParams & { month?: Month }) | undefined;
-  Transactions: { month?: Month } | undefined;
+  /** With a `kind`, only that scope's entries. */
+  Transactions: (ScopeParams & { month?: Month }) | undefined;
   /** `month` holds the entry to edit, or is where a new one starts. */
   TransactionEditor:
     { type?: CategoryKind; transactionId?: string; month?: Month; fixKey?: string } | undefined;

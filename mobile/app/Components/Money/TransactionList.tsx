@@ -2,7 +2,7 @@ import { SPACE } from '@Constants/Theme';
 import { useCategoryIndex } from '@Hooks/useLedger';
 import { useQueuedIds } from '@Hooks/useReplica';
 import type { Transaction } from '@planner/core/money/transaction';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { AppText } from '../AppText';
@@ -23,18 +23,9 @@ interface Props {
   isBankList?: boolean;
   header?: ReactElement;
   empty?: ReactElement;
-  /** Fewer when the header fills the screen. */
-  rowsAtFirst?: number;
 }
 
-export function TransactionList({
-  groups,
-  showsDates,
-  isBankList,
-  header,
-  empty,
-  rowsAtFirst = 5,
-}: Props) {
+export function TransactionList({ groups, showsDates, isBankList, header, empty }: Props) {
   const categories = useCategoryIndex();
   const queuedIds = useQueuedIds();
   return (
@@ -51,19 +42,12 @@ export function TransactionList({
             isQueued={queuedIds.has(item.id)}
           />
         ) : (
-          <Inline wrap spread style={styles.heading}>
-            <AppText role="heading" variant="strong">
-              {item.title}
-            </AppText>
-            <AppText variant="small" tone="muted" tabular>
-              {item.summary}
-            </AppText>
-          </Inline>
+          <GroupHeading title={item.title} summary={item.summary} />
         )
       }
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
-      initialNumToRender={rowsAtFirst}
+      initialNumToRender={5}
       windowSize={3}
       maxToRenderPerBatch={6}
       keyboardShouldPersistTaps="handled"
@@ -71,5 +55,21 @@ export function TransactionList({
     />
   );
 }
+
+export const GroupHeading = memo(function GroupHeading({
+  title,
+  summary,
+}: Omit<TransactionGroup, 'transactions'>) {
+  return (
+    <Inline wrap spread style={styles.heading}>
+      <AppText role="heading" variant="strong">
+        {title}
+      </AppText>
+      <AppText variant="small" tone="muted" tabular>
+        {summary}
+      </AppText>
+    </Inline>
+  );
+});
 
 const styles = StyleSheet.create({ heading: { marginTop: SPACE.sm } });

@@ -114,6 +114,7 @@ export const money = {
     count_one: '1 entry',
     count_other: '{{count}} entries',
     none: 'No entries',
+    seeAll: 'See all entries',
     noMatches: 'No entry of this month matches',
     noMatchesHint: 'Try other words, or another month.',
     refund: 'Refund',

@@ -117,6 +117,7 @@ export const money: typeof en = {
     count_one: '1 movimiento',
     count_other: '{{count}} movimientos',
     none: 'Sin movimientos',
+    seeAll: 'Ver todos los movimientos',
     noMatches: 'Ningún movimiento de este mes coincide',
     noMatchesHint: 'Prueba con otras palabras u otro mes.',
     refund: 'Reembolso',

@@ -24,3 +24,13 @@ test('a row that the bank dropped says so', async () => {
   await renderScreen(BankTransactionScreen, { params: { id: 'gone', month: '2026-04' } });
   expect(await screen.findByText('This transaction is no longer here')).toBeOnTheScreen();
 });
+
+test('a refund shows the purchase that it was taken for', async () => {
+  const account = await LinkedAccount.open();
+  await account.sync([bankRow('buy', '2026-03-20', -2000), bankRow('back', '2026-04-01', 2000)]);
+  await renderScreen(BankTransactionScreen, {
+    account,
+    params: locatorOf(account.imported('back')),
+  });
+  expect(await screen.findByText('Earlier purchase · Mar 20')).toBeOnTheScreen();
+});

@@ -10,7 +10,7 @@ test('explains a category, and reads its trend out month by month', async () => 
   expect(await screen.findByText('New: Pizza, $40.00')).toBeTruthy();
   expect(screen.getByText('Entries: 1 → 2')).toBeTruthy();
 
-  const trend = await screen.findByRole('slider', { name: '12-month trend' });
+  const trend = await screen.findByRole('adjustable', { name: '12-month trend' });
   fireEvent(trend, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
   expect(trend).toHaveAccessibilityValue({ text: 'May 2020, $100.00' });
 });

@@ -6,48 +6,70 @@ import { paramsOfScope, useScopeParam } from '@Components/Comparison/scopeParams
 import { useOnBasis } from '@Components/Comparison/useOnBasis';
 import { Deferred } from '@Components/Deferred';
 import { MonthLoading } from '@Components/Money/MonthLoading';
-import { TransactionList } from '@Components/Money/TransactionList';
-import { useEntryGroup } from '@Components/Money/useEntryGroup';
 import { useScopeLook } from '@Components/Money/useScopeLook';
 import { MonthSwitcher } from '@Components/MonthSwitcher';
 import { Screen } from '@Components/Screen';
 import { Section } from '@Components/Section';
-import { Stack } from '@Components/Stack';
 import { useAppNavigation, useParams } from '@Hooks/useAppNavigation';
 import { useLedger } from '@Hooks/useLedger';
 import { useShownMonth } from '@Hooks/useShownMonth';
 import { useTranslation } from '@Hooks/useTranslation';
-import { type EntriesByMonth, entriesOf } from '@planner/core/money/entries';
+import { entriesOf, type Scope } from '@planner/core/money/entries';
 import { linesOfScope } from '@planner/core/money/scopeLines';
-import { useDeferredValue, useMemo } from 'react';
+import type { Month } from '@planner/core/time/days';
+import { memo, useMemo, useRef } from 'react';
+import type { ScrollView } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
+import { LargestEntries } from './Components/LargestEntries';
 import { TrendChart } from './Components/TrendChart';
 import { WhyItChanged } from './Components/WhyItChanged';
 
 /** One level of the comparison: its parts, the reasons, its trend, then both months' entries. */
 export default function ComparisonScreen() {
+  const scope = useScopeParam();
+  const [month, setMonth] = useShownMonth();
+  const { title, tint } = useScopeLook(scope);
+  const scrollRef = useRef<ScrollView>(null);
+  const openMonth = useLatestCallback((next: Month) => {
+    setMonth(next);
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  });
+  return (
+    <Screen
+      title={title}
+      tint={tint}
+      scrollRef={scrollRef}
+      top={<MonthSwitcher value={month} onChange={setMonth} />}
+    >
+      <ScopeComparison month={month} scope={scope} onOpenMonth={openMonth} />
+    </Screen>
+  );
+}
+
+interface Props {
+  month: Month;
+  scope: Scope;
+  onOpenMonth: (month: Month) => void;
+}
+
+const ScopeComparison = memo(function ScopeComparison({ month, scope, onOpenMonth }: Props) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { basis = 'whole' } = useParams<'Comparison'>();
-  const scope = useScopeParam();
-  const [month, setMonth] = useShownMonth();
   const { ledger: whole, loading } = useLedger(month);
   const compared = useOnBasis(whole, basis);
   const { ledger, summary } = compared;
   const entries = useMemo(() => entriesOf(ledger, scope), [ledger, scope]);
   const { figure, lines } = linesOfScope(summary, scope);
-  const { title, ...look } = useScopeLook(scope);
-  const groupOf = useEntryGroup(summary.currency);
+  const { name, icon, tint } = useScopeLook(scope);
+  const isUnfinished = summary.throughDay !== null;
+  const level = scope.categoryId === undefined ? 'categories' : 'subcategories';
 
-  // The entries lie below the details. Drawn sooner, they would fill the screen only to be pushed off.
-  const listed = useDeferredValue<EntriesByMonth | null>(entries, null);
-  const groups = listed
-    ? [groupOf(month, listed.current), groupOf(summary.previousMonth, listed.previous)]
-    : [];
-
-  const header = (
-    <Stack gap="md">
-      {summary.throughDay !== null && (
+  if (loading) return <MonthLoading />;
+  return (
+    <>
+      {isUnfinished && (
         <BasisSwitch
           previousMonth={summary.previousMonth}
           value={basis}
@@ -55,8 +77,9 @@ export default function ComparisonScreen() {
         />
       )}
       <ComparisonCard
-        {...look}
-        name={summary.throughDay === null ? look.name : `${look.name} · ${t('money.soFar')}`}
+        name={isUnfinished ? `${name} · ${t('money.soFar')}` : name}
+        icon={icon}
+        tint={tint}
         summary={summary}
         kind={scope.kind}
         line={figure}
@@ -64,13 +87,7 @@ export default function ComparisonScreen() {
       />
       <Deferred>
         {lines.length > 0 && (
-          <Section
-            title={t(
-              scope.categoryId === undefined
-                ? 'money.comparison.categories'
-                : 'money.comparison.subcategories',
-            )}
-          >
+          <Section title={t(`money.comparison.${level}`)}>
             <ComparisonLines
               {...compared}
               scope={scope}
@@ -81,24 +98,11 @@ export default function ComparisonScreen() {
           </Section>
         )}
         <WhyItChanged entries={entries} summary={summary} kind={scope.kind} />
-        <TrendChart month={month} scope={scope} tint={look.tint} onOpen={setMonth} />
-        <RunningChart ledger={whole} scope={scope} tint={look.tint} />
+        <TrendChart month={month} scope={scope} tint={tint} onOpen={onOpenMonth} />
+        <RunningChart ledger={whole} scope={scope} tint={tint} />
+        <LargestEntries month={month} scope={scope} entries={entries.current} />
+        <LargestEntries month={summary.previousMonth} scope={scope} entries={entries.previous} />
       </Deferred>
-    </Stack>
+    </>
   );
-
-  return (
-    <Screen
-      title={title}
-      tint={look.tint}
-      scrolls={false}
-      top={<MonthSwitcher value={month} onChange={setMonth} />}
-    >
-      {loading ? (
-        <MonthLoading />
-      ) : (
-        <TransactionList key={month} header={header} groups={groups} showsDates rowsAtFirst={1} />
-      )}
-    </Screen>
-  );
-}
+});

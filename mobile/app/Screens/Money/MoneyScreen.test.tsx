@@ -22,6 +22,12 @@ test('names the biggest movers, and opens a category', async () => {
   expect(navigations).toMatchObject([{ name: 'Comparison', params: { category: 'food' } }]);
 });
 
+test('a first month is not judged against an empty one', async () => {
+  await renderScreen(MoneyScreen, { account: await moneyAccount(), params: { month: '2020-05' } });
+  expect(await screen.findByText('Nothing in April to compare with')).toBeTruthy();
+  expect(screen.queryByText(/worse/)).toBeNull();
+});
+
 test('speaks Spanish, with the region’s decimal mark', async () => {
   const account = await moneyAccount({ locale: 'es', region: 'ES', currency: 'EUR' });
   await renderScreen(MoneyScreen, { account, params: { month: '2020-06' } });

@@ -10,8 +10,8 @@ import { useTheme } from '@Hooks/useTheme';
 import { useTranslation } from '@Hooks/useTranslation';
 import type { Scope } from '@planner/core/money/entries';
 import { summarizeMonth } from '@planner/core/money/summarizeMonth';
-import { monthOf } from '@planner/core/time/days';
-import { useMemo } from 'react';
+import { type Month, monthOf } from '@planner/core/time/days';
+import { memo, useMemo } from 'react';
 
 import { BankAlerts } from './Components/BankAlerts';
 import { DueBills } from './Components/DueBills';
@@ -24,36 +24,39 @@ const SPENDING: Scope = { kind: 'expense' };
 
 export default function MoneyScreen() {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const [month, setMonth] = useShownMonth();
+  return (
+    <Screen
+      title={t('common.tabs.Money')}
+      top={<MonthSwitcher value={month} onChange={setMonth} />}
+    >
+      <MonthOverview month={month} />
+    </Screen>
+  );
+}
+
+const MonthOverview = memo(function MonthOverview({ month }: { month: Month }) {
+  const { colors } = useTheme();
   const { ledger, loading } = useLedger(month);
   const summary = useMemo(() => summarizeMonth(ledger), [ledger]);
   // A month that has yet to start is not compared until it has an entry of its own.
   const isAhead = month > monthOf(ledger.today);
   const hasEntries = ledger.transactions.some(({ date }) => !isAhead || monthOf(date) === month);
 
+  if (loading) return <MonthLoading />;
   return (
-    <Screen
-      title={t('common.tabs.Money')}
-      top={<MonthSwitcher value={month} onChange={setMonth} />}
-    >
-      {loading ? (
-        <MonthLoading />
-      ) : (
-        <>
-          {hasEntries ? <Totals summary={summary} /> : <NoEntries month={month} />}
-          <Deferred>
-            <Shortcuts month={month} />
-            <BankAlerts />
-            <DueBills month={month} />
-            {hasEntries && <WhatChanged ledger={ledger} />}
-            {hasEntries && summary.expenses.categories.length > 0 && (
-              <RunningChart ledger={ledger} scope={SPENDING} tint={colors.primary} />
-            )}
-            <OtherCurrencies totals={summary.otherCurrencies} />
-          </Deferred>
-        </>
-      )}
-    </Screen>
+    <>
+      {hasEntries ? <Totals summary={summary} /> : <NoEntries month={month} />}
+      <Deferred>
+        <Shortcuts month={month} />
+        <BankAlerts />
+        <DueBills month={month} />
+        {hasEntries && <WhatChanged ledger={ledger} />}
+        {hasEntries && summary.expenses.categories.length > 0 && (
+          <RunningChart ledger={ledger} scope={SPENDING} tint={colors.primary} />
+        )}
+        <OtherCurrencies totals={summary.otherCurrencies} />
+      </Deferred>
+    </>
   );
-}
+});

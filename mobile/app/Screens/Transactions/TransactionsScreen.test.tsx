@@ -14,3 +14,10 @@ test('finds an entry by its amount', async () => {
   expect(await screen.findByText('Pizza')).toBeTruthy();
   expect(screen.queryByText('Market')).toBeNull();
 });
+
+test('lists only the scope that it was opened with', async () => {
+  const params = { month: '2020-06', kind: 'expense', category: 'food', subcategory: 'dining' };
+  await renderScreen(TransactionsScreen, { account: await moneyAccount(), params });
+  expect(await screen.findByText('Pizza')).toBeTruthy();
+  expect(screen.queryByText('Market')).toBeNull();
+});

@@ -9,13 +9,14 @@ import { useProfile } from '@Hooks/useProfile';
 import { useTheme } from '@Hooks/useTheme';
 import { useTranslation } from '@Hooks/useTranslation';
 import { type CategoryKind, categoryKindSchema } from '@planner/core/money/category';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 
 import { useAccountOptions } from '../hooks/useAccountOptions';
 import type { EntryDraft } from '../hooks/useEntryDraft';
 import { useEntryForm } from '../hooks/useEntryForm';
 
-export function EntryForm({ draft }: { draft: EntryDraft }) {
+// The screen above it follows the month's rows, which a save changes.
+export const EntryForm = memo(function EntryForm({ draft }: { draft: EntryDraft }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const profile = useProfile();
@@ -92,4 +93,4 @@ export function EntryForm({ draft }: { draft: EntryDraft }) {
       />
     </EditorScreen>
   );
-}
+});
