@@ -99,9 +99,17 @@ const ScopeComparison = memo(function ScopeComparison({ month, scope, onOpenMont
         )}
         <WhyItChanged entries={entries} summary={summary} kind={scope.kind} />
         <TrendChart month={month} scope={scope} tint={tint} onOpen={onOpenMonth} />
-        <RunningChart ledger={whole} scope={scope} tint={tint} />
-        <LargestEntries month={month} scope={scope} entries={entries.current} />
-        <LargestEntries month={summary.previousMonth} scope={scope} entries={entries.previous} />
+        {entries.current.length + entries.previous.length > 0 && (
+          <>
+            <RunningChart ledger={whole} scope={scope} tint={tint} />
+            <LargestEntries month={month} scope={scope} entries={entries.current} />
+            <LargestEntries
+              month={summary.previousMonth}
+              scope={scope}
+              entries={entries.previous}
+            />
+          </>
+        )}
       </Deferred>
     </>
   );
