@@ -12,11 +12,13 @@ import { deviceSample } from './testing/deviceSample';
 const FOLDER = new URL('samples/', import.meta.url);
 const NO_SERVER = { url: '', clock: { now: 0 } };
 
-test('the current formats have a sample', async () => {
+test('the current formats have a sample with rows in every table', async () => {
   const file = new URL(`cache-${CACHE_FORMAT}-outbox-${OUTBOX_FORMAT}.json`, FOLDER);
   const existed = existsSync(file);
   if (!existed) writeFileSync(file, JSON.stringify(await deviceSample(), null, 1));
   expect(existed, 'The sample has now been written: commit it').toBe(true);
+  const shelves = Object.keys(JSON.parse(readFileSync(file, 'utf8')).cache);
+  expect(shelves.map((shelf) => shelf.split('/')[0])).toEqual(expect.arrayContaining(TABLE_NAMES));
 });
 
 // Each released format keeps its sample here: a change to what a device stores needs a migration.

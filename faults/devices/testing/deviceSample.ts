@@ -1,3 +1,4 @@
+import { locatorOf } from '@planner/core/bank/rowEdits';
 import { addDays } from '@planner/core/time/days';
 
 import { fillDemo } from '../../../scripts/demo/fillDemo';
@@ -9,6 +10,11 @@ import { addActivity, addExpense, changeExpense } from './edits';
 export async function deviceSample() {
   const server = await startTestServer({ now: new Date().toISOString() });
   const { user, today } = await fillDemo(server.url);
+  const coordinates = { lat: 40.7128, lng: -74.006 };
+  await user.edit({ action: 'place.set', id: 'place', address: '1 Sample Street', coordinates });
+  const debit = (await user.rows('transactions')).find((row) => row.bank && row.type === 'expense');
+  const changes = { categoryId: { to: 'other' } };
+  await user.edit({ action: 'bankRow.update', ...locatorOf(debit), changes });
   const device = await (await new Device(server, user.token).start()).synced();
 
   const day = addDays(today, 1);
