@@ -18,6 +18,8 @@ interface Props<Value> {
   value: Value;
   onChange: (value: Value) => void;
   tint?: string;
+  /** As wide as its labels, for a place beside other things. */
+  compact?: boolean;
 }
 
 export function Segmented<Value extends string | number>({
@@ -26,6 +28,7 @@ export function Segmented<Value extends string | number>({
   value,
   onChange,
   tint,
+  compact,
 }: Props<Value>) {
   const { colors } = useTheme();
   const fill = tint ?? colors.primary;
@@ -44,9 +47,18 @@ export function Segmented<Value extends string | number>({
             label={option.label}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && { backgroundColor: fill }]}
+            style={[
+              styles.segment,
+              !compact && styles.grows,
+              isSelected && { backgroundColor: fill },
+            ]}
           >
-            <AppText variant="small" centered color={isSelected ? textOn(fill) : colors.muted}>
+            <AppText
+              variant="small"
+              centered
+              maxFontSizeMultiplier={1.4}
+              color={isSelected ? textOn(fill) : colors.muted}
+            >
               {option.label}
             </AppText>
           </Tappable>
@@ -58,8 +70,8 @@ export function Segmented<Value extends string | number>({
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: RADIUS.button },
+  grows: { flexGrow: 1 },
   segment: {
-    flexGrow: 1,
     minHeight: SIZE.touch,
     justifyContent: 'center',
     paddingHorizontal: SPACE.sm,

@@ -10,6 +10,7 @@ const FILLS = {
   tabBar: '#3B3B3B',
   onFill: '#FFFFFF',
   onTabBarMuted: '#B9B9B9',
+  onTabBarAccent: '#7C90FF',
   backdrop: 'rgba(0, 0, 0, 0.6)',
   glow: 'rgba(64, 93, 240, 0.65)',
   shadow: 'rgba(0, 0, 0, 0.3)',

@@ -22,7 +22,7 @@ interface Room {
 }
 
 const linesIn = (height: number, lineHeight: number) =>
-  Math.max(1, Math.floor((height - SPACE.xs) / lineHeight));
+  Math.max(1, Math.floor((height - SPACE.xxs) / lineHeight));
 
 export function WideText({ look, height, ink }: Room & { look: BlockLook }) {
   const lines = linesIn(height, WIDE.lineHeight);
@@ -58,7 +58,7 @@ export const NarrowText = memo(function NarrowText({
   ink,
 }: Room & { title: string; icon?: IconName }) {
   const lines = linesIn(height, NARROW.lineHeight);
-  const mark = lines > 1 && icon;
+  const mark = lines > 2 && icon;
   const titleLines = Math.min(mark ? lines - 1 : lines, NARROW.titleLines);
   return (
     <>
@@ -83,8 +83,8 @@ const styles = StyleSheet.create({
   },
   grip: {
     position: 'absolute',
-    bottom: SPACE.xxs,
-    alignSelf: 'center',
+    bottom: SPACE.xs,
+    right: SPACE.sm,
     width: SPACE.lg,
     height: SIZE.thickLine,
     borderRadius: RADIUS.round,

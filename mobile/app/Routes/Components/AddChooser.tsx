@@ -13,7 +13,9 @@ import { USUAL_START_MIN } from '@planner/core/calendar/drag';
 import { isAdmin } from '@planner/core/companies/membership';
 import type { Day } from '@planner/core/time/days';
 import { wallTimeOn } from '@planner/core/time/wallClock';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+
+const ONE_COLUMN_FROM = 1.5;
 
 interface Props {
   sheet: SheetControl;
@@ -34,6 +36,7 @@ function Choices({ sheet, shownDay }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { navigate } = useAppNavigation();
+  const { fontScale } = useWindowDimensions();
   const today = useToday();
   const mayAssign = useRows('memberships').rows.some(isAdmin);
   function start() {
@@ -80,7 +83,7 @@ function Choices({ sheet, shownDay }: Props) {
             key={name}
             label={`${t(`common.chooser.${name}.title`)}, ${t(`common.chooser.${name}.hint`)}`}
             onPress={() => sheet.close().then(open)}
-            style={styles.card}
+            style={[styles.card, fontScale > ONE_COLUMN_FROM && styles.wholeRow]}
           >
             <IconTile icon={icon} tint={tint} round />
             <AppText variant="strong">{t(`common.chooser.${name}.title`)}</AppText>
@@ -95,6 +98,7 @@ function Choices({ sheet, shownDay }: Props) {
 
 const useStyles = themedStyles(({ colors }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  wholeRow: { flexBasis: '100%' },
   card: {
     flexBasis: '45%',
     flexGrow: 1,

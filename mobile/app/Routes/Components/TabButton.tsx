@@ -54,6 +54,6 @@ const useStyles = themedStyles(({ colors }) => ({
     height: 3,
     borderBottomLeftRadius: RADIUS.small,
     borderBottomRightRadius: RADIUS.small,
-    backgroundColor: colors.onFill,
+    backgroundColor: colors.onTabBarAccent,
   },
 }));

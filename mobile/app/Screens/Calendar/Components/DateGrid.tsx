@@ -1,5 +1,5 @@
 import { AppText } from '@Components/AppText';
-import { GRID_TEXT_SCALE, useGridMetrics } from '@Components/TimeGrid/metrics';
+import { useGridMetrics } from '@Components/TimeGrid/metrics';
 import { capitalize, useFormat } from '@Hooks/useFormat';
 import { dayOnWeekday } from '@Hooks/useScheduleText';
 import { useTranslation } from '@Hooks/useTranslation';
@@ -67,7 +67,7 @@ const Weekdays = memo(function Weekdays({ first }: { first: number }) {
           variant="caption"
           tone="muted"
           numberOfLines={1}
-          maxFontSizeMultiplier={GRID_TEXT_SCALE}
+          maxFontSizeMultiplier={1.25}
           style={styles.weekday}
         >
           {capitalize(format.day(dayOnWeekday(first + place), 'shortWeekday')).replace('.', '')}
