@@ -1,7 +1,8 @@
 import { AppText } from '@Components/AppText';
 import { Icon, type IconName } from '@Components/Icon';
-import { FONTS, RADIUS, SIZE, SPACE, TYPE } from '@Constants/Theme';
+import { FONTS, ICON_SIZE, RADIUS, SIZE, SPACE, TYPE } from '@Constants/Theme';
 import { narrowLines } from '@planner/core/calendar/narrowLines';
+import { deepEqual } from 'fast-equals';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,7 +13,7 @@ import { GRID_TEXT_SCALE } from './metrics';
 export const WIDE_FROM = 110;
 
 const WIDE = { lineHeight: 18, titleLines: 2 };
-const NARROW = { lineHeight: 13, titleLines: 4, fontSize: 11, letterWidth: 6 };
+const NARROW = { lineHeight: 13, titleLines: 4, fontSize: 11, letterWidth: 6.8 };
 
 /** The size is at the normal text size. */
 interface Room {
@@ -24,7 +25,10 @@ interface Room {
 const linesIn = (height: number, lineHeight: number) =>
   Math.max(1, Math.floor((height - SPACE.xxs) / lineHeight));
 
-export function WideText({ look, height, ink }: Room & { look: BlockLook }) {
+type WideProps = Room & Pick<BlockLook, 'title' | 'details' | 'icons' | 'hasGrip'>;
+
+// Both are compared by value, so that a save or a step draws only the text that it changes.
+export const WideText = memo(function WideText({ height, ink, ...look }: WideProps) {
   const lines = linesIn(height, WIDE.lineHeight);
   const details = look.details.slice(0, lines - 1);
   const text = { color: ink, maxFontSizeMultiplier: GRID_TEXT_SCALE };
@@ -47,9 +51,8 @@ export function WideText({ look, height, ink }: Room & { look: BlockLook }) {
       {look.hasGrip && <View style={[styles.grip, { backgroundColor: ink }]} />}
     </>
   );
-}
+}, deepEqual);
 
-/** Its props are plain values, so that a series is not drawn again from one week to the next. */
 export const NarrowText = memo(function NarrowText({
   title,
   icon,
@@ -59,7 +62,8 @@ export const NarrowText = memo(function NarrowText({
 }: Room & { title: string; icon?: IconName }) {
   const lines = linesIn(height, NARROW.lineHeight);
   const mark = lines > 2 && icon;
-  const titleLines = Math.min(mark ? lines - 1 : lines, NARROW.titleLines);
+  const linesAboveMark = linesIn(height - ICON_SIZE.small - SPACE.xxs, NARROW.lineHeight);
+  const titleLines = Math.min(mark ? linesAboveMark : lines, NARROW.titleLines);
   return (
     <>
       <AppText color={ink} maxFontSizeMultiplier={GRID_TEXT_SCALE} style={styles.narrow}>

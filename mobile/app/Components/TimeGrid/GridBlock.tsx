@@ -21,7 +21,7 @@ interface Props {
 export function GridBlock({ segment, look, columnWidth, metrics, onPress }: Props) {
   const theme = useTheme();
   const { startMin, endMin, lane, lanes } = segment;
-  const { color, finish, isClashing } = look;
+  const { title, details, icons, hasGrip, color, finish, isClashing } = look;
   const height = (endMin - startMin) * metrics.minuteHeight - SPACE.xxs;
   const room = {
     width: columnWidth / lanes / metrics.textScale,
@@ -45,9 +45,9 @@ export function GridBlock({ segment, look, columnWidth, metrics, onPress }: Prop
     { top: startMin * metrics.minuteHeight + SIZE.line, height },
   ];
   const content = isWide ? (
-    <WideText look={look} {...room} />
+    <WideText {...{ title, details, icons, hasGrip }} {...room} />
   ) : (
-    <NarrowText title={look.narrowTitle ?? look.title} icon={look.icons[0]} {...room} />
+    <NarrowText title={look.narrowTitle ?? title} icon={icons[0]} {...room} />
   );
 
   return onPress ? (
