@@ -64,11 +64,23 @@ export const NarrowText = memo(function NarrowText({
   const mark = lines > 2 && icon;
   const linesAboveMark = linesIn(height - ICON_SIZE.small - SPACE.xxs, NARROW.lineHeight);
   const titleLines = Math.min(mark ? linesAboveMark : lines, NARROW.titleLines);
+  const letters = Math.floor(width / NARROW.letterWidth);
+  const shown = narrowLines(title, letters).slice(0, titleLines);
+  const text = { color: ink, maxFontSizeMultiplier: GRID_TEXT_SCALE };
   return (
     <>
-      <AppText color={ink} maxFontSizeMultiplier={GRID_TEXT_SCALE} style={styles.narrow}>
-        {narrowLines(title, Math.floor(width / NARROW.letterWidth), titleLines)}
-      </AppText>
+      {shown.every((line) => line.length <= letters) ? (
+        <AppText {...text} style={[styles.narrow, styles.unwrapped]}>
+          {shown.join('\n')}
+        </AppText>
+      ) : (
+        // Only a text's last line can end in an ellipsis.
+        shown.map((line, at) => (
+          <AppText key={at} {...text} numberOfLines={1} style={styles.narrow}>
+            {line}
+          </AppText>
+        ))
+      )}
       {mark && <Icon name={mark} size="small" color={ink} />}
     </>
   );
@@ -78,13 +90,13 @@ const styles = StyleSheet.create({
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   title: { ...TYPE.small, flexShrink: 1, fontFamily: FONTS.semibold, lineHeight: WIDE.lineHeight },
   detail: { ...TYPE.caption, lineHeight: WIDE.lineHeight },
-  // Far wider than its block, which cuts it: a line that wrapped would break inside a word.
   narrow: {
-    width: SIZE.readableWidth,
     fontSize: NARROW.fontSize,
     lineHeight: NARROW.lineHeight,
     letterSpacing: -0.3,
   },
+  // Wider than its block, since wide letters would otherwise wrap inside a word.
+  unwrapped: { width: SIZE.readableWidth },
   grip: {
     position: 'absolute',
     bottom: SPACE.xs,
