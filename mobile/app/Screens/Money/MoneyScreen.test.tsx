@@ -15,7 +15,7 @@ test('names the biggest movers, and opens a category', async () => {
     params: { month: '2020-06' },
   });
   await screen.findByText(
-    'You spent $20.00 more than in May, led by Food (+$50.00), while Travel fell $30.00.',
+    'You spent $20.00 more than in May, led by Food (+\u2060$50.00), while Travel fell $30.00.',
   );
   expect(screen.getByText('−100%')).toBeTruthy();
   fireEvent.press(screen.getByText('+50%'));
