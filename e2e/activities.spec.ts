@@ -1,6 +1,5 @@
 import { timingAt } from '@planner/core/schedule/testing/rows';
 import { addDays } from '@planner/core/time/days';
-
 import { expect, goOffline, goOnline } from './testing/fixtures';
 import { expectAccessible, screenshot } from './testing/inspect';
 import { button, field, startActivity, storedStarts, test } from './testing/schedule';
@@ -54,6 +53,19 @@ test('each bad field says what is wrong beside it', async ({ app, user, monday }
   await expect(app.getByText('Enter a title.')).toBeVisible();
   await screenshot(app, 'editor-errors');
   expect(await storedStarts(user)).toEqual([]);
+});
+
+test('an end that rolled past midnight by itself stays the nearest one', async ({
+  app,
+  monday,
+}) => {
+  await startActivity(app, 'Late call', monday, '23:30', '23:45');
+  await expect(field(app, 'End date')).toHaveValue(monday);
+  await field(app, 'End time').fill('06:00');
+  await expect(app.getByText('Lasts 6 h 30 min')).toBeVisible();
+  await field(app, 'End date').fill(addDays(monday, 2));
+  await field(app, 'End time').fill('23:30');
+  await expect(app.getByText('Lasts 2 days')).toBeVisible();
 });
 
 test('one occurrence is marked done, moved, deleted and brought back', async ({

@@ -1,6 +1,5 @@
 import { activityFields, timingAt } from '@planner/core/schedule/testing/rows';
-import { addMonthsToDay } from '@planner/core/time/days';
-
+import { addMonthsToDay, addDays } from '@planner/core/time/days';
 import { answer, visitAt } from '../server/src/companies/testing/sampleCompany';
 import { button } from './testing/controls';
 import { expect, goOffline, goOnline } from './testing/fixtures';
@@ -145,6 +144,9 @@ test('an admin edits, copies and cancels an assignment', async ({ team, day, ope
   await expect(shown(admin, 'Visit · 8 h')).toBeVisible();
 
   await button(admin, 'Copy').click();
+  const date = admin.getByLabel('Date', { exact: true });
+  await expect(date).toHaveValue(addDays(day, 1));
+  await date.fill(day);
   await expect(shown(admin, 'Wen Worker is busy then')).toBeVisible();
   await screenshot(admin, 'companies-copy');
   await button(admin, /^People,/).click();

@@ -1,8 +1,7 @@
 import { getDistance } from 'geolib';
-
 import { hasAddress } from '../schedule/activityType';
 import type { Occurrence } from '../schedule/occurrences';
-import type { Coordinates } from './coordinates';
+import { type Coordinates, formatCoordinates } from './coordinates';
 import { coordinatesOf, type Place } from './place';
 
 export interface Stop {
@@ -30,6 +29,19 @@ export function stopsOf(occurrences: readonly Occurrence[], places: readonly Pla
       previous = { number, coordinates };
       return { number, occurrence, coordinates, leg: leg ?? null };
     });
+}
+
+/** The stops that are on the map, gathered by point, so that no pin hides another. */
+export function stopsByPoint(stops: readonly Stop[]) {
+  const groups = new Map<string, { key: string; at: Coordinates; stops: [Stop, ...Stop[]] }>();
+  for (const stop of stops) {
+    if (!stop.coordinates) continue;
+    const key = formatCoordinates(stop.coordinates);
+    const group = groups.get(key);
+    if (group) group.stops.push(stop);
+    else groups.set(key, { key, at: stop.coordinates, stops: [stop] });
+  }
+  return [...groups.values()];
 }
 
 export const routeMetres = (stops: readonly Stop[]): number =>

@@ -4,8 +4,9 @@ import { editContextOf } from '@planner/core/sync/edits';
 import type { Month } from '@planner/core/time/days';
 import { readBook } from '@Stores/edits';
 import { useEffect, useReducer, useState } from 'react';
-
 import { useScheduleRows } from './useOccurrences';
+
+const PAUSE_MS = 60;
 
 /** What a save would clash with among the rows on this device. */
 export async function findConflict(edit: SaveEdit): Promise<Conflict | null> {
@@ -25,16 +26,18 @@ export function useConflict(edit: SaveEdit | null, month: Month) {
   useEffect(() => {
     let isCurrent = true;
     const show = (found?: Conflict | null) => isCurrent && setConflict(found);
-    if (!edit) show(undefined);
-    else {
+    // It waits for a pause, so that neither opening a form nor typing a time is held up.
+    const timer = setTimeout(() => {
+      if (!edit) return show(undefined);
       findConflict(edit).then(show, (fault: unknown) => {
         // Any other refusal is the save's to report.
         if (!(fault instanceof Refusal)) throw fault;
         show(undefined);
       });
-    }
+    }, PAUSE_MS);
     return () => {
       isCurrent = false;
+      clearTimeout(timer);
     };
   }, [edit, rows, round]);
 

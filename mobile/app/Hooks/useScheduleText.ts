@@ -2,12 +2,11 @@ import type { Rule } from '@planner/core/schedule/timing';
 import { addDays, type Day, MINUTE_MS } from '@planner/core/time/days';
 import { dayAt, minuteOfDayAt, type TimeWindow } from '@planner/core/time/zones';
 import { useMemo } from 'react';
-
 import { capitalize, useFormat } from './useFormat';
 import { useProfile } from './useProfile';
 import { useTranslation } from './useTranslation';
+import { DAY_MINUTES } from '@planner/core/calendar/segments';
 
-const DAY_MIN = 24 * 60;
 const A_MONDAY = '2024-01-01';
 
 const unbroken = (text: string) => text.replaceAll(' ', '\u00a0');
@@ -54,14 +53,16 @@ export function useScheduleText() {
       );
 
     function length(minutes: number) {
-      if (minutes < DAY_MIN) return format.duration(minutes);
-      const days = t('schedule.when.days', { count: Math.floor(minutes / DAY_MIN) });
-      return minutes % DAY_MIN === 0 ? days : `${days} ${format.duration(minutes % DAY_MIN)}`;
+      if (minutes < DAY_MINUTES) return format.duration(minutes);
+      const days = t('schedule.when.days', { count: Math.floor(minutes / DAY_MINUTES) });
+      return minutes % DAY_MINUTES === 0
+        ? days
+        : `${days} ${format.duration(minutes % DAY_MINUTES)}`;
     }
 
     function roughly(ms: number) {
       const minutes = Math.ceil(ms / MINUTE_MS);
-      const unit = minutes < DAY_MIN ? 1 : minutes < 3 * DAY_MIN ? 60 : DAY_MIN;
+      const unit = minutes < DAY_MINUTES ? 1 : minutes < 3 * DAY_MINUTES ? 60 : DAY_MINUTES;
       return length(Math.round(minutes / unit) * unit);
     }
 

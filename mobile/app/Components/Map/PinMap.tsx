@@ -11,12 +11,18 @@ import {
 import { useEffect, useMemo, useRef, useState } from 'react';
 import type { NativeSyntheticEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-
 import { FIT_PADDING, type MapProps, ZOOM_RANGE } from './mapProps';
 import { useMapDrawing } from './useMapDrawing';
 
-export default function PinMap({ label, camera, pins, path, onViewChange, onFail }: MapProps) {
-  const { background, sources } = useMapDrawing(path);
+export default function PinMap({
+  label,
+  camera,
+  pins,
+  onViewChange,
+  onFail,
+  ...content
+}: MapProps) {
+  const { background, sources } = useMapDrawing(content);
   const cameraRef = useRef<CameraRef>(null);
   const [isLoaded, setIsLoaded] = useState(false);
   const [opening] = useState({ ...camera, padding: FIT_PADDING });

@@ -1,10 +1,11 @@
 import { FADE_MS } from '@Constants/Theme';
-import type * as MapLibre from 'maplibre-gl';
 import { useEffect, useEffectEvent, useReducer, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { FIT_PADDING, type MapProps, ZOOM_RANGE } from './mapProps';
 import { useMapDrawing } from './useMapDrawing';
+import { useTranslation } from '@Hooks/useTranslation';
+import { Loading } from '../Loading';
+import type * as MapLibre from 'maplibre-gl';
 
 /** The web build copies MapLibre and its worker here, as they are published. */
 const LIBRARY_FOLDER = '/maplibre';
@@ -16,8 +17,16 @@ async function loadLibrary() {
   return library;
 }
 
-export default function PinMap({ label, camera, pins, path, onViewChange, onFail }: MapProps) {
-  const { background, sources } = useMapDrawing(path);
+export default function PinMap({
+  label,
+  camera,
+  pins,
+  onViewChange,
+  onFail,
+  ...content
+}: MapProps) {
+  const { t } = useTranslation();
+  const { background, sources } = useMapDrawing(content);
   const container = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<MapLibre.Map>();
   const [, placePins] = useReducer((count: number) => count + 1, 0);
@@ -80,6 +89,7 @@ export default function PinMap({ label, camera, pins, path, onViewChange, onFail
   return (
     <View style={styles.frame}>
       <div ref={container} style={{ position: 'absolute', inset: 0, touchAction: 'none' }} />
+      {!map && <Loading message={t('route.loadingMap')} />}
       {map &&
         pins.map(({ key, at, view }) => {
           const { x, y } = map.project(at);

@@ -25,6 +25,8 @@ export interface MapProps {
   pins: readonly MapPin[];
   /** Joined by a line, in order. */
   path: readonly Coordinates[];
+  /** As `onViewChange` last gave it. */
+  zoom: number | undefined;
   onViewChange: (view: MapViewState) => void;
   onFail: () => void;
 }

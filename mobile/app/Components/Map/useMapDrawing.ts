@@ -1,14 +1,14 @@
 import { SIZE } from '@Constants/Theme';
 import { useTheme } from '@Hooks/useTheme';
-import type { Coordinates } from '@planner/core/route/coordinates';
 import type { GeoJSON } from 'geojson';
-import { useMemo } from 'react';
-
-import { COUNTRIES } from './basemap';
+import { useMemo, useState, useEffect } from 'react';
+import type { MapProps } from './mapProps';
 
 /** The coast is only good to a few kilometres, so close up it fades out, and a grid fades in. */
 const COAST_ZOOM = { shown: 7, gone: 9.5 };
 const GRID = { stepDegrees: 0.01, linesEachWay: 60, fromZoom: 9.5 };
+
+const NO_COUNTRIES: GeoJSON = { type: 'FeatureCollection', features: [] };
 
 // The phone's and the browser's MapLibre disagree on their style types. These are what both accept.
 interface Background {
@@ -52,9 +52,22 @@ function gridAround(lat: number, lng: number): GeoJSON {
   return { type: 'MultiLineString', coordinates: coordinates.flat() };
 }
 
+/** The countries are large and cannot be seen from close up, so they load on the first zoom out. */
+function useCountries(zoom: number | undefined): GeoJSON {
+  const [countries, setCountries] = useState(NO_COUNTRIES);
+  const areInSight = zoom !== undefined && zoom < COAST_ZOOM.gone;
+  useEffect(() => {
+    // Without them the pins still show, and the next zoom out tries again.
+    if (areInSight)
+      import('./basemap').then(({ COUNTRIES }) => setCountries(COUNTRIES)).catch(() => undefined);
+  }, [areInSight]);
+  return countries;
+}
+
 /** All that MapLibre draws. It has no text, so it needs no glyphs, and it names no address. */
-export function useMapDrawing(path: readonly Coordinates[]) {
+export function useMapDrawing({ path, zoom }: Pick<MapProps, 'path' | 'zoom'>) {
   const { colors } = useTheme();
+  const countries = useCountries(zoom);
 
   const background = useMemo(
     (): Background => ({
@@ -82,7 +95,7 @@ export function useMapDrawing(path: readonly Coordinates[]) {
     return [
       {
         id: 'countries',
-        data: COUNTRIES,
+        data: countries,
         layers: [
           {
             id: 'land',
@@ -120,7 +133,7 @@ export function useMapDrawing(path: readonly Coordinates[]) {
         ],
       },
     ];
-  }, [colors, path]);
+  }, [colors, path, countries]);
 
   return { background, sources };
 }

@@ -64,8 +64,8 @@ export const companies: typeof en = {
     freeTimes: 'Tus huecos más cercanos',
     useTime: 'Elegir {{when}}',
     acceptAt: 'Aceptar: {{title}}, {{when}}',
-    acceptFree_one: 'Aceptar la que no se cruza',
-    acceptFree_other: 'Aceptar las {{count}} que no se cruzan',
+    acceptFree_one: 'Aceptar {{count}} sin cruces',
+    acceptFree_other: 'Aceptar {{count}} sin cruces',
     acceptFreeTitle_one: '¿Aceptar {{count}} asignación?',
     acceptFreeTitle_other: '¿Aceptar {{count}} asignaciones?',
     acceptFreeHint:

@@ -8,14 +8,21 @@ import { useRows } from '@Hooks/useRows';
 import { useTeamAssignment } from '@Hooks/useTeam';
 import { useTranslation } from '@Hooks/useTranslation';
 import { isAdmin } from '@planner/core/companies/membership';
-import { slotOfWindow, windowOfSlot } from '@planner/core/schedule/timing';
+import { slotOfWindow, windowOfSlot, type Slot } from '@planner/core/schedule/timing';
 import { addDays } from '@planner/core/time/days';
-import { wallTimeSchema } from '@planner/core/time/wallClock';
-
+import { wallTimeSchema, dayOfWall } from '@planner/core/time/wallClock';
 import { AssignmentForm } from './Components/AssignmentForm';
+import type { TeamAssignment } from '@planner/core/companies/assignment';
+import { slotOnDay } from '@planner/core/companies/copies';
 
 const BLANK = { kind: 'visit', address: null, lat: null, lng: null, notes: '' } as const;
 const USUAL = { start: '09:00', durationMin: 60 };
+
+/** Work that fell through wants someone else. Any other starts on the next day, so it is not sent twice. */
+function copyStart({ status, memberId }: TeamAssignment, slot: Slot) {
+  if (status === 'declined' || status === 'cancelled') return { slot, memberIds: [] };
+  return { slot: slotOnDay(slot, addDays(dayOfWall(slot.start), 1)), memberIds: [memberId] };
+}
 
 export default function AssignmentEditorScreen() {
   const { t } = useTranslation();
@@ -29,13 +36,8 @@ export default function AssignmentEditorScreen() {
   if (source.data) {
     const { assignment, memberName } = source.data;
     const slot = slotOfWindow(windowOfSlot(assignment.slot), timeZone);
-    const values = {
-      ...assignment,
-      companyId: source.data.companyId,
-      slot,
-      memberIds: [assignment.memberId],
-      otherDays: [],
-    };
+    const opening = id ? { slot, memberIds: [assignment.memberId] } : copyStart(assignment, slot);
+    const values = { ...assignment, ...opening, companyId: source.data.companyId, otherDays: [] };
     const edited = id ? { id, version: assignment.version, memberName } : undefined;
     return <AssignmentForm title={title} values={values} edited={edited} companies={[]} />;
   }

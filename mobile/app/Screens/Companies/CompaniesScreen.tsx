@@ -8,12 +8,12 @@ import { useRows } from '@Hooks/useRows';
 import { useTranslation } from '@Hooks/useTranslation';
 import { mayUseCompanies } from '@planner/core/companies/membership';
 import { useState } from 'react';
-
 import { CodeForm } from './Components/CodeForm';
 import { CompanyCard } from './Components/CompanyCard';
 import { CreateCompanyDialog } from './Components/CreateCompanyDialog';
 import { LatestUpdates } from './Components/LatestUpdates';
 import { Unanswered } from './Components/Unanswered';
+import { Deferred } from '@Components/Deferred';
 
 export default function CompaniesScreen() {
   const { t } = useTranslation();
@@ -56,7 +56,9 @@ function Companies() {
         label={t('companies.create.title')}
         onPress={() => setIsCreating(true)}
       />
-      <LatestUpdates />
+      <Deferred>
+        <LatestUpdates />
+      </Deferred>
       {isCreating && <CreateCompanyDialog onClose={() => setIsCreating(false)} />}
     </>
   );

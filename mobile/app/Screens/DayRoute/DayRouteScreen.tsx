@@ -1,7 +1,7 @@
 import { EmptyState } from '@Components/EmptyState';
 import { Loading } from '@Components/Loading';
 import { PeriodStepper } from '@Components/PeriodStepper';
-import { Screen } from '@Components/Screen';
+import { Screen, listStyles } from '@Components/Screen';
 import { RADIUS, SIZE, SPACE } from '@Constants/Theme';
 import { useAppNavigation, useParams } from '@Hooks/useAppNavigation';
 import { useToday } from '@Hooks/useNow';
@@ -15,20 +15,24 @@ import { stepDay } from '@planner/core/calendar/periods';
 import { stopsOf } from '@planner/core/route/stops';
 import { wallTimeOn } from '@planner/core/time/wallClock';
 import { windowOfDays } from '@planner/core/time/zones';
-import { View } from 'react-native';
-
+import { View, ScrollView } from 'react-native';
 import { RouteView } from './Components/RouteView';
+import { daySchema } from '@planner/core/time/days';
+import { useLargeText } from '@Hooks/useLargeText';
+import { Deferred } from '@Components/Deferred';
 
 export default function DayRouteScreen() {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const today = useToday();
-  const date = useParams<'DayRoute'>().date ?? today;
+  const date = daySchema.safeParse(useParams<'DayRoute'>().date).data ?? today;
   const { occurrences, loading } = useOccurrences(windowOfDays(date, date, useProfile().timeZone));
   const places = useRows('places').rows;
   const stops = stopsOf(occurrences, places);
 
+  const hasMap = !loading && stops.length > 0;
+  const isLargeText = useLargeText();
   const addVisit = () =>
     navigation.navigate('ActivityEditor', {
       kind: 'visit',
@@ -37,7 +41,7 @@ export default function DayRouteScreen() {
 
   return (
     <Screen title={t('route.title')} scrolls={false} wide>
-      <View style={styles.pill}>
+      <View style={[styles.stepper, isLargeText ? styles.wide : hasMap && styles.pill]}>
         <PeriodStepper
           unit="day"
           period={{ first: date, last: date }}
@@ -45,30 +49,32 @@ export default function DayRouteScreen() {
           onStep={(count) => navigation.setParams({ date: stepDay('day', date, count) })}
         />
       </View>
-      {loading ? (
-        <Loading message={t('calendar.arriving')} />
-      ) : stops.length > 0 ? (
-        <RouteView stops={stops} places={places} />
-      ) : (
-        <EmptyState
-          drawing="map"
-          title={t('route.empty.title')}
-          hint={t('route.empty.hint')}
-          action={{ label: t('route.empty.action'), onPress: addVisit }}
-        />
+      {loading && <Loading message={t('calendar.arriving')} />}
+      {hasMap && (
+        <Deferred>
+          <RouteView stops={stops} places={places} />
+        </Deferred>
+      )}
+      {!loading && !hasMap && (
+        <ScrollView contentContainerStyle={listStyles.content}>
+          <EmptyState
+            drawing="map"
+            title={t('route.empty.title')}
+            hint={t('route.empty.hint')}
+            action={{ label: t('route.empty.action'), onPress: addVisit }}
+          />
+        </ScrollView>
       )}
     </Screen>
   );
 }
 
 const useStyles = themedStyles(({ colors }) => ({
+  stepper: { alignSelf: 'center', width: '70%', maxWidth: SIZE.dialogWidth, marginTop: SPACE.xs },
+  wide: { width: '100%' },
   pill: {
     position: 'absolute',
     zIndex: 1,
-    top: SPACE.xs,
-    alignSelf: 'center',
-    width: '70%',
-    maxWidth: SIZE.dialogWidth,
     borderRadius: RADIUS.round,
     backgroundColor: colors.background,
     boxShadow: `0 1px 6px ${colors.shadow}`,

@@ -10,7 +10,6 @@ import { useTranslation } from '@Hooks/useTranslation';
 import { errorMessage } from '@Locales/errorMessage';
 import { syncNow } from '@Stores/edits';
 import { FlatList } from 'react-native';
-
 import { EntryCard } from './Components/EntryCard';
 
 export default function NeedsAttentionScreen() {
@@ -23,6 +22,8 @@ export default function NeedsAttentionScreen() {
     <Screen title={t('sync.title')} scrolls={false}>
       <FlatList
         data={[...refused, ...queued]}
+        windowSize={5}
+        maxToRenderPerBatch={4}
         keyExtractor={({ key }) => key}
         contentContainerStyle={listStyles.content}
         ListHeaderComponent={<SyncNotices />}

@@ -5,18 +5,20 @@ import { OccurrenceCard } from '@Components/OccurrenceCard';
 import { listStyles, Screen } from '@Components/Screen';
 import { SearchField } from '@Components/SearchField';
 import { useActivityTypes } from '@Hooks/useActivityTypes';
-import { useNow, useToday } from '@Hooks/useNow';
-import { useIsQueued, useScheduleRows } from '@Hooks/useOccurrences';
+import { useIsQueued } from '@Hooks/useOccurrences';
 import { useTranslation } from '@Hooks/useTranslation';
 import { type Occurrence, occurrenceKey } from '@planner/core/schedule/occurrences';
-import { searchSchedule } from '@planner/core/schedule/search';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useState, memo } from 'react';
 import { FlatList } from 'react-native';
+import { Deferred } from '@Components/Deferred';
+import { useSearch } from './hooks/useSearch';
+
+const PAGE = 40;
 
 export default function SearchScreen() {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
-  const query = useDeferredValue(typed.trim());
+
   return (
     <Screen
       title={t('schedule.search.title')}
@@ -30,39 +32,48 @@ export default function SearchScreen() {
         />
       }
     >
-      {query ? (
-        <Results query={query} />
-      ) : (
-        <EmptyState
-          drawing="calendar"
-          title={t('schedule.search.prompt')}
-          hint={t('schedule.search.hint')}
-        />
-      )}
+      <Deferred>
+        <Results query={typed.trim()} />
+      </Deferred>
     </Screen>
   );
 }
 
-/** Mounted only once there is a query, since it reads every month. */
-function Results({ query }: { query: string }) {
+const Results = memo(function Results({ query }: { query: string }) {
   const { t } = useTranslation();
-  const { rows, loading } = useScheduleRows({});
+  const { found, loading } = useSearch(query);
   const { typeOf } = useActivityTypes();
   const isQueued = useIsQueued();
-  const today = useToday();
-  const now = useNow();
+  const [shown, setShown] = useState(PAGE);
 
-  const items = useMemo(() => {
-    const found = searchSchedule(rows, query, today, now);
-    return (['upcoming', 'past'] as const).flatMap((group): (string | Occurrence)[] => {
+  const items = (['upcoming', 'past'] as const)
+    .flatMap((group): (string | Occurrence)[] => {
       const total = found[group].length;
-      return total > 0 ? [t(`schedule.search.${group}`, { total }), ...found[group]] : [];
-    });
-  }, [rows, query, today, now, t]);
+      return query && total > 0
+        ? [t(`schedule.search.${group}`, { total }), ...found[group].slice(0, shown)]
+        : [];
+    })
+    .slice(0, shown);
+  const empty = query ? (
+    !loading && (
+      <EmptyState
+        drawing="search"
+        title={t('schedule.search.none')}
+        hint={t('schedule.search.noneHint')}
+      />
+    )
+  ) : (
+    <EmptyState
+      drawing="calendar"
+      title={t('schedule.search.prompt')}
+      hint={t('schedule.search.hint')}
+    />
+  );
 
   return (
     <FlatList
       data={items}
+      onEndReached={() => items.length === shown && setShown(shown + PAGE)}
       keyExtractor={(item) => (typeof item === 'string' ? item : occurrenceKey(item))}
       renderItem={({ item }) =>
         typeof item === 'string' ? (
@@ -78,20 +89,13 @@ function Results({ query }: { query: string }) {
           />
         )
       }
-      ListEmptyComponent={
-        loading ? null : (
-          <EmptyState
-            drawing="search"
-            title={t('schedule.search.none')}
-            hint={t('schedule.search.noneHint')}
-          />
-        )
-      }
-      ListFooterComponent={loading ? <Loading /> : null}
-      initialNumToRender={7}
-      windowSize={5}
+      ListEmptyComponent={empty || null}
+      ListFooterComponent={loading && query ? <Loading /> : null}
+      initialNumToRender={5}
+      maxToRenderPerBatch={2}
+      windowSize={3}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={listStyles.content}
     />
   );
-}
+});

@@ -63,6 +63,7 @@ export default function UnansweredScreen() {
         keyExtractor={({ activity }) => activity.id}
         initialNumToRender={6}
         windowSize={5}
+        maxToRenderPerBatch={4}
         contentContainerStyle={listStyles.content}
         renderItem={({ item }) => <OfferCard {...item} />}
         ListEmptyComponent={

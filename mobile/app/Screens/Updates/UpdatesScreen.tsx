@@ -14,6 +14,7 @@ export default function UpdatesScreen() {
         data={notifications}
         initialNumToRender={8}
         windowSize={5}
+        maxToRenderPerBatch={4}
         contentContainerStyle={listStyles.content}
         renderItem={({ item }) => <UpdateRow notification={item} {...actions} />}
         ListEmptyComponent={

@@ -7,7 +7,6 @@ import { useScheduleText, zoneCity } from '@Hooks/useScheduleText';
 import { useTranslation } from '@Hooks/useTranslation';
 import { type Timing, windowOfSlot } from '@planner/core/schedule/timing';
 import { wallTimeAt } from '@planner/core/time/zones';
-
 import type { ActivityForm } from '../activityForm';
 import type { TimingInput } from '../hooks/useTimingInput';
 
@@ -24,8 +23,7 @@ interface Props {
 export function TimeFields({ control, input, timing, tint }: Props) {
   const { t } = useTranslation();
   const text = useScheduleText();
-  const start = { control, tint, half: true, onChange: input.startChanged };
-  const end = { ...start, onChange: input.endChanged };
+  const field = { control, tint, half: true };
 
   function notesOn(slot: Timing) {
     const window = windowOfSlot(slot);
@@ -43,12 +41,32 @@ export function TimeFields({ control, input, timing, tint }: Props) {
   return (
     <Stack>
       <FieldPair>
-        <DateField {...start} name="startDay" label={t('schedule.editor.startDay')} />
-        <TimeField {...start} name="startTime" label={t('schedule.editor.startTime')} />
+        <DateField
+          {...field}
+          onChange={input.startChanged}
+          name="startDay"
+          label={t('schedule.editor.startDay')}
+        />
+        <TimeField
+          {...field}
+          onChange={input.startChanged}
+          name="startTime"
+          label={t('schedule.editor.startTime')}
+        />
       </FieldPair>
       <FieldPair>
-        <DateField {...end} name="endDay" label={t('schedule.editor.endDay')} />
-        <TimeField {...end} name="endTime" label={t('schedule.editor.endTime')} />
+        <DateField
+          {...field}
+          onChange={input.endDayChanged}
+          name="endDay"
+          label={t('schedule.editor.endDay')}
+        />
+        <TimeField
+          {...field}
+          onChange={input.endTimeChanged}
+          name="endTime"
+          label={t('schedule.editor.endTime')}
+        />
       </FieldPair>
       <Inline wrap gap="xs">
         {USUAL_LENGTHS.map((minutes) => (

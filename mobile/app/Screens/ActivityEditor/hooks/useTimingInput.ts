@@ -2,7 +2,6 @@ import { type Slot, slotSchema } from '@planner/core/schedule/timing';
 import { addDays, weekdayOf } from '@planner/core/time/days';
 import { dayOfWall } from '@planner/core/time/wallClock';
 import { useRef } from 'react';
-
 import {
   type ActivityForm,
   type ActivityValues,
@@ -12,14 +11,21 @@ import {
   type TimingValues,
   typedDuration,
 } from '../activityForm';
+import { DAY_MINUTES } from '@planner/core/calendar/segments';
 
 const FIRST_UNTIL_DAYS = 28;
+
+const isOvernight = ({ startDay, endDay, durationMin }: ReturnType<typeof slotValues>) =>
+  endDay > startDay && durationMin < DAY_MINUTES;
 
 export type TimingInput = ReturnType<typeof useTimingInput>;
 
 /** Keeps the timing's fields in step with each other, and shows their errors as they are typed. */
 export function useTimingInput(form: ActivityForm) {
   const lastStartDay = useRef(form.getValues('startDay'));
+
+  // True while the end is on the next day only because the activity runs past midnight.
+  const rollsOver = useRef(isOvernight(form.getValues()));
 
   function set(values: Partial<TimingValues> = {}) {
     for (const [name, value] of Object.entries(values)) {
@@ -28,7 +34,11 @@ export function useTimingInput(form: ActivityForm) {
     void form.trigger(TIMING_FIELDS);
   }
 
-  const setSlot = (slot: Slot) => set(slotValues(slot));
+  function setSlot(slot: Slot) {
+    const values = slotValues(slot);
+    rollsOver.current = isOvernight(values);
+    set(values);
+  }
 
   function endChanged() {
     const durationMin = typedDuration(form.getValues());
@@ -52,7 +62,18 @@ export function useTimingInput(form: ActivityForm) {
     set,
     setSlot,
     startChanged,
-    endChanged,
+    endDayChanged() {
+      rollsOver.current = false;
+      endChanged();
+    },
+    /** An end that rolled over by itself stays the nearest one after the start. */
+    endTimeChanged() {
+      const values = form.getValues();
+      if (rollsOver.current && values.endTime && startOf(values)) {
+        set({ endDay: addDays(values.startDay, values.endTime > values.startTime ? 0 : 1) });
+      }
+      endChanged();
+    },
     setLength(durationMin: number) {
       const values = form.getValues();
       const start = startOf(values);

@@ -13,6 +13,7 @@ import { errorMessage } from '@Locales/errorMessage';
 import type { Member } from '@planner/core/companies/membership';
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { useLargeText } from '@Hooks/useLargeText';
 
 const NAMES_SHOWN = 3;
 const LIST_HEIGHT = 400;
@@ -64,6 +65,7 @@ function PeopleDialog({ members, value, onChange, taken, dateCount, onClose }: D
     const rank = ({ id }: Member) => (value.includes(id) ? -1 : (taken?.get(id)?.length ?? 0));
     return [...members].sort((a, b) => rank(a) - rank(b));
   });
+  const isLargeText = useLargeText();
   const { found, field } = useNameFilter(ordered);
 
   function availability({ id }: Member) {
@@ -79,12 +81,13 @@ function PeopleDialog({ members, value, onChange, taken, dateCount, onClose }: D
       {field}
       <FlatList
         data={found}
+        windowSize={5}
         keyboardShouldPersistTaps="handled"
         style={field ? styles.longList : styles.list}
         ListEmptyComponent={<AppText tone="muted">{t('common.noMatches')}</AppText>}
         renderItem={({ item }) => (
           <Inline wrap spread gap="xxs">
-            <View style={styles.name}>
+            <View style={isLargeText ? styles.wholeLine : styles.name}>
               <Checkbox
                 label={item.name}
                 value={value.includes(item.id)}
@@ -105,5 +108,6 @@ function PeopleDialog({ members, value, onChange, taken, dateCount, onClose }: D
 const styles = StyleSheet.create({
   list: { flexShrink: 1 },
   longList: { flexShrink: 1, height: LIST_HEIGHT },
+  wholeLine: { width: '100%' },
   name: { flexGrow: 1, flexBasis: '60%' },
 });

@@ -6,6 +6,7 @@ import { useCompanyAction } from '@Hooks/useTeam';
 import { useTranslation } from '@Hooks/useTranslation';
 import { useZodForm } from '@Hooks/useZodForm';
 import { typedCodeSchema } from '@planner/core/companies/inviteCode';
+import { useLargeText } from '@Hooks/useLargeText';
 
 export function CodeForm() {
   const { t } = useTranslation();
@@ -17,27 +18,33 @@ export function CodeForm() {
     showToast(t('companies.join.done', { company: companyName }));
   });
 
-  return (
-    <TextField
-      control={form.control}
-      name="code"
-      icon="key-outline"
-      label={t('companies.join.label')}
-      hint={t('companies.join.hint')}
-      placeholder="XXXX-XXXX"
-      autoCapitalize="characters"
-      autoComplete="off"
-      autoCorrect={false}
-      enterKeyHint="go"
-      onSubmitEditing={join}
-      right={
-        <Button
-          variant="text"
-          label={t('companies.join.submit')}
-          isBusy={form.formState.isSubmitting}
-          onPress={join}
-        />
-      }
+  const isLargeText = useLargeText();
+  const submit = (
+    <Button
+      variant={isLargeText ? 'filled' : 'text'}
+      label={t('companies.join.submit')}
+      isBusy={form.formState.isSubmitting}
+      onPress={join}
     />
+  );
+
+  return (
+    <>
+      <TextField
+        control={form.control}
+        name="code"
+        icon="key-outline"
+        label={t('companies.join.label')}
+        hint={t('companies.join.hint')}
+        placeholder="XXXX-XXXX"
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="go"
+        onSubmitEditing={join}
+        right={!isLargeText && submit}
+      />
+      {isLargeText && submit}
+    </>
   );
 }

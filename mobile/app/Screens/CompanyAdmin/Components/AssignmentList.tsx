@@ -12,7 +12,6 @@ import { useTranslation } from '@Hooks/useTranslation';
 import { textMatcher } from '@planner/core/text/userText';
 import { useDeferredValue, useState } from 'react';
 import { FlatList, ScrollView, StyleSheet } from 'react-native';
-
 import { AssignmentCard } from './AssignmentCard';
 
 const FILTERS_FROM = 7;
@@ -61,6 +60,7 @@ export function AssignmentList({ companyId }: { companyId: string }) {
           data={withStatus(status)}
           initialNumToRender={6}
           windowSize={5}
+          maxToRenderPerBatch={4}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={listStyles.content}
           ListHeaderComponent={all.length >= FILTERS_FROM || typed || status ? filters : null}

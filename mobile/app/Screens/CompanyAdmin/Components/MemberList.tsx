@@ -9,7 +9,6 @@ import { useMembers } from '@Hooks/useTeam';
 import { useTranslation } from '@Hooks/useTranslation';
 import { isAdmin, type Membership } from '@planner/core/companies/membership';
 import { FlatList } from 'react-native';
-
 import { useMemberActions } from '../hooks/useMemberActions';
 
 export function MemberList({ own }: { own: Membership }) {
@@ -24,6 +23,7 @@ export function MemberList({ own }: { own: Membership }) {
         <FlatList
           data={found}
           windowSize={5}
+          maxToRenderPerBatch={4}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={listStyles.content}
           ListHeaderComponent={

@@ -10,16 +10,17 @@ import { themedStyles, useTheme } from '@Hooks/useTheme';
 import { useTranslation } from '@Hooks/useTranslation';
 import type { Coordinates } from '@planner/core/route/coordinates';
 import { boundsAround } from '@planner/core/route/mapBounds';
-import type { Stop } from '@planner/core/route/stops';
-import { occurrenceKey } from '@planner/core/schedule/occurrences';
+import { type Stop, stopsByPoint } from '@planner/core/route/stops';
 import { lazy, Suspense, useMemo, useState } from 'react';
 import { View } from 'react-native';
-
 import type { MyPosition } from '../hooks/useMyPosition';
 import { ScaleBar } from './ScaleBar';
 import { StopNumber } from './StopNumber';
 
 const PinMap = lazy(() => import('@Components/Map/PinMap'));
+
+/** Room for the four buttons. */
+const MIN_HEIGHT = 240;
 
 interface Props {
   stops: readonly Stop[];
@@ -55,19 +56,20 @@ export function RouteMap({ stops, familiar, me, isPlacing, onCenterChange }: Pro
     if (position) look({ bounds: boundsAround(isPlacing ? [position] : [position, ...path]) });
   });
 
-  const pins = stops.flatMap(({ number, coordinates, occurrence }): MapPin[] => {
-    const { activity } = occurrence;
-    const label = t('route.stop', { number, title: activity.title });
+  const pins = stopsByPoint(stops).map(({ key, at, stops: here }): MapPin => {
+    const labels = here.map(({ number, occurrence }) =>
+      t('route.stop', { number, title: occurrence.activity.title }),
+    );
     const pin = (
       <StopNumber
         accessible
         role="img"
-        aria-label={label}
-        number={number}
-        color={typeOf(activity).color}
+        aria-label={labels.join(', ')}
+        numbers={here.map(({ number }) => number)}
+        color={typeOf(here[0].occurrence.activity).color}
       />
     );
-    return coordinates ? [{ key: occurrenceKey(occurrence), at: coordinates, view: pin }] : [];
+    return { key, at, view: pin };
   });
   if (me.position) {
     const dot = <View accessible role="img" aria-label={t('route.youAreHere')} style={styles.me} />;
@@ -88,12 +90,13 @@ export function RouteMap({ stops, familiar, me, isPlacing, onCenterChange }: Pro
   const zoomBy = (step: number) => () => view && look({ zoom: view.zoom + step });
   return (
     <View style={styles.map}>
-      <Suspense fallback={<Loading />}>
+      <Suspense fallback={<Loading message={t('route.loadingMap')} />}>
         <PinMap
           label={t('route.map')}
           camera={aim.camera}
           pins={pins}
           path={path}
+          zoom={view?.zoom}
           onViewChange={(changed) => {
             setView(changed);
             onCenterChange(changed);
@@ -125,7 +128,7 @@ export function RouteMap({ stops, familiar, me, isPlacing, onCenterChange }: Pro
       </View>
       <View style={styles.legend}>
         {view && <ScaleBar view={view} />}
-        <AppText variant="caption" tone="muted">
+        <AppText variant="caption" tone="muted" allowFontScaling={false}>
           {t('route.credit')}
         </AppText>
       </View>
@@ -134,7 +137,7 @@ export function RouteMap({ stops, familiar, me, isPlacing, onCenterChange }: Pro
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  map: { flex: 1, backgroundColor: colors.surface },
+  map: { flex: 1, minHeight: MIN_HEIGHT, backgroundColor: colors.surface },
   failed: { justifyContent: 'center', padding: SPACE.xl },
   controls: {
     position: 'absolute',

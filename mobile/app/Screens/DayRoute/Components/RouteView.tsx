@@ -12,10 +12,10 @@ import type { Stop } from '@planner/core/route/stops';
 import { placeAddress } from '@Stores/places';
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
-
 import { useMyPosition } from '../hooks/useMyPosition';
 import { RouteMap } from './RouteMap';
 import { StopList } from './StopList';
+import { useLargeText } from '@Hooks/useLargeText';
 
 interface Placing {
   address: string;
@@ -41,19 +41,27 @@ export function RouteView({ stops, places }: { stops: readonly Stop[]; places: r
     showToast(t('route.placed'));
   });
 
+  const map = (
+    <RouteMap
+      stops={stops}
+      familiar={places.flatMap((known) => coordinatesOf(known, []) ?? [])}
+      me={me}
+      isPlacing={isPinning}
+      onCenterChange={(point) => (center.current = point)}
+    />
+  );
+  // Large text needs the whole height for the stops, so the map then heads their list.
+  const isMapInList = useLargeText() && !isPinning;
+
   return (
     <>
-      <RouteMap
-        stops={stops}
-        familiar={places.flatMap((known) => coordinatesOf(known, []) ?? [])}
-        me={me}
-        isPlacing={isPinning}
-        onCenterChange={(point) => (center.current = point)}
-      />
-      <View style={[styles.sheet, !isPinning && styles.tall]}>
+      {!isMapInList && map}
+      <View style={[styles.sheet, !isPinning && styles.tall, isMapInList && styles.alone]}>
         {isPinning ? (
           <>
-            <AppText centered>{t('route.placing', { address: placing.address })}</AppText>
+            <AppText centered numberOfLines={3}>
+              {t('route.placing', { address: placing.address })}
+            </AppText>
             <Button
               label={t('route.putPinHere')}
               onPress={() => place.run(async () => center.current)}
@@ -62,6 +70,7 @@ export function RouteView({ stops, places }: { stops: readonly Stop[]; places: r
           </>
         ) : (
           <StopList
+            header={isMapInList && map}
             stops={stops}
             onPlace={({ occurrence, coordinates }) =>
               setPlacing({
@@ -113,5 +122,6 @@ const useStyles = themedStyles(({ colors }) => ({
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.background,
   },
+  alone: { marginTop: 0 },
   tall: { flex: 1.15 },
 }));

@@ -15,7 +15,9 @@ export function ScaleBar({ view }: { view: MapViewState }) {
   const { width, label } = scaleBarAt(view, WIDEST, useFormat().localeTag);
   return (
     <View accessible role="img" aria-label={t('route.scale', { distance: label })}>
-      <AppText variant="caption">{label}</AppText>
+      <AppText variant="caption" allowFontScaling={false}>
+        {label}
+      </AppText>
       <View style={[styles.bar, { width }]} />
     </View>
   );

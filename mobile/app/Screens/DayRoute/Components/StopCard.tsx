@@ -14,7 +14,6 @@ import { formatDistance } from '@planner/core/route/distance';
 import type { Stop } from '@planner/core/route/stops';
 import { isConfirmed } from '@planner/core/schedule/activity';
 import { StyleSheet } from 'react-native';
-
 import { useDirections } from '../hooks/useDirections';
 import { StopNumber } from './StopNumber';
 
@@ -47,7 +46,7 @@ export function StopCard({ stop, color, onPlace }: Props) {
         </Inline>
       )}
       <ListCard
-        icon={<StopNumber number={number} color={color} />}
+        icon={<StopNumber numbers={[number]} color={color} />}
         tint={color}
         title={activity.title}
         subtitle={activity.address || t('route.noAddress')}

@@ -10,17 +10,18 @@ import { formatDistance } from '@planner/core/route/distance';
 import { nextStop, routeMetres, type Stop } from '@planner/core/route/stops';
 import { occurrenceKey } from '@planner/core/schedule/occurrences';
 import { FlatList, StyleSheet } from 'react-native';
-
 import { useDirections } from '../hooks/useDirections';
 import { StopCard } from './StopCard';
+import type { ReactNode } from 'react';
 
-export function StopList({
-  stops,
-  onPlace,
-}: {
+interface Props {
   stops: readonly Stop[];
   onPlace: (stop: Stop) => void;
-}) {
+  /** Scrolls away with the stops. */
+  header?: ReactNode;
+}
+
+export function StopList({ stops, onPlace, header }: Props) {
   const { t } = useTranslation();
   const { localeTag } = useFormat();
   const { typeOf } = useActivityTypes();
@@ -37,10 +38,16 @@ export function StopList({
         data={stops}
         keyExtractor={({ occurrence }) => occurrenceKey(occurrence)}
         contentContainerStyle={styles.stops}
+        initialNumToRender={3}
+        maxToRenderPerBatch={3}
+        windowSize={5}
         ListHeaderComponent={
-          <AppText variant="small" tone="muted" centered>
-            {summary.filter(Boolean).join(' · ')}
-          </AppText>
+          <Stack>
+            {header}
+            <AppText variant="small" tone="muted" centered>
+              {summary.filter(Boolean).join(' · ')}
+            </AppText>
+          </Stack>
         }
         renderItem={({ item }) => (
           <StopCard

@@ -8,15 +8,15 @@ const DIAMETER = SIZE.tile - SPACE.sm;
 
 /** A ringed number, the same on the map and in the list. */
 export function StopNumber({
-  number,
+  numbers,
   color,
   ...rest
-}: ViewProps & { number: number; color: string }) {
+}: ViewProps & { numbers: number[]; color: string }) {
   const styles = useStyles();
   return (
     <View {...rest} style={[styles.ring, { backgroundColor: color }]}>
-      <AppText variant="strong" color={textOn(color)} allowFontScaling={false}>
-        {number}
+      <AppText variant="strong" color={textOn(color)} allowFontScaling={false} numberOfLines={1}>
+        {numbers.join('·')}
       </AppText>
     </View>
   );
@@ -24,7 +24,8 @@ export function StopNumber({
 
 const useStyles = themedStyles(({ colors }) => ({
   ring: {
-    width: DIAMETER,
+    minWidth: DIAMETER,
+    paddingHorizontal: SPACE.xs,
     height: DIAMETER,
     alignItems: 'center',
     justifyContent: 'center',
