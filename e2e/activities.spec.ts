@@ -1,8 +1,10 @@
 import { timingAt } from '@planner/core/schedule/testing/rows';
 import { addDays } from '@planner/core/time/days';
+
+import { button } from './testing/controls';
 import { expect, goOffline, goOnline } from './testing/fixtures';
 import { expectAccessible, screenshot } from './testing/inspect';
-import { button, field, startActivity, storedStarts, test } from './testing/schedule';
+import { field, startActivity, storedStarts, test } from './testing/schedule';
 
 const MONDAYS = { freq: 'weekly' as const, weekdays: [1] };
 

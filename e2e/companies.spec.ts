@@ -1,6 +1,8 @@
 import { activityFields, timingAt } from '@planner/core/schedule/testing/rows';
-import { addMonthsToDay, addDays } from '@planner/core/time/days';
-import { answer, visitAt } from '../server/src/companies/testing/sampleCompany';
+import { addDays,addMonthsToDay } from '@planner/core/time/days';
+
+import { answer, createCompany,visitAt } from '../server/src/companies/testing/sampleCompany';
+import { blocks } from './testing/calendar';
 import { button } from './testing/controls';
 import { expect, goOffline, goOnline } from './testing/fixtures';
 import { expectAccessible, screenshot } from './testing/inspect';
@@ -128,6 +130,34 @@ test('check 7: a private activity shows only as Busy', async ({ team, day, openD
   await expectAccessible(admin);
   expect(await admin.content()).not.toMatch(/dentist/i);
   expect(await (await reply).text()).not.toMatch(/dentist/i);
+});
+
+test('a worker of two companies tells their work apart, and accepts it from one list', async ({
+  team,
+  day,
+  signUp,
+  openDevice,
+}) => {
+  const other = await createCompany(await signUp(), 'Other Agency');
+  await other.assign(await other.hire(team.worker), visitAt(`${day}T12:00`));
+  await team.assign(team.memberId, visitAt(`${day}T10:00`));
+  const calendar = `/?view=day&date=${day}`;
+  const worker = await openDevice(team.worker, calendar);
+  const ours = blocks(worker, 'Visit · Sample Care');
+  await expect(ours).toHaveCSS('border-top-style', 'dashed');
+  await expect(ours).toHaveAccessibleName(/Sample Care · Pending/);
+
+  await button(worker, /^Filter/).click();
+  await worker.getByRole('checkbox', { name: 'Other Agency' }).click();
+  await expect(ours).toHaveCount(0);
+  await expect(blocks(worker, 'Visit · Other Agency')).toBeVisible();
+
+  await worker.goto('/unanswered');
+  await button(worker, 'Accept the 2 free ones').click();
+  await button(worker, 'Accept').click();
+  await expect(shown(worker, 'Everything is answered')).toBeVisible();
+  await worker.goto(calendar);
+  await expect(ours).toHaveCSS('border-top-style', 'solid');
 });
 
 test('an admin edits, copies and cancels an assignment', async ({ team, day, openDevice }) => {

@@ -33,6 +33,7 @@ for (const { language, theme, width } of LOOKS) {
       }
       for (const [name, path, awaited] of [
         ['tab', '/companies', /Sample Home Care|Cuidados de Ejemplo/],
+        ['unanswered', '/unanswered', /^(Accept|Aceptar)$/],
         ['updates', '/updates', /Bea Sample/],
         ['assignments', admin, /Bea Sample/],
         ['members', `${admin}?view=members`, /Bea Sample/],
@@ -45,6 +46,17 @@ for (const { language, theme, width } of LOOKS) {
       }
       await page.getByRole('tab', { name: /^(Week|Semana)$/ }).click();
       await inspect('week', /Busy|Ocupado/);
+
+      await page.goto(`/assign?copyOf=${proposal!.id}`);
+      await button(page, /^(Also on|Otras fechas),/).click();
+      await inspect('dates', /whole month|todo el mes/);
+      await button(page, /^(Done|Listo)$/).click();
+      await button(page, /^(People|Personas),/).click();
+      await inspect('people', /^(Free|Libre)$/);
+
+      await page.goto('/unanswered');
+      await button(page, /^(Service|Servicio) · /).click();
+      await inspect('offer', /^(Propose time|Proponer horario)$/);
     });
   });
 }

@@ -4,8 +4,9 @@ import { addDays } from '@planner/core/time/days';
 import type { Page } from '@playwright/test';
 
 import { apiClient, apiUser, PASSWORD } from '../server/src/testing/apiUser';
+import { button } from './testing/controls';
 import { expect, goOffline, goOnline } from './testing/fixtures';
-import { button, field, startActivity, storedStarts, test } from './testing/schedule';
+import { field, startActivity, storedStarts, test } from './testing/schedule';
 import { SERVER_URL } from './testing/server';
 
 const blocks = (page: Page, title: string) =>

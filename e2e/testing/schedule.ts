@@ -7,6 +7,7 @@ import { addDays, weekdayOf } from '@planner/core/time/days';
 import type { Page } from '@playwright/test';
 
 import type { ApiUser } from '../../server/src/testing/apiUser';
+import { button } from './controls';
 import { test as base } from './fixtures';
 
 type Extra = Partial<ActivityFields> & { minutes?: number; rule?: Partial<Rule> };
@@ -28,9 +29,6 @@ export const test = base.extend<Fixtures>({
       return id;
     }),
 });
-
-export const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 
 export const field = (page: Page, label: string) => page.getByLabel(label, { exact: true });
 

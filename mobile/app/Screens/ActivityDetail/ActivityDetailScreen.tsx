@@ -1,4 +1,5 @@
 import { Button } from '@Components/Button';
+import { Deferred } from '@Components/Deferred';
 import { DetailScreen } from '@Components/Schedule/DetailScreen';
 import { MissingActivity } from '@Components/Schedule/MissingActivity';
 import { useActivityTypes } from '@Hooks/useActivityTypes';
@@ -81,8 +82,10 @@ function Detail({ occurrence }: { occurrence: Occurrence }) {
     >
       <OccurrenceHead occurrence={occurrence} />
       {isAssignment(activity) && <AssignmentNotice activity={activity} />}
-      {isConfirmed(activity) && <OverlapWarning occurrence={occurrence} />}
-      <Facts occurrence={occurrence} tint={tint} />
+      <Deferred>
+        {isConfirmed(activity) && <OverlapWarning occurrence={occurrence} />}
+        <Facts occurrence={occurrence} tint={tint} />
+      </Deferred>
       {isDuplicating && (
         <DuplicateDialog
           occurrence={occurrence}
