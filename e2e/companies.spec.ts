@@ -1,12 +1,11 @@
 import { activityFields, timingAt } from '@planner/core/schedule/testing/rows';
-import { addDays,addMonthsToDay } from '@planner/core/time/days';
-
-import { answer, createCompany,visitAt } from '../server/src/companies/testing/sampleCompany';
+import { addDays, addMonthsToDay } from '@planner/core/time/days';
+import { answer, createCompany, visitAt } from '../server/src/companies/testing/sampleCompany';
 import { blocks } from './testing/calendar';
 import { button } from './testing/controls';
 import { expect, goOffline, goOnline } from './testing/fixtures';
 import { expectAccessible, screenshot } from './testing/inspect';
-import { shown, test, toast } from './testing/team';
+import { shown, test, toast, openToast } from './testing/team';
 
 test('check 3: a code admits one member', async ({ app, signUp, openDevice }) => {
   await app.getByRole('tab', { name: 'Companies' }).click();
@@ -59,21 +58,21 @@ test('check 5: the admin is told of a decline and its reason', async ({
   await admin.getByLabel('Date', { exact: true }).fill(day);
   await admin.getByLabel('Address').fill('12 Sample Street');
   await expectAccessible(admin);
-  await button(admin, 'Assign').click();
+  await Promise.all([
+    openToast(worker, 'New assignment from Sample Care'),
+    button(admin, 'Assign').click(),
+  ]);
 
-  await toast(worker, 'New assignment from Sample Care')
-    .getByRole('button', { name: 'Open' })
-    .click();
   await expect(shown(worker, '12 Sample Street')).toBeVisible();
   await screenshot(worker, 'companies-answer');
   await button(worker, 'Decline').click();
   await worker.getByLabel('Reason (optional)').fill('Sick');
   await screenshot(worker, 'companies-decline');
-  await button(worker.getByRole('dialog'), 'Decline').click();
+  await Promise.all([
+    openToast(admin, 'Wen Worker declined an assignment'),
+    button(worker.getByRole('dialog'), 'Decline').click(),
+  ]);
 
-  await toast(admin, 'Wen Worker declined an assignment')
-    .getByRole('button', { name: 'Open' })
-    .click();
   await expect(admin).toHaveURL(/assignments\//);
   await expect(shown(admin, 'Declined')).toBeVisible();
   await expect(shown(admin, 'Reason: Sick')).toBeVisible();

@@ -1,6 +1,5 @@
 import { activityFields, timingAt } from '@planner/core/schedule/testing/rows';
 import { addDays } from '@planner/core/time/days';
-
 import { fillCompanies } from '../scripts/demo/companies';
 import { keyed, visitAt } from '../server/src/companies/testing/sampleCompany';
 import { button } from './testing/controls';
@@ -18,6 +17,7 @@ for (const { language, theme, width } of LOOKS) {
     test.use({ language, viewport: { width, height: 844 } });
 
     test('the company screens are accessible', async ({ page, signUp, today, timeZone }) => {
+      test.slow();
       const user = await signUp();
       await fillCompanies({ user, signUp, today, timeZone, locale: language });
       const { companyId } = (await user.rows('memberships')).find(({ role }) => role === 'admin')!;

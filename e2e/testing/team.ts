@@ -1,9 +1,9 @@
 import { addDays } from '@planner/core/time/days';
 import type { Page } from '@playwright/test';
-
 import { createCompany } from '../../server/src/companies/testing/sampleCompany';
 import type { ApiUser } from '../../server/src/testing/apiUser';
 import { test as base } from './fixtures';
+import { button } from './controls';
 
 type Team = Awaited<ReturnType<typeof createCompany>> & {
   admin: ApiUser;
@@ -31,3 +31,7 @@ export const shown = (page: Page, text: string | RegExp) =>
 
 export const toast = (page: Page, text: string) =>
   page.getByRole('alert').filter({ hasText: text });
+
+/** A toast soon goes, so this presses its button as soon as it is there, even while it slides in. */
+export const openToast = (page: Page, text: string) =>
+  button(toast(page, text), 'Open').dispatchEvent('click');

@@ -147,7 +147,7 @@ export const companies = {
     otherDays: 'Also on',
     noOtherDays: 'No other dates',
     dateCount: '{{count}} more dates',
-    everyWeekday: 'Every {{day}} this month',
+    everyWeekday: '{{day}}, all month',
     otherDaysHint: 'Tap a weekday’s name to choose it for the whole month.',
     sendMany: 'Send {{count}} assignments',
     timeHint: 'If you change the time, they are asked to answer again.',

@@ -57,5 +57,11 @@ export const sync = {
     place: 'Address',
     other: 'Record',
   },
-  verbs: { create: 'New', delete: 'Deletion', change: 'Change' },
+  verbs: {
+    done: 'Marked done',
+    notDone: 'Marked not done',
+    create: 'New',
+    delete: 'Deletion',
+    change: 'Change',
+  },
 };

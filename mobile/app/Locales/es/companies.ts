@@ -155,7 +155,7 @@ export const companies: typeof en = {
     otherDays: 'Otras fechas',
     noOtherDays: 'Ninguna',
     dateCount: '{{count}} fechas más',
-    everyWeekday: 'Cada {{day}} de este mes',
+    everyWeekday: '{{day}}, todo el mes',
     otherDaysHint: 'Toca el nombre de un día para elegirlo en todo el mes.',
     sendMany: 'Enviar {{count}} asignaciones',
     timeHint: 'Si cambias el horario, tendrá que responder de nuevo.',

@@ -60,5 +60,11 @@ export const sync: typeof en = {
     place: 'Dirección',
     other: 'Registro',
   },
-  verbs: { create: 'Creación', delete: 'Eliminación', change: 'Cambio' },
+  verbs: {
+    done: 'Marcada como hecha',
+    notDone: 'Marcada como no hecha',
+    create: 'Creación',
+    delete: 'Eliminación',
+    change: 'Cambio',
+  },
 };

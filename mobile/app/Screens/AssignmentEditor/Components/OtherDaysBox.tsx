@@ -85,7 +85,9 @@ function DaysDialog({ day: ownDay, value, onChange, onClose }: Props & { onClose
         {grid.slice(0, 7).map((first) => (
           <Tappable
             key={weekdayOf(first)}
-            label={t('companies.editor.everyWeekday', { day: format.day(first, 'weekday') })}
+            label={t('companies.editor.everyWeekday', {
+              day: capitalize(format.day(first, 'shortWeekday')),
+            })}
             onPress={() =>
               toggle(grid.filter((day) => isOpen(day) && weekdayOf(day) === weekdayOf(first)))
             }

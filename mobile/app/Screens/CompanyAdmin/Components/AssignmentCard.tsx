@@ -24,6 +24,9 @@ export function AssignmentCard({
   const { navigate } = useAppNavigation();
   const { id, kind, slot, address, proposed, declineReason: reason } = assignment;
   const status = shownStatusOf(assignment);
+  const title = name ?? t('companies.assignment.title');
+  const subtitle = address ?? t(`companies.kinds.${kind}`);
+  const when = text.when(windowOfSlot(slot));
   const answer = proposed
     ? t('companies.assignment.proposes', { when: text.when(windowOfSlot(proposed)) })
     : reason && t('companies.reason', { reason });
@@ -32,8 +35,9 @@ export function AssignmentCard({
     <ListCard
       icon={KIND_ICONS[kind]}
       tint={useTheme().colors[STATUS_LOOKS[status].color]}
-      title={name ?? t('companies.assignment.title')}
-      subtitle={address ?? t(`companies.kinds.${kind}`)}
+      title={title}
+      subtitle={subtitle}
+      label={[title, subtitle, t(`companies.status.${status}`), when].join(', ')}
 
       isDashed={isWaiting(status)}
       onPress={() => navigate('TeamAssignment', { id })}
@@ -41,7 +45,7 @@ export function AssignmentCard({
         <Stack gap="xxs" fill>
           <Inline wrap spread gap="xs">
             <AppText variant="small" tabular style={styles.when}>
-              {text.when(windowOfSlot(slot))}
+              {when}
             </AppText>
             <StatusBadge status={status} />
           </Inline>

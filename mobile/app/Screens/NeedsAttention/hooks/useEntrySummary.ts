@@ -6,6 +6,7 @@ import type { Row } from '@planner/core/sync/tables';
 import { readBook } from '@Stores/edits';
 import type { OutboxEntry } from '@Stores/replica/outboxEntry';
 import { useQuery } from '@tanstack/react-query';
+import type { Edit } from '@planner/core/sync/edits';
 
 const SUBJECT_ICONS = {
   activity: 'calendar',
@@ -20,6 +21,12 @@ const SUBJECT_ICONS = {
 
 const isKnownSubject = (subject: string): subject is keyof typeof SUBJECT_ICONS =>
   subject in SUBJECT_ICONS;
+
+function verbOf(edit: Edit) {
+  if (edit.action === 'activity.markDone') return edit.done ? 'done' : 'notDone';
+  const verb = edit.action.split('.')[1];
+  return verb === 'create' || verb === 'delete' ? verb : 'change';
+}
 
 const NAME_FIELDS = ['title', 'name', 'note', 'address'];
 
@@ -52,11 +59,11 @@ export function useEntrySummary({ key, edit, changes }: OutboxEntry) {
   });
   const rows = [...changes.map(({ row }) => row), storedRow].filter((row) => !!row);
 
-  const [prefix = '', verb] = edit.action.split('.');
+  const [prefix = ''] = edit.action.split('.');
   const subject = isKnownSubject(prefix) ? prefix : 'other';
   const subjectName = i18n.t(`sync.subjects.${subject}`);
   const name = rows.map(nameOf).find(Boolean);
-  const verbName = i18n.t(`sync.verbs.${verb === 'create' || verb === 'delete' ? verb : 'change'}`);
+  const verbName = i18n.t(`sync.verbs.${verbOf(edit)}`);
   const details =
     edit.action === 'profile.update'
       ? Object.values(edit.changes).map((change) => change?.to)
