@@ -1,11 +1,12 @@
 import { activityFields, timingAt } from '@planner/core/schedule/testing/rows';
 import { addDays, addMonthsToDay } from '@planner/core/time/days';
+
 import { answer, createCompany, visitAt } from '../server/src/companies/testing/sampleCompany';
 import { blocks } from './testing/calendar';
 import { button } from './testing/controls';
 import { expect, goOffline, goOnline } from './testing/fixtures';
 import { expectAccessible, screenshot } from './testing/inspect';
-import { shown, test, toast, openToast } from './testing/team';
+import { openToast, shown, test, toast } from './testing/team';
 
 test('check 3: a code admits one member', async ({ app, signUp, openDevice }) => {
   await app.getByRole('tab', { name: 'Companies' }).click();

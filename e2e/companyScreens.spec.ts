@@ -1,5 +1,6 @@
 import { activityFields, timingAt } from '@planner/core/schedule/testing/rows';
 import { addDays } from '@planner/core/time/days';
+
 import { fillCompanies } from '../scripts/demo/companies';
 import { keyed, visitAt } from '../server/src/companies/testing/sampleCompany';
 import { button } from './testing/controls';

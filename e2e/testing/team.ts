@@ -1,9 +1,10 @@
 import { addDays } from '@planner/core/time/days';
 import type { Page } from '@playwright/test';
+
 import { createCompany } from '../../server/src/companies/testing/sampleCompany';
 import type { ApiUser } from '../../server/src/testing/apiUser';
-import { test as base } from './fixtures';
 import { button } from './controls';
+import { test as base } from './fixtures';
 
 type Team = Awaited<ReturnType<typeof createCompany>> & {
   admin: ApiUser;

@@ -1,4 +1,5 @@
 import { getDistance } from 'geolib';
+
 import { hasAddress } from '../schedule/activityType';
 import type { Occurrence } from '../schedule/occurrences';
 import { type Coordinates, formatCoordinates } from './coordinates';

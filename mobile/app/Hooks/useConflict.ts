@@ -4,6 +4,7 @@ import { editContextOf } from '@planner/core/sync/edits';
 import type { Month } from '@planner/core/time/days';
 import { readBook } from '@Stores/edits';
 import { useEffect, useReducer, useState } from 'react';
+
 import { useScheduleRows } from './useOccurrences';
 
 const PAUSE_MS = 60;

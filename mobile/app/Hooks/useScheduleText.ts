@@ -1,11 +1,12 @@
+import { DAY_MINUTES } from '@planner/core/calendar/segments';
 import type { Rule } from '@planner/core/schedule/timing';
 import { addDays, type Day, MINUTE_MS } from '@planner/core/time/days';
 import { dayAt, minuteOfDayAt, type TimeWindow } from '@planner/core/time/zones';
 import { useMemo } from 'react';
+
 import { capitalize, useFormat } from './useFormat';
 import { useProfile } from './useProfile';
 import { useTranslation } from './useTranslation';
-import { DAY_MINUTES } from '@planner/core/calendar/segments';
 
 const A_MONDAY = '2024-01-01';
 

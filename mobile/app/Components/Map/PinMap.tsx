@@ -11,6 +11,7 @@ import {
 import { useEffect, useMemo, useRef, useState } from 'react';
 import type { NativeSyntheticEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+
 import { FIT_PADDING, type MapProps, ZOOM_RANGE } from './mapProps';
 import { useMapDrawing } from './useMapDrawing';
 

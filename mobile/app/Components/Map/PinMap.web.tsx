@@ -1,11 +1,12 @@
 import { FADE_MS } from '@Constants/Theme';
+import { useTranslation } from '@Hooks/useTranslation';
+import type * as MapLibre from 'maplibre-gl';
 import { useEffect, useEffectEvent, useReducer, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+
+import { Loading } from '../Loading';
 import { FIT_PADDING, type MapProps, ZOOM_RANGE } from './mapProps';
 import { useMapDrawing } from './useMapDrawing';
-import { useTranslation } from '@Hooks/useTranslation';
-import { Loading } from '../Loading';
-import type * as MapLibre from 'maplibre-gl';
 
 /** The web build copies MapLibre and its worker here, as they are published. */
 const LIBRARY_FOLDER = '/maplibre';

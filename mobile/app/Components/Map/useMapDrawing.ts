@@ -1,7 +1,8 @@
 import { SIZE } from '@Constants/Theme';
 import { useTheme } from '@Hooks/useTheme';
 import type { GeoJSON } from 'geojson';
-import { useMemo, useState, useEffect } from 'react';
+import { useEffect, useMemo, useState } from 'react';
+
 import type { MapProps } from './mapProps';
 
 /** The coast is only good to a few kilometres, so close up it fades out, and a grid fades in. */

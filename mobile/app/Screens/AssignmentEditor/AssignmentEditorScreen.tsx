@@ -7,13 +7,14 @@ import { useProfile } from '@Hooks/useProfile';
 import { useRows } from '@Hooks/useRows';
 import { useTeamAssignment } from '@Hooks/useTeam';
 import { useTranslation } from '@Hooks/useTranslation';
-import { isAdmin } from '@planner/core/companies/membership';
-import { slotOfWindow, windowOfSlot, type Slot } from '@planner/core/schedule/timing';
-import { addDays } from '@planner/core/time/days';
-import { wallTimeSchema, dayOfWall } from '@planner/core/time/wallClock';
-import { AssignmentForm } from './Components/AssignmentForm';
 import type { TeamAssignment } from '@planner/core/companies/assignment';
 import { slotOnDay } from '@planner/core/companies/copies';
+import { isAdmin } from '@planner/core/companies/membership';
+import { type Slot, slotOfWindow, windowOfSlot } from '@planner/core/schedule/timing';
+import { addDays } from '@planner/core/time/days';
+import { dayOfWall, wallTimeSchema } from '@planner/core/time/wallClock';
+
+import { AssignmentForm } from './Components/AssignmentForm';
 
 const BLANK = { kind: 'visit', address: null, lat: null, lng: null, notes: '' } as const;
 const USUAL = { start: '09:00', durationMin: 60 };

@@ -1,4 +1,5 @@
 import { Button } from '@Components/Button';
+import { Deferred } from '@Components/Deferred';
 import { EmptyState } from '@Components/EmptyState';
 import { Screen } from '@Components/Screen';
 import { Section } from '@Components/Section';
@@ -8,12 +9,12 @@ import { useRows } from '@Hooks/useRows';
 import { useTranslation } from '@Hooks/useTranslation';
 import { mayUseCompanies } from '@planner/core/companies/membership';
 import { useState } from 'react';
+
 import { CodeForm } from './Components/CodeForm';
 import { CompanyCard } from './Components/CompanyCard';
 import { CreateCompanyDialog } from './Components/CreateCompanyDialog';
 import { LatestUpdates } from './Components/LatestUpdates';
 import { Unanswered } from './Components/Unanswered';
-import { Deferred } from '@Components/Deferred';
 
 export default function CompaniesScreen() {
   const { t } = useTranslation();

@@ -1,9 +1,12 @@
 import { Refusal } from '@planner/core/refusals/refusal';
 import { windowOfSlot } from '@planner/core/schedule/timing';
-import { addMonths, monthOf, addDays } from '@planner/core/time/days';
+import { addDays, addMonths, monthOf } from '@planner/core/time/days';
+import AssignmentEditorScreen from '@Screens/AssignmentEditor/AssignmentEditorScreen';
+import TeamAssignmentScreen from '@Screens/TeamAssignment/TeamAssignmentScreen';
 import { api } from '@Stores/api';
 import { useSession } from '@Stores/session';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
 import {
   companyAccount,
   slotTomorrow,
@@ -12,9 +15,6 @@ import {
 } from '../../testing/companyAccount';
 import { press } from '../../testing/press';
 import { renderScreen } from '../../testing/renderScreen';
-import AssignmentEditorScreen from '@Screens/AssignmentEditor/AssignmentEditorScreen';
-import TeamAssignmentScreen from '@Screens/TeamAssignment/TeamAssignmentScreen';
-
 import CompanyAdminScreen from './CompanyAdminScreen';
 
 jest.mock('@Stores/api', () => ({ ...jest.requireActual('@Stores/api'), api: { companies: {} } }));

@@ -2,8 +2,8 @@ import { activityRow, timingAt } from '@planner/core/schedule/testing/rows';
 import { MemoryAccount } from '@planner/core/sync/testing/memoryAccount';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { renderScreen } from '../../testing/renderScreen';
 
+import { renderScreen } from '../../testing/renderScreen';
 import DayRouteScreen from './DayRouteScreen';
 
 jest.mock('expo-location', () => ({

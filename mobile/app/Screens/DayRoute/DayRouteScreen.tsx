@@ -1,9 +1,11 @@
+import { Deferred } from '@Components/Deferred';
 import { EmptyState } from '@Components/EmptyState';
 import { Loading } from '@Components/Loading';
 import { PeriodStepper } from '@Components/PeriodStepper';
-import { Screen, listStyles } from '@Components/Screen';
+import { listStyles, Screen } from '@Components/Screen';
 import { RADIUS, SIZE, SPACE } from '@Constants/Theme';
 import { useAppNavigation, useParams } from '@Hooks/useAppNavigation';
+import { useLargeText } from '@Hooks/useLargeText';
 import { useToday } from '@Hooks/useNow';
 import { useOccurrences } from '@Hooks/useOccurrences';
 import { useProfile } from '@Hooks/useProfile';
@@ -13,13 +15,12 @@ import { useTranslation } from '@Hooks/useTranslation';
 import { USUAL_START_MIN } from '@planner/core/calendar/drag';
 import { stepDay } from '@planner/core/calendar/periods';
 import { stopsOf } from '@planner/core/route/stops';
+import { daySchema } from '@planner/core/time/days';
 import { wallTimeOn } from '@planner/core/time/wallClock';
 import { windowOfDays } from '@planner/core/time/zones';
-import { View, ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
+
 import { RouteView } from './Components/RouteView';
-import { daySchema } from '@planner/core/time/days';
-import { useLargeText } from '@Hooks/useLargeText';
-import { Deferred } from '@Components/Deferred';
 
 export default function DayRouteScreen() {
   const { t } = useTranslation();

@@ -10,6 +10,7 @@ import { useTranslation } from '@Hooks/useTranslation';
 import { errorMessage } from '@Locales/errorMessage';
 import { syncNow } from '@Stores/edits';
 import { FlatList } from 'react-native';
+
 import { EntryCard } from './Components/EntryCard';
 
 export default function NeedsAttentionScreen() {

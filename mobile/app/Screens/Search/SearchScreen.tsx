@@ -1,4 +1,5 @@
 import { AppText } from '@Components/AppText';
+import { Deferred } from '@Components/Deferred';
 import { EmptyState } from '@Components/EmptyState';
 import { Loading } from '@Components/Loading';
 import { OccurrenceCard } from '@Components/OccurrenceCard';
@@ -8,9 +9,9 @@ import { useActivityTypes } from '@Hooks/useActivityTypes';
 import { useIsQueued } from '@Hooks/useOccurrences';
 import { useTranslation } from '@Hooks/useTranslation';
 import { type Occurrence, occurrenceKey } from '@planner/core/schedule/occurrences';
-import { useState, memo } from 'react';
+import { memo, useState } from 'react';
 import { FlatList } from 'react-native';
-import { Deferred } from '@Components/Deferred';
+
 import { useSearch } from './hooks/useSearch';
 
 const PAGE = 40;

@@ -1,3 +1,4 @@
+import { Deferred } from '@Components/Deferred';
 import { Row } from '@Components/Row';
 import { Screen } from '@Components/Screen';
 import { Section } from '@Components/Section';
@@ -9,10 +10,10 @@ import { useSyncStatus } from '@Hooks/useSyncStatus';
 import { useTranslation } from '@Hooks/useTranslation';
 import { isPremium } from '@planner/core/account/profile';
 import { dayAt } from '@planner/core/time/zones';
+
 import { NotificationRows } from './Components/NotificationRows';
 import { PreferenceRows } from './Components/PreferenceRows';
 import { ProfileCard } from './Components/ProfileCard';
-import { Deferred } from '@Components/Deferred';
 
 export default function SettingsScreen() {
   const { t } = useTranslation();

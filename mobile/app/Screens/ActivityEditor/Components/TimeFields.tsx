@@ -7,6 +7,7 @@ import { useScheduleText, zoneCity } from '@Hooks/useScheduleText';
 import { useTranslation } from '@Hooks/useTranslation';
 import { type Timing, windowOfSlot } from '@planner/core/schedule/timing';
 import { wallTimeAt } from '@planner/core/time/zones';
+
 import type { ActivityForm } from '../activityForm';
 import type { TimingInput } from '../hooks/useTimingInput';
 

@@ -1,7 +1,9 @@
+import { DAY_MINUTES } from '@planner/core/calendar/segments';
 import { type Slot, slotSchema } from '@planner/core/schedule/timing';
 import { addDays, weekdayOf } from '@planner/core/time/days';
 import { dayOfWall } from '@planner/core/time/wallClock';
 import { useRef } from 'react';
+
 import {
   type ActivityForm,
   type ActivityValues,
@@ -11,7 +13,6 @@ import {
   type TimingValues,
   typedDuration,
 } from '../activityForm';
-import { DAY_MINUTES } from '@planner/core/calendar/segments';
 
 const FIRST_UNTIL_DAYS = 28;
 

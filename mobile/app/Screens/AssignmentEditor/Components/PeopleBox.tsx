@@ -6,6 +6,7 @@ import { Checkbox } from '@Components/Form/Checkbox';
 import type { InputProps } from '@Components/Form/FieldFrame';
 import { FieldOpener } from '@Components/Form/FieldOpener';
 import { Inline } from '@Components/Stack';
+import { useLargeText } from '@Hooks/useLargeText';
 import { useNameFilter } from '@Hooks/useNameFilter';
 import { type TakenSlots, useMembers } from '@Hooks/useTeam';
 import { useTranslation } from '@Hooks/useTranslation';
@@ -13,7 +14,6 @@ import { errorMessage } from '@Locales/errorMessage';
 import type { Member } from '@planner/core/companies/membership';
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { useLargeText } from '@Hooks/useLargeText';
 
 const NAMES_SHOWN = 3;
 const LIST_HEIGHT = 400;

@@ -2,11 +2,11 @@ import { Button } from '@Components/Button';
 import { besideField } from '@Components/Companies/besideField';
 import { TextField } from '@Components/Form/fields';
 import { showToast } from '@Components/toast';
+import { useLargeText } from '@Hooks/useLargeText';
 import { useCompanyAction } from '@Hooks/useTeam';
 import { useTranslation } from '@Hooks/useTranslation';
 import { useZodForm } from '@Hooks/useZodForm';
 import { typedCodeSchema } from '@planner/core/companies/inviteCode';
-import { useLargeText } from '@Hooks/useLargeText';
 
 export function CodeForm() {
   const { t } = useTranslation();

@@ -12,6 +12,7 @@ import { useTranslation } from '@Hooks/useTranslation';
 import { textMatcher } from '@planner/core/text/userText';
 import { useDeferredValue, useState } from 'react';
 import { FlatList, ScrollView, StyleSheet } from 'react-native';
+
 import { AssignmentCard } from './AssignmentCard';
 
 const FILTERS_FROM = 7;

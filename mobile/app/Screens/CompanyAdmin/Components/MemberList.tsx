@@ -9,6 +9,7 @@ import { useMembers } from '@Hooks/useTeam';
 import { useTranslation } from '@Hooks/useTranslation';
 import { isAdmin, type Membership } from '@planner/core/companies/membership';
 import { FlatList } from 'react-native';
+
 import { useMemberActions } from '../hooks/useMemberActions';
 
 export function MemberList({ own }: { own: Membership }) {

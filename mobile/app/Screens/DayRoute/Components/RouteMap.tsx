@@ -13,6 +13,7 @@ import { boundsAround } from '@planner/core/route/mapBounds';
 import { type Stop, stopsByPoint } from '@planner/core/route/stops';
 import { lazy, Suspense, useMemo, useState } from 'react';
 import { View } from 'react-native';
+
 import type { MyPosition } from '../hooks/useMyPosition';
 import { ScaleBar } from './ScaleBar';
 import { StopNumber } from './StopNumber';

@@ -4,6 +4,7 @@ import { CoordinatesDialog } from '@Components/CoordinatesDialog';
 import { showToast } from '@Components/toast';
 import { RADIUS, SIZE, SPACE } from '@Constants/Theme';
 import { useAction } from '@Hooks/useAction';
+import { useLargeText } from '@Hooks/useLargeText';
 import { themedStyles } from '@Hooks/useTheme';
 import { useTranslation } from '@Hooks/useTranslation';
 import { type Coordinates, roundCoordinates } from '@planner/core/route/coordinates';
@@ -12,10 +13,10 @@ import type { Stop } from '@planner/core/route/stops';
 import { placeAddress } from '@Stores/places';
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
+
 import { useMyPosition } from '../hooks/useMyPosition';
 import { RouteMap } from './RouteMap';
 import { StopList } from './StopList';
-import { useLargeText } from '@Hooks/useLargeText';
 
 interface Placing {
   address: string;

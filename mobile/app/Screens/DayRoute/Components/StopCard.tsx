@@ -14,6 +14,7 @@ import { formatDistance } from '@planner/core/route/distance';
 import type { Stop } from '@planner/core/route/stops';
 import { isConfirmed } from '@planner/core/schedule/activity';
 import { StyleSheet } from 'react-native';
+
 import { useDirections } from '../hooks/useDirections';
 import { StopNumber } from './StopNumber';
 

@@ -9,10 +9,11 @@ import { useTranslation } from '@Hooks/useTranslation';
 import { formatDistance } from '@planner/core/route/distance';
 import { nextStop, routeMetres, type Stop } from '@planner/core/route/stops';
 import { occurrenceKey } from '@planner/core/schedule/occurrences';
+import type { ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
+
 import { useDirections } from '../hooks/useDirections';
 import { StopCard } from './StopCard';
-import type { ReactNode } from 'react';
 
 interface Props {
   stops: readonly Stop[];

@@ -2,11 +2,11 @@ import type { IconName } from '@Components/Icon';
 import { useFormat } from '@Hooks/useFormat';
 import { i18n } from '@Locales/i18n';
 import { formatMoney } from '@planner/core/money/format';
+import type { Edit } from '@planner/core/sync/edits';
 import type { Row } from '@planner/core/sync/tables';
 import { readBook } from '@Stores/edits';
 import type { OutboxEntry } from '@Stores/replica/outboxEntry';
 import { useQuery } from '@tanstack/react-query';
-import type { Edit } from '@planner/core/sync/edits';
 
 const SUBJECT_ICONS = {
   activity: 'calendar',

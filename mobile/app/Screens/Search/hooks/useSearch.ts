@@ -1,9 +1,9 @@
-import { type Day, addMonths, monthOf } from '@planner/core/time/days';
-import { useState, useEffect, useMemo } from 'react';
+import { useNow, useToday } from '@Hooks/useNow';
 import { useScheduleRows } from '@Hooks/useOccurrences';
-import { currentReplica } from '@Stores/edits';
-import { useToday, useNow } from '@Hooks/useNow';
 import { searchSchedule } from '@planner/core/schedule/search';
+import { addMonths, type Day, monthOf } from '@planner/core/time/days';
+import { currentReplica } from '@Stores/edits';
+import { useEffect, useMemo, useState } from 'react';
 
 const STEP_MONTHS = 4;
 /** Whatever is older than this many steps is read in one go. */
