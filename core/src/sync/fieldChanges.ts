@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { Refusal } from '../refusals/refusal';
 
 /** Each changed field's old and new value. Without `from`, the new value overwrites any. */
-export type FieldChanges<Fields> = { [K in keyof Fields]?: { from?: Fields[K]; to: Fields[K] } };
+type FieldChanges<Fields> = { [K in keyof Fields]?: { from?: Fields[K]; to: Fields[K] } };
 
 export function fieldChangesSchema<Shape extends Record<string, z.ZodType>>(
   fields: z.ZodObject<Shape>,

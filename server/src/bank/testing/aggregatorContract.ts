@@ -10,7 +10,7 @@ import { foldPages } from '@planner/core/bank/foldPages';
 import { beforeEach, describe, expect, test } from 'vitest';
 
 /** A fresh login at the aggregator's sandbox, whose bank has some history. */
-export interface Sandbox {
+interface Sandbox {
   aggregator: AggregatorService;
   request: LinkRequest;
   /** Makes the bank add a posted debit. */

@@ -13,7 +13,7 @@ export interface Call {
 }
 
 /** A status of 0 means that the client could not even send the input. */
-export interface Outcome {
+interface Outcome {
   status: number;
   code?: string;
   body: unknown;
