@@ -1,5 +1,6 @@
 import type { NamedType } from '@Hooks/useActivityTypes';
 import { useAppNavigation } from '@Hooks/useAppNavigation';
+import { useLargeText } from '@Hooks/useLargeText';
 import { useNow } from '@Hooks/useNow';
 import { useScheduleText } from '@Hooks/useScheduleText';
 import { useToggleDone } from '@Hooks/useToggleDone';
@@ -37,6 +38,7 @@ export const OccurrenceCard = memo(function OccurrenceCard({
   const text = useScheduleText();
   const navigation = useAppNavigation();
   const now = useNow();
+  const isLargeText = useLargeText();
   const toggleDone = useToggleDone(occurrence);
 
   const { activity, day, start, end, done, moved } = occurrence;
@@ -54,7 +56,7 @@ export const OccurrenceCard = memo(function OccurrenceCard({
       tint={type.color}
       title={title}
       subtitle={activity.address ?? activity.notes}
-      topRight={type.name}
+      topRight={!isLargeText && type.name}
       isDashed={!isConfirmed(activity)}
       isQueued={isQueued}
       onPress={() => navigation.navigate('ActivityDetail', { activityId: activity.id, date: day })}

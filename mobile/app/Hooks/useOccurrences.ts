@@ -19,7 +19,7 @@ export function useScheduleRows(months: MonthSpan) {
   return { rows, loading: activities.loading || marks.loading };
 }
 
-export function useIsQueued() {
+export function useIsOccurrenceQueued() {
   const queuedIds = useQueuedIds();
   return useCallback(
     (occurrence: Occurrence) =>
@@ -32,5 +32,5 @@ export function useIsQueued() {
 export function useOccurrences({ from, to }: TimeWindow) {
   const { rows, loading } = useScheduleRows(monthsToRead({ from, to }));
   const occurrences = useMemo(() => occurrencesIn(rows, { from, to }), [rows, from, to]);
-  return { occurrences, loading, isQueued: useIsQueued(), ...useActivityTypes() };
+  return { occurrences, loading, isQueued: useIsOccurrenceQueued(), ...useActivityTypes() };
 }

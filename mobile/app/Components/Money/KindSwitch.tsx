@@ -7,6 +7,7 @@ interface Props {
   label: string;
   value: CategoryKind;
   onChange: (kind: CategoryKind) => void;
+  compact?: boolean;
 }
 
 export function KindSwitch(props: Props) {

@@ -4,6 +4,7 @@ import { Sheet } from '@Components/Sheet';
 import { Tappable } from '@Components/Tappable';
 import { PALETTE, RADIUS, SIZE, SPACE } from '@Constants/Theme';
 import { useAppNavigation } from '@Hooks/useAppNavigation';
+import { useLargeText } from '@Hooks/useLargeText';
 import { useToday } from '@Hooks/useNow';
 import { useRows } from '@Hooks/useRows';
 import type { SheetControl } from '@Hooks/useSheet';
@@ -13,9 +14,7 @@ import { USUAL_START_MIN } from '@planner/core/calendar/drag';
 import { isAdmin } from '@planner/core/companies/membership';
 import type { Day } from '@planner/core/time/days';
 import { wallTimeOn } from '@planner/core/time/wallClock';
-import { useWindowDimensions, View } from 'react-native';
-
-const ONE_COLUMN_FROM = 1.5;
+import { View } from 'react-native';
 
 interface Props {
   sheet: SheetControl;
@@ -36,7 +35,7 @@ function Choices({ sheet, shownDay }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { navigate } = useAppNavigation();
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useLargeText();
   const today = useToday();
   const mayAssign = useRows('memberships').rows.some(isAdmin);
   function start() {
@@ -83,7 +82,7 @@ function Choices({ sheet, shownDay }: Props) {
             key={name}
             label={`${t(`common.chooser.${name}.title`)}, ${t(`common.chooser.${name}.hint`)}`}
             onPress={() => sheet.close().then(open)}
-            style={[styles.card, fontScale > ONE_COLUMN_FROM && styles.wholeRow]}
+            style={[styles.card, isLargeText && styles.wholeRow]}
           >
             <IconTile icon={icon} tint={tint} round />
             <AppText variant="strong">{t(`common.chooser.${name}.title`)}</AppText>

@@ -6,7 +6,7 @@ import { OccurrenceCard } from '@Components/OccurrenceCard';
 import { listStyles, Screen } from '@Components/Screen';
 import { SearchField } from '@Components/SearchField';
 import { useActivityTypes } from '@Hooks/useActivityTypes';
-import { useIsQueued } from '@Hooks/useOccurrences';
+import { useIsOccurrenceQueued } from '@Hooks/useOccurrences';
 import { useTranslation } from '@Hooks/useTranslation';
 import { type Occurrence, occurrenceKey } from '@planner/core/schedule/occurrences';
 import { memo, useState } from 'react';
@@ -44,7 +44,7 @@ const Results = memo(function Results({ query }: { query: string }) {
   const { t } = useTranslation();
   const { found, loading } = useSearch(query);
   const { typeOf } = useActivityTypes();
-  const isQueued = useIsQueued();
+  const isQueued = useIsOccurrenceQueued();
   const [shown, setShown] = useState(PAGE);
 
   const items = (['upcoming', 'past'] as const)

@@ -21,7 +21,7 @@ import {
   timingSchema,
   windowOfSlot,
 } from '@planner/core/schedule/timing';
-import { addDays, monthOf } from '@planner/core/time/days';
+import { addDays } from '@planner/core/time/days';
 import { dayOfWall } from '@planner/core/time/wallClock';
 import { newId } from '@Services/ids';
 import { commitEdit } from '@Stores/edits';
@@ -55,7 +55,7 @@ export function DuplicateDialog({ occurrence: { activity, start, end }, tint, on
     () => (isValid ? editOfDraft(null, { ...detailsOf(activity), timing }, id) : null),
     [isValid, activity, timing, id],
   );
-  const { conflict } = useConflict(checked, monthOf(isValid ? day : today));
+  const { conflict } = useConflict(checked);
 
   const save = useAction(async (chosen: Timing) => {
     await commitEdit(editOfDraft(null, { ...detailsOf(activity), timing: chosen }, id));

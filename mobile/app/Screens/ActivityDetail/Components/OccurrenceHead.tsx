@@ -8,7 +8,7 @@ import { OccurrenceBadges } from '@Components/Schedule/OccurrenceBadges';
 import { Inline } from '@Components/Stack';
 import { useActivityTypes } from '@Hooks/useActivityTypes';
 import { useNow } from '@Hooks/useNow';
-import { useIsQueued } from '@Hooks/useOccurrences';
+import { useIsOccurrenceQueued } from '@Hooks/useOccurrences';
 import { useScheduleText } from '@Hooks/useScheduleText';
 import { holdsItsSlot } from '@planner/core/schedule/activity';
 import type { Occurrence } from '@planner/core/schedule/occurrences';
@@ -17,7 +17,7 @@ import { StyleSheet } from 'react-native';
 export function OccurrenceHead({ occurrence }: { occurrence: Occurrence }) {
   const text = useScheduleText();
   const now = useNow();
-  const isQueued = useIsQueued()(occurrence);
+  const isQueued = useIsOccurrenceQueued()(occurrence);
   const { activity, start, end, done } = occurrence;
   const { name, color } = useActivityTypes().typeOf(activity);
 

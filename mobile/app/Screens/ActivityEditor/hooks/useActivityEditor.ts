@@ -9,7 +9,7 @@ import { Refusal } from '@planner/core/refusals/refusal';
 import { draftOf, editOfDraft, overwritingSave, type SaveEdit } from '@planner/core/schedule/draft';
 import { firstDateOf } from '@planner/core/schedule/recurrence';
 import { type Timing, windowOfSlot } from '@planner/core/schedule/timing';
-import { type Day, monthOf } from '@planner/core/time/days';
+import type { Day } from '@planner/core/time/days';
 import { dayAt } from '@planner/core/time/zones';
 import { confirm } from '@Stores/dialogs';
 import { commitEdit, previewEdit } from '@Stores/edits';
@@ -49,7 +49,7 @@ export function useActivityEditor(
     const details = target ? draftOf(target) : { ...draft, typeId };
     return timing ? overwritingSave(editOfDraft(target, { ...details, timing }, newId)) : null;
   }, [target, draft, typeId, timing, newId]);
-  const { conflict, recheck } = useConflict(checked, monthOf((timing ?? draft.timing).start));
+  const { conflict, recheck } = useConflict(checked);
   const [refusedTiming, setRefusedTiming] = useState<string>();
 
   function close(saved: Timing) {

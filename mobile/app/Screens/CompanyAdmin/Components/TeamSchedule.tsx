@@ -86,6 +86,7 @@ export function TeamSchedule({ companyId, day, unit }: Props) {
         <Segmented
           label={t('companies.admin.views.schedule')}
           options={UNITS.map((value) => ({ value, label: t(`companies.schedule.units.${value}`) }))}
+          compact
           value={unit}
           onChange={(chosen) => navigation.setParams({ unit: chosen })}
         />

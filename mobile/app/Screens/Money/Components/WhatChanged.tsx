@@ -23,6 +23,7 @@ export function WhatChanged({ ledger }: { ledger: MonthLedger }) {
       title={t('money.comparison.title')}
       right={
         <KindSwitch
+          compact
           label={t('money.comparison.side')}
           value={scope.kind}
           onChange={(kind) => setScope({ kind })}
