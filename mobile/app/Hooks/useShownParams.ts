@@ -11,6 +11,8 @@ export function useShownParams<Params extends object>() {
   const stored = useRoute().params as Partial<Params> | undefined;
   const [latest, setLatest] = useState<{ over: typeof stored; changes: Partial<Params> }>();
   const unstored = latest?.over === stored ? latest?.changes : undefined;
+  // Otherwise it would come back if the route ever returned to those params.
+  if (latest && !unstored) setLatest(undefined);
 
   useEffect(() => {
     if (!unstored) return;
