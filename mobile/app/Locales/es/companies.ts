@@ -64,7 +64,7 @@ export const companies: typeof en = {
     freeTimes: 'Tus huecos más cercanos',
     useTime: 'Elegir {{when}}',
     acceptAt: 'Aceptar: {{title}}, {{when}}',
-    acceptFree_one: 'Aceptar {{count}} sin cruces',
+    acceptFree_one: 'Aceptar la que está libre',
     acceptFree_other: 'Aceptar {{count}} sin cruces',
     acceptFreeTitle_one: '¿Aceptar {{count}} asignación?',
     acceptFreeTitle_other: '¿Aceptar {{count}} asignaciones?',
