@@ -11,7 +11,7 @@ import { useTranslation } from '@Hooks/useTranslation';
 import { hasAddress } from '@planner/core/schedule/activityType';
 import { isOneOfSeries } from '@planner/core/schedule/draft';
 import { repeats } from '@planner/core/schedule/timing';
-import { useRef } from 'react';
+import { memo, useRef } from 'react';
 import { Keyboard, type ScrollView } from 'react-native';
 
 import { CheckStatus } from './Components/CheckStatus';
@@ -27,7 +27,7 @@ export default function ActivityEditorScreen() {
   return start ? <Editor start={start} /> : <MissingActivity isLoading={start === undefined} />;
 }
 
-function Editor({ start }: { start: EditorStart }) {
+const Editor = memo(function Editor({ start }: { start: EditorStart }) {
   const { t } = useTranslation();
   const text = useScheduleText();
   const scroll = useRef<ScrollView>(null);
@@ -129,4 +129,4 @@ function Editor({ start }: { start: EditorStart }) {
       )}
     </Screen>
   );
-}
+});
