@@ -1,7 +1,7 @@
-import type { Locator } from '@playwright/test';
+import type { Locator, Route } from '@playwright/test';
 
 import { button, tab } from './testing/controls';
-import { expect, signIn, switchTheme } from './testing/fixtures';
+import { expect, signIn, submitSignIn, switchTheme } from './testing/fixtures';
 import { expectAccessible } from './testing/inspect';
 import { test } from './testing/schedule';
 
@@ -54,6 +54,29 @@ for (const look of LOOKS) {
       await inspect('/settings', button(page, /^(Delete account|Eliminar cuenta)$/));
       await inspect('/needs-attention', page.getByRole('heading'));
       await inspect('/delete-account', textbox);
+    });
+
+    test('a first sync is accessible while it waits and when it fails', async ({ page, user }) => {
+      const manifest = '**/api/sync/manifest';
+      const held = new Promise<Route>((hold) => void page.context().route(manifest, hold));
+      await page.goto('/sign-in');
+      if (look.theme === 'light') await switchTheme(page);
+      await submitSignIn(page, user.email);
+      await expect(page.getByText(/^(Getting your|Obteniendo tu) calendar/)).toBeVisible();
+      await expectAccessible(page);
+
+      await page.context().route(manifest, (route) => route.abort());
+      await (await held).abort();
+      const retry = button(page, /^(Try again|Reintentar)$/);
+      await expect(retry).toBeVisible();
+      await expectAccessible(page);
+
+      await page.context().unroute(manifest);
+      await expect(async () => {
+        // The app also tries again by itself, and may get there first.
+        if (await retry.isVisible()) await retry.click({ timeout: 2000 });
+        await expect(tab(page, /^(Settings|Ajustes)/)).toBeVisible({ timeout: 2000 });
+      }).toPass();
     });
   });
 }

@@ -4,4 +4,4 @@ import type { Locator, Page } from '@playwright/test';
 export const button = (page: Page | Locator, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
 
-export const tab = (page: Page, name: string) => page.getByRole('tab', { name });
+export const tab = (page: Page, name: string | RegExp) => page.getByRole('tab', { name });

@@ -23,11 +23,15 @@ interface Fixtures {
   today: string;
 }
 
-export async function signIn(page: Page, email: string, password = PASSWORD) {
-  await page.goto('/sign-in');
+export async function submitSignIn(page: Page, email: string, password = PASSWORD) {
   await page.getByRole('textbox', { name: /^(Email|Correo)/ }).fill(email);
   await page.getByLabel(/^(Password|Contraseña)$/).fill(password);
   await page.keyboard.press('Enter');
+}
+
+export async function signIn(page: Page, email: string, password = PASSWORD) {
+  await page.goto('/sign-in');
+  await submitSignIn(page, email, password);
   await expect(page.getByRole('tab', { name: /^(Settings|Ajustes)/ })).toBeVisible();
 }
 
