@@ -247,6 +247,7 @@ CREATE TABLE "transactions" (
 	"bank" json,
 	"mergedWith" json,
 	"keptApart" boolean NOT NULL,
+	"providerId" text GENERATED ALWAYS AS (bank ->> 'providerId') STORED,
 	CONSTRAINT "transactions_userId_id_pk" PRIMARY KEY("userId","id")
 );
 --> statement-breakpoint
@@ -411,6 +412,7 @@ CREATE INDEX "categories_userId_bucket_index" ON "categories" USING btree ("user
 CREATE INDEX "categories_userId_seq_index" ON "categories" USING btree ("userId","seq");--> statement-breakpoint
 CREATE INDEX "transactions_userId_bucket_index" ON "transactions" USING btree ("userId","bucket");--> statement-breakpoint
 CREATE INDEX "transactions_userId_seq_index" ON "transactions" USING btree ("userId","seq");--> statement-breakpoint
+CREATE INDEX "transactions_userId_providerId_index" ON "transactions" USING btree ("userId","providerId") WHERE "transactions"."providerId" is not null;--> statement-breakpoint
 CREATE INDEX "mentions_userId_index" ON "mentions" USING btree ("userId");--> statement-breakpoint
 CREATE INDEX "notifications_userId_bucket_index" ON "notifications" USING btree ("userId","bucket");--> statement-breakpoint
 CREATE INDEX "notifications_userId_seq_index" ON "notifications" USING btree ("userId","seq");--> statement-breakpoint

@@ -32,11 +32,23 @@ async function tablesInOrder(tx: Tx): Promise<string[]> {
   return [...new Set(tables.flatMap(({ name }) => withParents(name)))];
 }
 
+/** All but the columns that the database works out by itself. */
+async function writableColumns(tx: Tx, table: string) {
+  const columns = await tx.rows<{ name: string }>(
+    `select attname as name from pg_attribute where attrelid = quote_ident($1)::regclass
+      and attnum > 0 and not attisdropped and attgenerated = '' order by attnum`,
+    [table],
+  );
+  return sql.join(
+    columns.map(({ name }) => sql.identifier(name)),
+    sql`, `,
+  );
+}
+
 async function* pagesOf(tx: Tx): AsyncIterable<Page> {
   for (const table of await tablesInOrder(tx)) {
-    await tx.execute(
-      sql`declare dump cursor for select to_json(own) as row from ${sql.identifier(table)} own`,
-    );
+    const own = sql`select ${await writableColumns(tx, table)} from ${sql.identifier(table)}`;
+    await tx.execute(sql`declare dump cursor for select to_json(own) as row from (${own}) own`);
     for (;;) {
       const page = await tx.rows<{ row: object }>(`fetch ${ROWS_PER_PAGE} from dump`);
       if (page.length === 0) break;
@@ -65,8 +77,10 @@ export async function loadDump(tx: Tx, { version, pages }: Dump, now: number): P
   await migrate(tx, version);
   for await (const { table, rows } of pages) {
     const name = sql.identifier(table);
+    const columns = await writableColumns(tx, table);
     await tx.execute(
-      sql`insert into ${name} select * from json_populate_recordset(null::${name}, ${JSON.stringify(rows)}::json)`,
+      sql`insert into ${name} (${columns}) select ${columns}
+        from json_populate_recordset(null::${name}, ${JSON.stringify(rows)}::json)`,
     );
   }
   await migrate(tx);

@@ -17,7 +17,7 @@ async function oldestNamed(tx: Tx, userId: string, { rows, removed }: Batch): Pr
   const [found] = await queryRows<{ date: Day | null }>(
     tx,
     sql`select min(date)::text as date from transactions where "userId" = ${userId}
-      and bank ->> 'providerId' in (select json_array_elements_text(${JSON.stringify(ids)}::json))`,
+      and "providerId" = any(array(select json_array_elements_text(${JSON.stringify(ids)}::json)))`,
   );
   return found?.date ?? null;
 }

@@ -1,4 +1,5 @@
-import { boolean, date, integer, json, pgTable, text } from 'drizzle-orm/pg-core';
+import { isNotNull, sql } from 'drizzle-orm';
+import { boolean, date, index, integer, json, pgTable, text } from 'drizzle-orm/pg-core';
 
 import { int64 } from '../db/columns';
 import { financeKeys, syncedColumns } from '../sync/syncedTable';
@@ -24,8 +25,13 @@ export const transactions = pgTable(
     bank: json(),
     mergedWith: json(),
     keptApart: boolean().notNull(),
+    // A column, since row-level security keeps a query from using an index on a JSON field.
+    providerId: text().generatedAlwaysAs(sql`bank ->> 'providerId'`),
   },
-  financeKeys,
+  (table) => [
+    ...financeKeys(table),
+    index().on(table.userId, table.providerId).where(isNotNull(table.providerId)),
+  ],
 );
 
 export const bills = pgTable(

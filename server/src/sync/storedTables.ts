@@ -35,8 +35,8 @@ export interface Column {
 
 function sqlPartsOf(table: PgTable) {
   const columns = Object.entries(getTableColumns(table))
-    .map(([name, column]): Column => ({ name, type: column.getSQLType() }))
-    .filter(({ name }) => !BOOKKEEPING.includes(name));
+    .filter(([name, { generated }]) => !generated && !BOOKKEEPING.includes(name))
+    .map(([name, column]): Column => ({ name, type: column.getSQLType() }));
   const names = columns.map(({ name }) => name);
   const changing = ['bucket', 'seq', ...names.filter((name) => name !== 'id')];
   return {
