@@ -56,6 +56,15 @@ const DEVICE_LIBRARIES =
   /^(@notifee|@sentry|@maplibre|@react-native-(community|picker)|react-native-(mmkv|share)|expo-(?!clipboard))/;
 const DEVICE_WRAPPERS = ['mobile/app/Services/**', 'mobile/app/Components/{Form,Map}/**'];
 
+/** A browser draws it, so the web build hides the fault. */
+const LOOSE_TEXT = {
+  selector: [
+    ':matches(JSXFragment, JSXElement[openingElement.name.name!=/^(AppText|Text|Amount)$/])',
+    ':matches(JSXText[value=/\\S|^ +$/], JSXExpressionContainer[expression.type=/Literal$/], JSXExpressionContainer[expression.callee.name="t"])',
+  ].join(' > '),
+  message: 'On a phone, text has to be inside AppText.',
+};
+
 const SERVER_IMPORT = '^@planner/server|^(\\.\\./)+server/';
 
 /** A layer of the app may not import the layers above it. */
@@ -135,12 +144,14 @@ export default defineConfig(
       ],
     },
   },
+  { files: DEVICE_WRAPPERS, rules: { 'no-restricted-syntax': ['error', LOOSE_TEXT] } },
   {
     files: ['mobile/app/**'],
     ignores: [...TESTS, ...DEVICE_WRAPPERS],
     rules: {
       'no-restricted-syntax': [
         'error',
+        LOOSE_TEXT,
         {
           selector: `ImportDeclaration[source.value=${DEVICE_LIBRARIES}], ImportSpecifier[imported.name='Platform']`,
           message:

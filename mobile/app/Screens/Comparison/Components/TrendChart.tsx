@@ -110,7 +110,7 @@ export function TrendChart({ month, scope, tint, onOpen }: Props) {
               >
                 {format.month(its, 'shortMonth').charAt(0).toUpperCase()}
               </AppText>
-            ))}{' '}
+            ))}
           </Inline>
           {chosen.month !== month && (
             <Button

@@ -54,13 +54,12 @@ export function Totals({ summary }: { summary: MonthSummary }) {
         <Amount variant="display">{amount}</Amount>
         {isCompared && (
           <Inline gap="xs">
-            {' '}
             <Icon name={news.icon} tone={news.tone} size="small" />
             <AppText variant="small" tone={news.tone} style={styles.shrinks}>
               {news.percent} · {news.words}
             </AppText>
           </Inline>
-        )}{' '}
+        )}
         <AppText variant="caption" tone="muted">
           {isCompared ? before.join(' · ') : t('money.nothingBefore', { month })}
         </AppText>
