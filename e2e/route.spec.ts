@@ -134,3 +134,12 @@ test.describe('with location allowed', () => {
     await expect.poll(async () => (await user.rows('places'))[0]!.lng).toBeLessThan(-73.97);
   });
 });
+
+test('a visit that is added from an empty route shows on that route', async ({ app }) => {
+  await app.goto(ROUTE);
+  await button(app, 'Add a visit').click();
+  await app.getByLabel('Title', { exact: true }).fill('Boiler');
+  await app.getByLabel('Address', { exact: true }).fill('1 Sample Street');
+  await button(app, 'Save').click();
+  await expect(button(app, 'Directions to stop 1').first()).toBeVisible();
+});

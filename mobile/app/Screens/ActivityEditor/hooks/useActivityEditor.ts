@@ -53,10 +53,10 @@ export function useActivityEditor(
   const [refusedTiming, setRefusedTiming] = useState<string>();
 
   function close(saved: Timing) {
-    if (fixKey) return navigation.goBack();
+    const opener = navigation.getState().routes.at(-2)?.name;
+    if (fixKey || opener === 'DayRoute') return navigation.goBack();
     // The detail underneath shows an occurrence that the edit may have replaced.
-    if (target)
-      return navigation.pop(navigation.getState().routes.at(-2)?.name === 'ActivityDetail' ? 2 : 1);
+    if (target) return navigation.pop(opener === 'ActivityDetail' ? 2 : 1);
     const first = { ...saved, start: `${firstDateOf(saved)}${saved.start.slice(10)}` };
     const date = dayAt(windowOfSlot(first).from, timeZone);
     navigation.popTo('Tabs', { screen: 'Calendar', params: { date }, merge: true });
