@@ -201,3 +201,17 @@ test("the browser's Back asks before it drops typed text", async ({ app }) => {
   await expect(button(app, 'Add')).toBeVisible();
   await expect(app).not.toHaveURL(/activity-editor/);
 });
+
+test('a tap outside a dialog closes it, unless that would lose typed text', async ({ app }) => {
+  const name = app.getByRole('textbox', { name: 'Your name' });
+  await tab(app, 'Settings').click();
+  await button(app, /^Your name/).click();
+  await app.mouse.click(5, 100);
+  await expect(name).toBeHidden();
+
+  await button(app, /^Your name/).click();
+  await name.fill('Half typed');
+  await app.mouse.click(5, 100);
+  await button(app, 'Save').click();
+  await expect(button(app, /^Your name, Half typed,/)).toBeVisible();
+});

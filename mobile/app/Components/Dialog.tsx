@@ -1,10 +1,11 @@
 import { RADIUS, SIZE, SPACE } from '@Constants/Theme';
 import { useCloseOnNavigation } from '@Hooks/useCloseOnNavigation';
 import { themedStyles } from '@Hooks/useTheme';
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactNode, useCallback, useRef } from 'react';
+import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
+import { TypingContext } from './Form/typing';
 import { ModalLayer } from './Overlay/ModalLayer';
 
 interface Props {
@@ -19,12 +20,17 @@ interface Props {
 export function Dialog({ title, onClose, scrolls = true, children }: Props) {
   const styles = useStyles();
   useCloseOnNavigation(onClose);
+  const hasTyping = useRef(false);
+  const noteTyping = useCallback(() => void (hasTyping.current = true), []);
+  // A tap outside is also how people put the keyboard away, and must not cost them their text.
+  const tapOutside = () => (hasTyping.current ? Keyboard.dismiss() : onClose());
+
   const content = (
     <View style={styles.content}>
       <AppText role="heading" variant="section" centered>
         {title}
       </AppText>
-      {children}
+      <TypingContext value={noteTyping}>{children}</TypingContext>
     </View>
   );
   return (
@@ -33,7 +39,7 @@ export function Dialog({ title, onClose, scrolls = true, children }: Props) {
         <View
           style={StyleSheet.absoluteFill}
           onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
+          onResponderRelease={tapOutside}
         />
         <View style={styles.dialog}>
           {scrolls ? (

@@ -1,9 +1,10 @@
 import { SIZE, SPACE } from '@Constants/Theme';
 import { useTheme } from '@Hooks/useTheme';
-import { type ReactNode, type Ref, useState } from 'react';
+import { type ReactNode, type Ref, useContext, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { FieldFrame, type InputProps, useFieldStyles } from './FieldFrame';
+import { TypingContext } from './typing';
 
 export interface TextBoxProps
   extends InputProps<string>, Omit<TextInputProps, 'value' | 'onChange'> {
@@ -29,6 +30,7 @@ export function TextBox({
 }: TextBoxProps) {
   const { colors, mode } = useTheme();
   const fieldStyles = useFieldStyles();
+  const noteTyping = useContext(TypingContext);
   const [isFocused, setIsFocused] = useState(false);
   return (
     <FieldFrame {...{ label, hidesLabel, hint, error, icon, tint, half, isFocused }}>
@@ -37,7 +39,10 @@ export function TextBox({
         aria-invalid={!!error}
         placeholderTextColor={colors.muted}
         keyboardAppearance={mode}
-        onChangeText={onChange}
+        onChangeText={(text) => {
+          noteTyping();
+          onChange(text);
+        }}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);
