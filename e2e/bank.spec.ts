@@ -206,3 +206,20 @@ for (const [language, theme] of [
     });
   });
 }
+
+test('a failure in a dialog shows over it, and keeps what was typed', async ({
+  user,
+  openDevice,
+}) => {
+  await linkedUser(user);
+  const page = await openDevice(user, '/money/accounts');
+  await button(page, /^Try it out/).click();
+  const amount = page.getByRole('textbox', { name: /^Amount/ });
+  await amount.fill('20.00');
+  await goOffline(page);
+  await button(page, 'Send the charge').click();
+
+  await expect(page.getByRole('dialog').getByRole('alert')).toContainText(/connection/i);
+  await expect(amount).toHaveValue('20.00');
+  await screenshot(page, 'dialog-failure');
+});

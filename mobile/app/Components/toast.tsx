@@ -25,11 +25,14 @@ interface ToastOptions {
   action?: NoticeAction;
 }
 
+/** A dialog or a sheet covers the app's own host, so each has one that repeats failures. */
+const modalHosts = new Set<FlashMessage>();
+
 export function showToast(message: string, { tone = 'success', action }: ToastOptions = {}): void {
-  const content = { message, tone, action };
   const duration = action || tone !== 'success' ? SHOWN_MS.long : SHOWN_MS.brief;
-  // A fade-out ends by clearing whatever is shown, which would be the result of the action.
-  showMessage({ ...content, duration, animated: !action });
+  const toast = { message, tone, action, duration };
+  showMessage(toast);
+  if (tone === 'danger') for (const host of modalHosts) host.showMessage(toast);
   AccessibilityInfo.announceForAccessibility(message);
 }
 
@@ -76,10 +79,17 @@ const DeferredToast = (props: MessageComponentProps) => (
   </Deferred>
 );
 
+function listenInModal(host: FlashMessage) {
+  modalHosts.add(host);
+  return () => void modalHosts.delete(host);
+}
+
 // The library's own fade-out ends by clearing whichever toast is showing by then.
-export const ToastHost = () => (
+export const ToastHost = ({ isInModal }: { isInModal?: boolean }) => (
   <View style={useStyles().host}>
     <FlashMessage
+      ref={isInModal ? listenInModal : undefined}
+      canRegisterAsDefault={!isInModal}
       position="top"
       animated={false}
       hideOnPress={false}

@@ -46,12 +46,7 @@ for (const dialog of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'Materia
 }
 
 // A toast's hide timer would outlive its test file.
-jest.mock('react-native-flash-message', () => {
-  const actual = jest.requireActual('react-native-flash-message');
-  const showMessage = (message) =>
-    actual.showMessage(message && { ...message, autoHide: false, animated: false });
-  return { ...actual, __esModule: true, showMessage };
-});
+require('react-native-flash-message').default.defaultProps.autoHide = false;
 
 // There is no UIKit to wait for between two modals.
 jest.mock('../Components/Overlay/useTurnToPresent', () => ({ useTurnToPresent: () => true }));

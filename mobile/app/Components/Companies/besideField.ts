@@ -1,6 +1,6 @@
 import { Refusal } from '@planner/core/refusals/refusal';
 
-/** Makes a form show any refusal beside one field. A toast would be hidden behind a dialog. */
+/** Makes a form show any refusal beside one field, where it stays while the user fixes it. */
 export const besideField =
   (field: string) =>
   (fault: unknown): never => {

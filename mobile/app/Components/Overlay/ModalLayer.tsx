@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Modal } from 'react-native';
 
+import { ToastHost } from '../toast';
 import { useTurnToPresent } from './useTurnToPresent';
 
 interface Props {
@@ -24,6 +25,7 @@ export function ModalLayer({ label, onClose, children }: Props) {
       onRequestClose={onClose}
     >
       {children}
+      <ToastHost isInModal />
     </Modal>
   );
 }
