@@ -12,7 +12,7 @@ import { type CalendarView, stepDay } from '@planner/core/calendar/periods';
 import type { Day } from '@planner/core/time/days';
 import { windowOfDays } from '@planner/core/time/zones';
 import { memo, useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
 import { CalendarNotice } from './Components/CalendarNotice';
@@ -26,6 +26,9 @@ import { SwipeArea } from './Components/SwipeArea';
 import { useCalendarDays } from './hooks/useCalendarDays';
 import { type CalendarPlace, useCalendarPlace } from './hooks/useCalendarPlace';
 
+/** Below this, at the normal text size, the theme switch is left to the other tabs. */
+const FULL_HEADER_WIDTH = 320;
+
 export default function CalendarScreen() {
   return <Calendar place={useCalendarPlace()} />;
 }
@@ -35,6 +38,7 @@ const Calendar = memo(function Calendar({ place }: { place: CalendarPlace }) {
   const styles = useStyles();
   const { navigate } = useAppNavigation();
   const { gutterWidth } = useGridMetrics();
+  const { width, fontScale } = useWindowDimensions();
   const { view, date, today, period, goTo } = place;
 
   // Null while the chips are put away, so that no filter is ever at work unseen.
@@ -77,6 +81,7 @@ const Calendar = memo(function Calendar({ place }: { place: CalendarPlace }) {
       title={t('common.tabs.Calendar')}
       scrolls={false}
       wide={view === 'week'}
+      hasThemeSwitch={width / fontScale >= FULL_HEADER_WIDTH}
       {...actions}
       top={
         <Stack gap="xs">
