@@ -17,11 +17,14 @@ declare module 'i18next' {
 
 export const i18n = i18next;
 
+/** Adds a word joiner, or a line could end between an amount's sign and its "$". */
+const keepSigns = (value: string) => value.replace(/[−+-](?=\p{Sc})/gu, '$&\u2060');
+
 void i18n.use(initReactI18next).init({
   resources: { en: { translation: en }, es: { translation: es satisfies typeof en } },
   lng: 'en',
   initAsync: false,
-  interpolation: { escapeValue: false },
+  interpolation: { escape: keepSigns },
 });
 
 export const currentLanguage = () => languageOf(i18n.language);

@@ -1,5 +1,6 @@
 import { en } from './en';
 import { es } from './es';
+import { i18n } from './i18n';
 
 /** Each string's key with the names of its placeholders. The type check covers only the keys. */
 const placeholders = (texts: object, prefix = ''): string[] =>
@@ -11,4 +12,10 @@ const placeholders = (texts: object, prefix = ''): string[] =>
 
 test('Spanish and English strings take the same values', () => {
   expect(placeholders(es).sort()).toEqual(placeholders(en).sort());
+});
+
+test('a sign stays on the line of its amount, and other values stay as they are', () => {
+  expect(i18n.t('money.inMonth', { amount: '−$5.00', month: '<C++ & co>' })).toBe(
+    '−\u2060$5.00 in <C++ & co>',
+  );
 });

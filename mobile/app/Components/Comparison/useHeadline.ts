@@ -13,9 +13,6 @@ interface Subject extends ScopeLines {
   nameOf: (categoryId: string | null) => string;
 }
 
-/** A word joiner, or a line could end between the sign and the "$". */
-const unbroken = (change: string) => `${change.slice(0, 1)}\u2060${change.slice(1)}`;
-
 /** "You spent $80 more than in May, led by Food (+$95), while Travel fell $30." */
 export function useHeadline({
   summary,
@@ -40,7 +37,7 @@ export function useHeadline({
 
   const size = (cents: number) => format.money(Math.abs(cents));
   const named = (line: SubcategoryLine) =>
-    `${nameOf(line.categoryId)} (${unbroken(format.moneyChange(line.changeCents))})`;
+    `${nameOf(line.categoryId)} (${format.moneyChange(line.changeCents)})`;
   const direction = changeCents === 0 ? 'same' : changeCents > 0 ? 'up' : 'down';
   const { leading, against } = moversOf({ changeCents, categories: lines });
   const [first, second] = leading.map(named);
