@@ -7,7 +7,7 @@ import type { Page } from '@playwright/test';
 
 import { makePremium } from '../server/src/billing/testing/makePremium';
 import { apiClient, apiUser, PASSWORD } from '../server/src/testing/apiUser';
-import { button } from './testing/controls';
+import { button, tab } from './testing/controls';
 import { expect, signIn, test } from './testing/fixtures';
 import { expectAccessible, screenshot } from './testing/inspect';
 import { DATA_DIR, SERVER_URL } from './testing/server';
@@ -46,10 +46,7 @@ test('a new user goes through the introduction and signs up', async ({ page }) =
   await screenshot(page, 'birth-date');
   await button(page, 'Yes, that is right').click();
 
-  await expect(page.getByRole('tab', { name: 'Calendar' })).toHaveAttribute(
-    'aria-selected',
-    'true',
-  );
+  await expect(tab(page, 'Calendar')).toHaveAttribute('aria-selected', 'true');
   const session = await apiClient(SERVER_URL).auth.signIn({ email, password: PASSWORD });
   expect(await apiUser(SERVER_URL, session).rows('profiles')).toMatchObject([
     { birthDate: '1990-05-17', region: 'MX', currency: 'MXN', timeZone: 'America/New_York' },
@@ -90,7 +87,7 @@ test('a link opened while signed out is followed after signing in', async ({ pag
   await button(page, 'Sign in').click();
   await expect(page.getByText('Nothing needs attention')).toBeVisible();
   await button(page, 'Back').click();
-  await expect(page.getByRole('tab', { name: 'Calendar' })).toBeVisible();
+  await expect(tab(page, 'Calendar')).toBeVisible();
 });
 
 function mailedCode(email: string) {
@@ -123,7 +120,7 @@ test('a password reset signs in here, and signs the other device out', async ({
   await expectAccessible(page);
   await screenshot(page, 'reset');
   await button(page, 'Set the password').click();
-  await expect(page.getByRole('tab', { name: 'Calendar' })).toBeVisible();
+  await expect(tab(page, 'Calendar')).toBeVisible();
 
   await expect(other.getByText('Your session has ended. Sign in again.')).toBeVisible();
   await signIn(other, user.email, 'another sample password');
@@ -146,7 +143,7 @@ test('deleting the account needs the word, and leaves nothing on the device', as
   app,
   user,
 }) => {
-  await app.getByRole('tab', { name: 'Settings' }).click();
+  await tab(app, 'Settings').click();
   await button(app, 'Delete account').click();
   await button(app, 'Delete my account').click();
   await expect(app.getByText('Type DELETE to confirm.', { exact: true })).toBeVisible();

@@ -1,7 +1,7 @@
 import { timingAt } from '@planner/core/schedule/testing/rows';
 import { addDays } from '@planner/core/time/days';
 
-import { button } from './testing/controls';
+import { button, tab } from './testing/controls';
 import { expect, goOffline, goOnline } from './testing/fixtures';
 import { expectAccessible, screenshot } from './testing/inspect';
 import { field, startActivity, storedStarts, test } from './testing/schedule';
@@ -29,7 +29,7 @@ test('a series skips its clashing dates, even one months ahead', async ({
   const days = [addDays(monday, 14), addDays(monday, 280)];
   for (const day of days) await plan('Exam', `${day}T10:30`, { typeId: 'study' });
   await startActivity(app, 'Gym', monday, '10:00', '11:00');
-  await app.getByRole('tab', { name: 'Weekly' }).click();
+  await tab(app, 'Weekly').click();
   await expect(app.getByRole('group', { name: '2 dates clash' })).toBeVisible();
   await button(app, 'See options').click();
   await expect(button(app, 'Skip those dates and save')).toBeInViewport();
@@ -48,7 +48,7 @@ test('each bad field says what is wrong beside it', async ({ app, user, monday }
   await expect(app.getByText('An activity lasts at least 5 minutes.')).toBeVisible();
   await app.getByRole('checkbox', { name: '30 min' }).click();
   await expect(field(app, 'End time')).toHaveValue('10:30');
-  await app.getByRole('tab', { name: 'Daily' }).click();
+  await tab(app, 'Daily').click();
   await field(app, 'Every how many days').fill('400');
   await expect(app.getByText('Repeat at most every 365 days.')).toBeVisible();
   await button(app, 'Save').click();

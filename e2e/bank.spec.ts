@@ -2,7 +2,7 @@ import { addDays, monthOf } from '@planner/core/time/days';
 
 import { bankUser, put } from '../server/src/bank/testing/bankUser';
 import type { ApiUser } from '../server/src/testing/apiUser';
-import { button } from './testing/controls';
+import { button, tab } from './testing/controls';
 import { expect, goOffline, test } from './testing/fixtures';
 import { expectAccessible, screenshot } from './testing/inspect';
 
@@ -156,7 +156,7 @@ test('file, merge and hide imported rows, until Premium lapses', async ({
   await button(page, 'Back').click();
   await expect(page.getByText('Nothing to review')).toBeVisible();
 
-  await page.getByRole('tab', { name: 'Hidden (1)' }).click();
+  await tab(page, 'Hidden (1)').click();
   await button(page, /^Halvern/).click();
   await expect(button(page, /^Restore/)).toBeVisible();
   await user.api.billing.endTestPlan();

@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test';
 
 import { createCompany, visitAt } from '../server/src/companies/testing/sampleCompany';
 import { blocks, dragFinger, plan, pointIn } from './testing/calendar';
-import { button } from './testing/controls';
+import { button, tab } from './testing/controls';
 import { expect, goOffline, test } from './testing/fixtures';
 import { expectAccessible, screenshot } from './testing/inspect';
 
@@ -42,7 +42,7 @@ for (const { timeZone, sunday } of CLOCK_CHANGES) {
       await expect(blocks(app, 'Night shift')).toHaveCount(2);
       await expect(blocks(app, 'Late film')).toHaveCount(0);
 
-      await app.getByRole('tab', { name: 'Month' }).click();
+      await tab(app, 'Month').click();
       await expect(dates(app)).toHaveCount(35);
       const labels = await dates(app).evaluateAll((all) =>
         all.map((it) => it.ariaLabel!.split(', ')[1]),
@@ -99,7 +99,7 @@ test('swipes, buttons, the month picker and Today move between periods', async (
   )();
   await expect(heading(app)).toContainText('March');
 
-  await app.getByRole('tab', { name: 'Day' }).click();
+  await tab(app, 'Day').click();
   await expect(heading(app)).toContainText('Mar 28, 2031');
   await (
     await dragFinger(app, { x: 100, y: 300 }, { x: 200, y: 10 })

@@ -3,13 +3,13 @@ import { addDays, addMonthsToDay } from '@planner/core/time/days';
 
 import { answer, createCompany, visitAt } from '../server/src/companies/testing/sampleCompany';
 import { blocks } from './testing/calendar';
-import { button } from './testing/controls';
+import { button, tab } from './testing/controls';
 import { expect, goOffline, goOnline } from './testing/fixtures';
 import { expectAccessible, screenshot } from './testing/inspect';
 import { openToast, shown, test, toast } from './testing/team';
 
 test('check 3: a code admits one member', async ({ app, signUp, openDevice }) => {
-  await app.getByRole('tab', { name: 'Companies' }).click();
+  await tab(app, 'Companies').click();
   await screenshot(app, 'companies-empty');
   await button(app, 'Create company').click();
   await app.getByLabel('Company name').fill('Sample Care');
@@ -125,7 +125,7 @@ test('check 7: a private activity shows only as Busy', async ({ team, day, openD
   const busy = admin.getByRole('img', { name: /^Busy, 10–11\sAM, Wen Worker$/ });
   await expect(busy).toBeVisible();
   await expectAccessible(admin);
-  await admin.getByRole('tab', { name: 'Week' }).click();
+  await tab(admin, 'Week').click();
   await expect(busy).toBeVisible();
   await expectAccessible(admin);
   expect(await admin.content()).not.toMatch(/dentist/i);

@@ -3,7 +3,7 @@ import { addDays } from '@planner/core/time/days';
 
 import { fillCompanies } from '../scripts/demo/companies';
 import { keyed, visitAt } from '../server/src/companies/testing/sampleCompany';
-import { button } from './testing/controls';
+import { button, tab } from './testing/controls';
 import { expect, signIn, switchTheme } from './testing/fixtures';
 import { expectAccessible, screenshot } from './testing/inspect';
 import { shown, test } from './testing/team';
@@ -45,7 +45,7 @@ for (const { language, theme, width } of LOOKS) {
         await page.goto(path);
         await inspect(name, awaited);
       }
-      await page.getByRole('tab', { name: /^(Week|Semana)$/ }).click();
+      await tab(page, /^(Week|Semana)$/).click();
       await inspect('week', /Busy|Ocupado/);
 
       await page.goto(`/assign?copyOf=${proposal!.id}`);
@@ -90,7 +90,7 @@ for (const { people, width, inSight } of [
     await button(page, 'Next people').click();
     await expect(shown(page, `${inSight + 1}–${2 * inSight} of ${people}`)).toBeVisible();
     await screenshot(page, `companies-day-${people}`);
-    await page.getByRole('tab', { name: 'Week' }).click();
+    await tab(page, 'Week').click();
     const head = shown(page, nameOf(inSight + 1));
     const column = page.getByRole('group', { name: nameOf(inSight + 1) });
     await expect(head).toBeInViewport({ ratio: 1 });

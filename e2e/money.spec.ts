@@ -4,7 +4,7 @@ import { addMonths, firstDayOf, lastDayOf, monthOf } from '@planner/core/time/da
 import type { Page } from '@playwright/test';
 
 import type { ApiUser } from '../server/src/testing/apiUser';
-import { button } from './testing/controls';
+import { button, tab } from './testing/controls';
 import { expect, goOffline, goOnline, test } from './testing/fixtures';
 
 async function record(user: ApiUser, ...entries: Partial<TransactionFields>[]) {
@@ -31,7 +31,7 @@ async function tapLargestSlice(page: Page) {
 }
 
 test('check 8: food of 100 last month and 150 this month shows +50%', async ({ app, today }) => {
-  await app.getByRole('tab', { name: 'Money' }).click();
+  await tab(app, 'Money').click();
   await expect(app.getByText(/^Nothing in \w+ yet$/)).toBeVisible();
   await addExpense(app, '100', 'Food', firstDayOf(addMonths(monthOf(today), -1)));
   await addExpense(app, '$ 150,00', 'Food');
@@ -99,7 +99,7 @@ test('an entry is found, corrected, deleted and brought back', async ({ user, op
 
 test('offline, a bill is added and paid, survives a reload, and syncs', async ({ app, user }) => {
   await goOffline(app);
-  await app.getByRole('tab', { name: 'Money' }).click();
+  await tab(app, 'Money').click();
   await button(app, 'New bill').click();
   await app.getByLabel('Name').fill('Rent');
   await app.getByLabel('Amount').fill('950');
@@ -172,7 +172,7 @@ for (const timeZone of ['Pacific/Pago_Pago', 'Pacific/Kiritimati']) {
       today,
     }) => {
       const days = [firstDayOf(monthOf(today)), lastDayOf(addMonths(monthOf(today), -1))];
-      await app.getByRole('tab', { name: 'Money' }).click();
+      await tab(app, 'Money').click();
       await addExpense(app, '30', 'Health', days[0]);
       await addExpense(app, '10', 'Health', days[1]);
       await expect(button(app, /^Health/)).toContainText('+200%');

@@ -2,6 +2,7 @@ import { activityFields, timingAt } from '@planner/core/schedule/testing/rows';
 import { addDays, MINUTE_MS } from '@planner/core/time/days';
 import { instantOf } from '@planner/core/time/zones';
 
+import { tab } from './testing/controls';
 import { expect, signIn, test } from './testing/fixtures';
 
 test.describe('with notifications allowed', () => {
@@ -23,7 +24,7 @@ test.describe('with notifications allowed', () => {
     }
     await page.clock.install();
     await signIn(page, user.email);
-    await page.getByRole('tab', { name: /^Settings/ }).click();
+    await tab(page, /^Settings/).click();
     await expect(page.getByText('On, for activities and bills')).toBeVisible();
     const pulled = page.waitForResponse(async (reply) =>
       reply.url().includes('/sync/changes') ? (await reply.json()).removals.length > 0 : false,
@@ -52,6 +53,6 @@ test.describe('with notifications allowed', () => {
 test('Settings shows a banner when notifications are denied', async ({ page, user }) => {
   await page.context().grantPermissions([]);
   await signIn(page, user.email);
-  await page.getByRole('tab', { name: /^Settings/ }).click();
+  await tab(page, /^Settings/).click();
   await expect(page.getByText('Notifications are off')).toBeVisible();
 });

@@ -4,7 +4,7 @@ import { addDays } from '@planner/core/time/days';
 import type { Page } from '@playwright/test';
 
 import { apiClient, apiUser, PASSWORD } from '../server/src/testing/apiUser';
-import { button } from './testing/controls';
+import { button, tab } from './testing/controls';
 import { expect, goOffline, goOnline } from './testing/fixtures';
 import { field, startActivity, storedStarts, test } from './testing/schedule';
 import { SERVER_URL } from './testing/server';
@@ -74,7 +74,7 @@ for (const timeZone of ['America/New_York', 'Europe/Madrid', 'America/Santiago']
     }) => {
       const showWeek = (day: string) => app.goto(`/?date=${day}&view=week`);
       await startActivity(app, 'Gym', monday, '10:00', '11:00');
-      await app.getByRole('tab', { name: 'Weekly' }).click();
+      await tab(app, 'Weekly').click();
       await app.getByRole('checkbox', { name: 'Wednesday' }).click();
       await expect(app.getByText('Every week on Monday and Wednesday')).toBeVisible();
       await button(app, 'Save').click();

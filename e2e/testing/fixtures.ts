@@ -4,6 +4,7 @@ import { dayAt } from '@planner/core/time/zones';
 import { expect, type Page, test as base } from '@playwright/test';
 
 import { type ApiUser, PASSWORD, signUpAt } from '../../server/src/testing/apiUser';
+import { tab } from './controls';
 import { SERVER_URL } from './server';
 
 interface Options {
@@ -32,7 +33,7 @@ export async function submitSignIn(page: Page, email: string, password = PASSWOR
 export async function signIn(page: Page, email: string, password = PASSWORD) {
   await page.goto('/sign-in');
   await submitSignIn(page, email, password);
-  await expect(page.getByRole('tab', { name: /^(Settings|Ajustes)/ })).toBeVisible();
+  await expect(tab(page, /^(Settings|Ajustes)/)).toBeVisible();
 }
 
 /** Cuts the network, once the app has stored what it needs to open without one. */
